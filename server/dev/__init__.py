@@ -1,0 +1,1 @@
+"""Development entry point, fakes, seed data and the dev console. Nothing here is shipped."""

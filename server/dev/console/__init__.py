@@ -1,0 +1,1 @@
+"""The pages and routes under `/dev`. Each `*_routes` module has a `blueprint`."""

@@ -1,0 +1,1 @@
+"""The demo account. Its people, companies and conversations are invented."""

@@ -1,0 +1,22 @@
+from pathlib import Path
+
+from courlis.auth.models import User
+from courlis.core.database import db
+from dev.settings import DevSettings
+
+DEMO_EMAIL = "alex@studio-vela.example"
+
+
+def get_marker_path() -> Path:
+    return DevSettings().data_directory / "seeded"
+
+
+def is_seeded() -> bool:
+    return get_marker_path().exists()
+
+
+def seed_demo_account() -> None:
+    user = User(email=DEMO_EMAIL, name="Alex Vidal", company="Studio Vela")
+    db.session.add(user)
+    db.session.commit()
+    get_marker_path().touch()

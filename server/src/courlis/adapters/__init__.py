@@ -1,0 +1,1 @@
+"""Real implementations of the service interfaces, one module per outside protocol."""

@@ -1,0 +1,1 @@
+"""Assembly of the Flask application from the feature packages."""

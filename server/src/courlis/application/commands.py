@@ -1,0 +1,17 @@
+import json
+from typing import cast
+
+import click
+from apiflask import APIFlask
+from flask import Blueprint, current_app
+
+from courlis.application.openapi import build_openapi_document
+
+blueprint = Blueprint("application_commands", __name__, cli_group=None)
+
+
+@blueprint.cli.command("openapi")
+def print_openapi_document() -> None:
+    """Print the OpenAPI document."""
+    document = build_openapi_document(cast(APIFlask, current_app))
+    click.echo(json.dumps(document, indent=2, sort_keys=True))

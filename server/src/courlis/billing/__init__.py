@@ -1,0 +1,1 @@
+"""Plans, entitlements and monthly allowances."""

@@ -1,0 +1,29 @@
+"""What each plan includes."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+from courlis.auth.models import Plan
+
+
+class Feature(StrEnum):
+    # Any change or AI use that an expired, read-only account is denied.
+    WRITE = "write"
+    RECEPTIONIST = "receptionist"
+
+
+@dataclass(frozen=True)
+class PlanLimits:
+    mailbox_count: int
+    features: frozenset[Feature]
+
+
+PRO_LIMITS = PlanLimits(mailbox_count=3, features=frozenset(Feature))
+
+PLAN_LIMITS = {
+    Plan.TRIAL: PRO_LIMITS,
+    Plan.SOLO: PlanLimits(mailbox_count=1, features=frozenset({Feature.WRITE})),
+    Plan.PRO: PRO_LIMITS,
+    Plan.BUSINESS: PlanLimits(mailbox_count=10, features=frozenset(Feature)),
+    Plan.EXPIRED: PlanLimits(mailbox_count=0, features=frozenset()),
+}

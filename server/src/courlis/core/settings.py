@@ -1,0 +1,49 @@
+"""Server settings, read from environment variables of the same name in upper case."""
+
+from typing import Annotated
+
+from flask import current_app
+from pydantic import AfterValidator, BeforeValidator, Field, SecretStr
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+MIN_SECRET_KEY_LENGTH = 32
+
+
+def split_comma_separated(value: object) -> object:
+    if isinstance(value, str):
+        return [item.strip() for item in value.split(",") if item.strip()]
+    return value
+
+
+CommaSeparated = BeforeValidator(split_comma_separated)
+BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+
+
+class EnvironmentSettings(BaseSettings):
+    """Base class of the settings below and of each adapter's own settings."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class Settings(EnvironmentSettings):
+    database_url: str
+    redis_url: str
+    redis_namespace: str = "courlis"
+    public_url: BaseUrl
+    file_store_url: str
+    trusted_proxy_count: int = Field(default=0, ge=0)
+
+    secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
+    # Fernet keys. The first encrypts; all of them decrypt.
+    encryption_keys: Annotated[list[SecretStr], NoDecode, CommaSeparated] = Field(min_length=1)
+
+    system_mail_sender: str
+    system_mail_host: str
+    system_mail_port: int = 587
+    system_mail_username: str | None = None
+    system_mail_password: SecretStr | None = None
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

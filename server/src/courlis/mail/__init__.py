@@ -1,0 +1,1 @@
+"""Storage, parsing and search of threads and messages."""

@@ -1,0 +1,183 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+from typing_extensions import TypedDict
+
+from courlis.auth.models import UserOwnedEntity
+from courlis.core.database import Base
+from courlis.mailboxes.models import Mailbox
+
+
+class Participant(TypedDict):
+    name: str
+    # Lower case.
+    address: str
+
+
+class FolderRole(StrEnum):
+    INBOX = "inbox"
+    SENT = "sent"
+    DRAFTS = "drafts"
+    ARCHIVE = "archive"
+    SPAM = "spam"
+    TRASH = "trash"
+
+
+class Sentiment(StrEnum):
+    POSITIVE = "positive"
+    NEUTRAL = "neutral"
+    NEGATIVE = "negative"
+
+
+class MessageKind(StrEnum):
+    HUMAN = "human"
+    NEWSLETTER = "newsletter"
+    # Mail from a program, such as a receipt from a no-reply address.
+    NOTIFICATION = "notification"
+    AUTO_REPLY = "auto_reply"
+    BOUNCE = "bounce"
+    DELAY = "delay"
+    READ_RECEIPT = "read_receipt"
+
+
+class SendState(StrEnum):
+    QUEUED = "queued"
+    SENDING = "sending"
+    SENT = "sent"
+    FAILED = "failed"
+
+
+class Folder(UserOwnedEntity):
+    __tablename__ = "folders"
+    __table_args__ = (UniqueConstraint("mailbox_id", "path"),)
+
+    mailbox_id: Mapped[UUID] = mapped_column(ForeignKey("mailboxes.id", ondelete="CASCADE"))
+    path: Mapped[str]
+    name: Mapped[str]
+    role: Mapped[FolderRole | None]
+    uid_validity: Mapped[int | None] = mapped_column(BigInteger)
+    uid_next: Mapped[int | None] = mapped_column(BigInteger)
+    highest_modseq: Mapped[int | None] = mapped_column(BigInteger)
+
+
+class Thread(UserOwnedEntity):
+    __tablename__ = "threads"
+    __table_args__ = (
+        CheckConstraint("intent_score BETWEEN 0 AND 100", name="intent_score_range"),
+        Index(None, "user_id", "last_message_at", "id"),
+    )
+
+    mailbox_id: Mapped[UUID] = mapped_column(
+        ForeignKey("mailboxes.id", ondelete="CASCADE"), index=True
+    )
+    subject: Mapped[str]
+
+    # Derived from the thread's messages by `refresh_threads`, so that a list reads one table.
+    last_message_at: Mapped[datetime]
+    snippet: Mapped[str] = mapped_column(default="")
+    # The people other than the user, the main correspondent first.
+    participants: Mapped[list[Participant]] = mapped_column(JSONB, default=list)
+    message_count: Mapped[int] = mapped_column(default=0)
+    unread: Mapped[bool] = mapped_column(default=False)
+    starred: Mapped[bool] = mapped_column(default=False)
+    has_attachments: Mapped[bool] = mapped_column(default=False)
+    is_newsletter: Mapped[bool] = mapped_column(default=False)
+    is_last_sent_by_user: Mapped[bool] = mapped_column(default=False)
+    folder_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    folder_roles: Mapped[list[str]] = mapped_column(default=list)
+
+    # Lists a thread that the user started with tracking in the inbox until it is archived.
+    is_kept_in_inbox: Mapped[bool] = mapped_column(default=False)
+    snoozed_until: Mapped[datetime | None]
+    intent_score: Mapped[int] = mapped_column(default=0)
+    sentiment: Mapped[Sentiment | None]
+
+    mailbox: Mapped[Mailbox] = relationship()
+
+
+class Message(UserOwnedEntity):
+    __tablename__ = "messages"
+    __table_args__ = (
+        UniqueConstraint("mailbox_id", "provider_id"),
+        Index(None, "thread_id", "sent_at"),
+        Index(None, "user_id", "search_vector", postgresql_using="gin"),
+    )
+
+    mailbox_id: Mapped[UUID] = mapped_column(ForeignKey("mailboxes.id", ondelete="CASCADE"))
+    thread_id: Mapped[UUID] = mapped_column(ForeignKey("threads.id", ondelete="CASCADE"))
+    # The message's identity in its mailbox, independent of folder and UID.
+    provider_id: Mapped[str]
+    # Message-ID values are stored without angle brackets.
+    message_id_header: Mapped[str | None]
+    # References followed by In-Reply-To, oldest first.
+    reference_ids: Mapped[list[str]] = mapped_column(default=list)
+
+    subject: Mapped[str]
+    from_address: Mapped[str]
+    from_name: Mapped[str] = mapped_column(default="")
+    to: Mapped[list[Participant]] = mapped_column(JSONB, default=list)
+    cc: Mapped[list[Participant]] = mapped_column(JSONB, default=list)
+    bcc: Mapped[list[Participant]] = mapped_column(JSONB, default=list)
+    reply_to: Mapped[list[Participant]] = mapped_column(JSONB, default=list)
+    sent_at: Mapped[datetime]
+    snippet: Mapped[str] = mapped_column(default="")
+    body_text: Mapped[str] = mapped_column(default="", deferred_group="body")
+    # As received. It is sanitised when it is read.
+    body_html: Mapped[str] = mapped_column(default="", deferred_group="body")
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, default="", deferred=True)
+
+    kind: Mapped[MessageKind] = mapped_column(default=MessageKind.HUMAN)
+    sent_by_user: Mapped[bool] = mapped_column(default=False)
+    unread: Mapped[bool] = mapped_column(default=False)
+    starred: Mapped[bool] = mapped_column(default=False)
+    tracked: Mapped[bool] = mapped_column(default=False)
+    encrypted: Mapped[bool] = mapped_column(default=False)
+    # None unless the message was written in Courlis.
+    send_state: Mapped[SendState | None]
+
+    thread: Mapped[Thread] = relationship()
+    attachments: Mapped[list["Attachment"]] = relationship(
+        back_populates="message",
+        order_by="Attachment.position",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+    )
+
+
+class MessageLocation(Base):
+    """Where the provider keeps a message. A message can be in several folders."""
+
+    __tablename__ = "message_locations"
+
+    folder_id: Mapped[UUID] = mapped_column(
+        ForeignKey("folders.id", ondelete="CASCADE"), primary_key=True
+    )
+    uid: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    message_id: Mapped[UUID] = mapped_column(
+        ForeignKey("messages.id", ondelete="CASCADE"), index=True
+    )
+
+
+class Attachment(UserOwnedEntity):
+    """A file of a message. Its bytes are at the provider (`part_number`) or in the file store."""
+
+    __tablename__ = "attachments"
+
+    message_id: Mapped[UUID] = mapped_column(
+        ForeignKey("messages.id", ondelete="CASCADE"), index=True
+    )
+    position: Mapped[int] = mapped_column(default=0)
+    name: Mapped[str]
+    content_type: Mapped[str]
+    size: Mapped[int]
+    content_id: Mapped[str | None]
+    is_inline: Mapped[bool] = mapped_column(default=False)
+    part_number: Mapped[str | None]
+    transfer_encoding: Mapped[str | None]
+    file_ref: Mapped[str | None]
+
+    message: Mapped[Message] = relationship(back_populates="attachments")

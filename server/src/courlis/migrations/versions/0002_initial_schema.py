@@ -1,0 +1,391 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "email_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("company", sa.Text(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "fr", name="locale", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "paid_plan",
+            sa.Enum(
+                "trial",
+                "solo",
+                "pro",
+                "business",
+                "expired",
+                name="plan",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("paid_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
+    )
+    op.create_index(
+        op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "mailboxes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "google", "microsoft", "imap", name="mailboxkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("signature", sa.Text(), nullable=False),
+        sa.Column("is_primary", sa.Boolean(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("imap_host", sa.Text(), nullable=False),
+        sa.Column("imap_port", sa.Integer(), nullable=False),
+        sa.Column(
+            "imap_tls",
+            sa.Enum("implicit", "starttls", name="tlsmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("imap_username", sa.Text(), nullable=False),
+        sa.Column("smtp_host", sa.Text(), nullable=False),
+        sa.Column("smtp_port", sa.Integer(), nullable=False),
+        sa.Column(
+            "smtp_tls",
+            sa.Enum("implicit", "starttls", name="tlsmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("smtp_username", sa.Text(), nullable=False),
+        sa.Column("secret", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "syncing",
+                "ok",
+                "auth_error",
+                "unreachable",
+                name="mailboxstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failing_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("synced_message_count", sa.Integer(), nullable=False),
+        sa.Column("total_message_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_mailboxes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mailboxes")),
+        sa.UniqueConstraint("user_id", "address", name=op.f("uq_mailboxes_user_id_address")),
+    )
+    op.create_index(op.f("ix_mailboxes_next_sync_at"), "mailboxes", ["next_sync_at"], unique=False)
+    op.create_index(op.f("ix_mailboxes_user_id"), "mailboxes", ["user_id"], unique=False)
+    op.create_table(
+        "folders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("mailbox_id", sa.Uuid(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "inbox",
+                "sent",
+                "drafts",
+                "archive",
+                "spam",
+                "trash",
+                name="folderrole",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("uid_validity", sa.BigInteger(), nullable=True),
+        sa.Column("uid_next", sa.BigInteger(), nullable=True),
+        sa.Column("highest_modseq", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mailbox_id"], ["mailboxes.id"], name=op.f("fk_folders_mailbox_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_folders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_folders")),
+        sa.UniqueConstraint("mailbox_id", "path", name=op.f("uq_folders_mailbox_id_path")),
+    )
+    op.create_index(op.f("ix_folders_user_id"), "folders", ["user_id"], unique=False)
+    op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_socket_connections_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
+    )
+    op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("mailbox_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("snippet", sa.Text(), nullable=False),
+        sa.Column("participants", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("unread", sa.Boolean(), nullable=False),
+        sa.Column("starred", sa.Boolean(), nullable=False),
+        sa.Column("has_attachments", sa.Boolean(), nullable=False),
+        sa.Column("is_newsletter", sa.Boolean(), nullable=False),
+        sa.Column("is_last_sent_by_user", sa.Boolean(), nullable=False),
+        sa.Column("folder_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("folder_roles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_kept_in_inbox", sa.Boolean(), nullable=False),
+        sa.Column("snoozed_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("intent_score", sa.Integer(), nullable=False),
+        sa.Column(
+            "sentiment",
+            sa.Enum(
+                "positive", "neutral", "negative", name="sentiment", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "intent_score BETWEEN 0 AND 100", name=op.f("ck_threads_intent_score_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["mailbox_id"], ["mailboxes.id"], name=op.f("fk_threads_mailbox_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_threads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+    )
+    op.create_index(op.f("ix_threads_mailbox_id"), "threads", ["mailbox_id"], unique=False)
+    op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_threads_user_id_last_message_at_id"),
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("mailbox_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Text(), nullable=False),
+        sa.Column("message_id_header", sa.Text(), nullable=True),
+        sa.Column("reference_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("from_address", sa.Text(), nullable=False),
+        sa.Column("from_name", sa.Text(), nullable=False),
+        sa.Column("to", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("cc", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("bcc", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reply_to", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("snippet", sa.Text(), nullable=False),
+        sa.Column("body_text", sa.Text(), nullable=False),
+        sa.Column("body_html", sa.Text(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "human",
+                "newsletter",
+                "notification",
+                "auto_reply",
+                "bounce",
+                "delay",
+                "read_receipt",
+                name="messagekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sent_by_user", sa.Boolean(), nullable=False),
+        sa.Column("unread", sa.Boolean(), nullable=False),
+        sa.Column("starred", sa.Boolean(), nullable=False),
+        sa.Column("tracked", sa.Boolean(), nullable=False),
+        sa.Column("encrypted", sa.Boolean(), nullable=False),
+        sa.Column(
+            "send_state",
+            sa.Enum(
+                "queued",
+                "sending",
+                "sent",
+                "failed",
+                name="sendstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mailbox_id"],
+            ["mailboxes.id"],
+            name=op.f("fk_messages_mailbox_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "mailbox_id", "provider_id", name=op.f("uq_messages_mailbox_id_provider_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_thread_id_sent_at"), "messages", ["thread_id", "sent_at"], unique=False
+    )
+    op.create_index(op.f("ix_messages_user_id"), "messages", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_user_id_search_vector"),
+        "messages",
+        ["user_id", "search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size", sa.Integer(), nullable=False),
+        sa.Column("content_id", sa.Text(), nullable=True),
+        sa.Column("is_inline", sa.Boolean(), nullable=False),
+        sa.Column("part_number", sa.Text(), nullable=True),
+        sa.Column("transfer_encoding", sa.Text(), nullable=True),
+        sa.Column("file_ref", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_attachments_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_attachments_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+    op.create_index(op.f("ix_attachments_user_id"), "attachments", ["user_id"], unique=False)
+    op.create_table(
+        "message_locations",
+        sa.Column("folder_id", sa.Uuid(), nullable=False),
+        sa.Column("uid", sa.BigInteger(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["folder_id"],
+            ["folders.id"],
+            name=op.f("fk_message_locations_folder_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_message_locations_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("folder_id", "uid", name=op.f("pk_message_locations")),
+    )
+    op.create_index(
+        op.f("ix_message_locations_message_id"), "message_locations", ["message_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_message_locations_message_id"), table_name="message_locations")
+    op.drop_table("message_locations")
+    op.drop_index(op.f("ix_attachments_user_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
+    op.drop_table("attachments")
+    op.drop_index(
+        op.f("ix_messages_user_id_search_vector"), table_name="messages", postgresql_using="gin"
+    )
+    op.drop_index(op.f("ix_messages_user_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_thread_id_sent_at"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_threads_user_id_last_message_at_id"), table_name="threads")
+    op.drop_index(op.f("ix_threads_user_id"), table_name="threads")
+    op.drop_index(op.f("ix_threads_mailbox_id"), table_name="threads")
+    op.drop_table("threads")
+    op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_folders_user_id"), table_name="folders")
+    op.drop_table("folders")
+    op.drop_index(op.f("ix_mailboxes_user_id"), table_name="mailboxes")
+    op.drop_index(op.f("ix_mailboxes_next_sync_at"), table_name="mailboxes")
+    op.drop_table("mailboxes")
+    op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
+    op.drop_table("device_sessions")
+    op.drop_table("users")
+    op.drop_table("email_codes")

@@ -1,0 +1,12 @@
+"""`app` is for gunicorn and the `flask` command; `celery` is for workers and the scheduler."""
+
+from courlis.adapters.network_policy import PublicNetworkPolicy
+from courlis.application.factory import create_app
+from courlis.core.settings import Settings
+from courlis.core.task_queue import celery
+from courlis.production.services import build_services
+
+__all__ = ["app", "celery"]
+
+settings = Settings()
+app = create_app(settings, build_services(settings, PublicNetworkPolicy()))

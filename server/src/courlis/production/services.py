@@ -1,0 +1,12 @@
+from courlis.adapters.system_mailer import SmtpSystemMailer
+from courlis.core.settings import Settings
+from courlis.service_interfaces.network_policy import NetworkPolicy
+from courlis.service_interfaces.services import Services
+
+
+def build_services(settings: Settings, network_policy: NetworkPolicy) -> Services:
+    """Build the real adapter of every capability that the environment configures."""
+    return Services(
+        network_policy=network_policy,
+        system_mailer=SmtpSystemMailer(settings, network_policy.get_tls_context()),
+    )

@@ -1,0 +1,22 @@
+from dataclasses import dataclass
+
+from flask import current_app
+
+from courlis.service_interfaces.network_policy import NetworkPolicy
+from courlis.service_interfaces.system_mailer import SystemMailer
+
+
+@dataclass(kw_only=True)
+class Services:
+    """The outside capabilities that an entry point hands to `create_app`.
+
+    An optional capability is None when the operator has not configured it.
+    """
+
+    network_policy: NetworkPolicy
+    system_mailer: SystemMailer
+
+
+def get_services() -> Services:
+    services: Services = current_app.extensions["services"]
+    return services

@@ -1,0 +1,35 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+
+from flask import current_app
+
+from courlis.core.database import db
+
+POLL_INTERVAL_SECONDS = 0.02
+
+
+def wait_until(get_value, timeout_seconds=20):
+    """Return the first truthy result of `get_value`."""
+    deadline = time.monotonic() + timeout_seconds
+    while not (value := get_value()):
+        assert time.monotonic() < deadline, f"The condition was false for {timeout_seconds} s"
+        time.sleep(POLL_INTERVAL_SECONDS)
+    return value
+
+
+def run_concurrently(functions):
+    """Start `functions` together, each in its own thread and session, and return their results."""
+    db.session.commit()
+    barrier = Barrier(len(functions))
+
+    def call_function(function, app_context):
+        with app_context:
+            barrier.wait()
+            return function()
+
+    app_contexts = [current_app.app_context() for _ in functions]
+    with ThreadPoolExecutor(len(functions)) as executor:
+        results = list(executor.map(call_function, functions, app_contexts))
+    db.session.expire_all()
+    return results
