@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, MIN_TOUCH_SIZE, radius, SCREEN_MARGIN, spacing } from '../tokens';
+import { Icon, type IconSource } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconSource;
+  /** Hidden when zero. */
+  count?: number;
+}
+
+export function Chip({ label, onPress, selected, icon, count = 0 }: ChipProps): ReactNode {
+  const color = selected ? 'primary' : 'textSecondary';
+  return (
+    <Touchable aria-selected={selected} onPress={() => onPress()} style={styles.touchTarget}>
+      <Row style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon source={icon} size={14} color={color} />}
+        <Text variant="caption" color={color} style={styles.label}>
+          {label}
+        </Text>
+        {count > 0 && (
+          <Text variant="figureSmall" color={selected ? 'primary' : 'textTertiary'}>
+            {count}
+          </Text>
+        )}
+      </Row>
+    </Touchable>
+  );
+}
+
+/** A full-width row of chips that scrolls when they overflow. */
+export function ChipBar({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 32,
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+  },
+  selected: { borderColor: colors.primaryBorder, backgroundColor: colors.primaryFill },
+  label: { flexShrink: 1 },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  barContent: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
+});
