@@ -1,0 +1,9 @@
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../../app.json';
+import { App } from '../../src/App';
+import { createBrowserServices } from './browserServices';
+
+const services = createBrowserServices(document.body.dataset.apiUrl ?? '');
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });

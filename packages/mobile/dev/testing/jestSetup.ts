@@ -1,0 +1,33 @@
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+import { hideSnackbar } from '@courlis/ui';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { queryClient } from '../../src/data/queryClient';
+import { resetUserStores } from '../../src/data/userStores';
+import { provideServices } from '../../src/runtime/services';
+import { createFakeServices } from './fakeServices';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// A finite gcTime leaves a timer that keeps Jest's process alive.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(() => provideServices(createFakeServices()));
+
+afterEach(async () => {
+  await cleanupAsync();
+  queryClient.clear();
+  hideSnackbar();
+  await resetUserStores();
+});

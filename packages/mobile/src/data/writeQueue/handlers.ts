@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { useIsOnline } from '../connectivity';
+import { startReplay } from './replay';
+import type { WriteHandler } from './store';
+
+const WRITE_HANDLERS: WriteHandler[] = [];
+
+export function useWriteQueueReplay(): void {
+  const isOnline = useIsOnline();
+  useEffect(() => (isOnline ? startReplay(WRITE_HANDLERS) : undefined), [isOnline]);
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useSessionStore } from '../runtime/sessionStore';
+import { authScreens } from './authScreens';
+import { SignedInEffects } from './SignedInEffects';
+import { Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+const signedInScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+  </>
+);
+
+export function RootNavigator(): ReactNode {
+  const isSignedIn = useSessionStore((state) => state.token !== null);
+  return (
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isSignedIn ? signedInScreens : authScreens}
+      </Stack.Navigator>
+      {isSignedIn && <SignedInEffects />}
+    </>
+  );
+}

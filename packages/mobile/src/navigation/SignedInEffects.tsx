@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useRealtimeConnection } from '../data/realtimeConnection';
+import { useSessionExpiry } from '../data/session';
+import { useProfileLanguage } from '../data/user';
+import { useWriteQueueReplay } from '../data/writeQueue/handlers';
+
+/** Runs the subscriptions that last as long as the user is signed in. */
+export function SignedInEffects(): ReactNode {
+  useSessionExpiry();
+  useProfileLanguage();
+  useRealtimeConnection();
+  useWriteQueueReplay();
+  return null;
+}

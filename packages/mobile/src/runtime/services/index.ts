@@ -1,0 +1,44 @@
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
+import type { ConnectivityService, DeviceService, HapticKind, KeyValueStorage } from './device';
+import type { FileService } from './files';
+import type { RealtimeListener } from './realtime';
+import type { DateTimePickerProps, PdfViewProps, WebViewProps } from './views';
+
+export type * from './device';
+export type * from './files';
+export type * from './realtime';
+export type * from './views';
+
+/** Every outside capability. An entry point hands it to `<App>`. */
+export interface Services {
+  apiUrl: string;
+  /** Defaults to the platform's HTTP transport. */
+  httpAdapter?: AxiosAdapter;
+  /** Opens a connection that reconnects by itself, and returns the function that closes it. */
+  connectRealtime(token: string, listener: RealtimeListener): () => void;
+  storage: KeyValueStorage;
+  secureStorage: KeyValueStorage;
+  connectivity: ConnectivityService;
+  device: DeviceService;
+  triggerHaptic(kind: HapticKind): void;
+  copyText(text: string): void;
+  shareText(text: string): Promise<void>;
+  files: FileService;
+  WebView: ComponentType<WebViewProps>;
+  PdfView: ComponentType<PdfViewProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+let providedServices: Services | undefined;
+
+export function provideServices(services: Services): void {
+  providedServices = services;
+}
+
+export function getServices(): Services {
+  if (!providedServices) {
+    throw new Error('getServices was called before <App> provided the services');
+  }
+  return providedServices;
+}

@@ -1,0 +1,112 @@
+import {
+  Button,
+  Column,
+  DotGrid,
+  fonts,
+  Icon,
+  Logo,
+  Row,
+  Screen,
+  ScrollContent,
+  spacing,
+  Text,
+} from '@courlis/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Mail from 'lucide-react-native/icons/mail';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { z } from 'zod';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { FormTextField } from '../../components/FormTextField';
+import { SendSignInCodeBody } from '../../data/api/generatedSchemas';
+import { useSendSignInCodeMutation } from '../../data/session';
+import type { RootScreenProps } from '../../navigation/routes';
+
+const COMPACT_SCREEN_HEIGHT = 700;
+
+const formSchema = z.object({ email: z.string().trim().pipe(SendSignInCodeBody.shape.email) });
+
+function Introduction(): ReactNode {
+  const { t } = useTranslation('auth');
+  const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
+  const variant = isCompact ? 'title' : 'display';
+  return (
+    <ScrollContent contentContainerStyle={styles.introduction}>
+      <DotGrid />
+      <Logo />
+      <Text role="heading" variant={variant} align="center" style={!isCompact && styles.headline}>
+        {t('welcome.headline')}
+        {'\n'}
+        <Text variant={variant} color="textAccent" style={styles.emphasis}>
+          {t('welcome.headlineEmphasis')}
+        </Text>
+      </Text>
+      {!isCompact && (
+        <Text color="textSecondary" align="center" style={styles.description}>
+          {t('welcome.description')}
+        </Text>
+      )}
+    </ScrollContent>
+  );
+}
+
+export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactNode {
+  const { t } = useTranslation('auth');
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: '' },
+  });
+  const sendCode = useSendSignInCodeMutation();
+  const submitForm = handleSubmit(({ email }) =>
+    sendCode.mutate(email, { onSuccess: () => navigation.navigate('SignInCode', { email }) }),
+  );
+
+  return (
+    <Screen>
+      <Introduction />
+      <Column gap="md" style={styles.form}>
+        <ErrorBanner error={sendCode.error} onRetry={submitForm} />
+        <FormTextField
+          control={control}
+          name="email"
+          label={t('welcome.emailLabel')}
+          hideLabel
+          icon={Mail}
+          placeholder={t('welcome.emailPlaceholder')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={submitForm}
+        />
+        <Button
+          label={t('welcome.sendCode')}
+          variant="primary"
+          size="large"
+          loading={sendCode.isPending}
+          onPress={submitForm}
+        />
+        <Row gap="xs" justify="center" style={styles.trial}>
+          <Icon source={ShieldCheck} size={14} color="primary" />
+          <Text variant="caption" color="textTertiary" style={styles.trialText}>
+            {t('welcome.trial')}
+          </Text>
+        </Row>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', justifyContent: 'center' },
+  headline: { marginTop: spacing.xl },
+  emphasis: { fontFamily: fonts.displayItalic },
+  description: { maxWidth: 270 },
+  form: { paddingHorizontal: spacing.xl },
+  trial: { paddingVertical: spacing.sm },
+  trialText: { flexShrink: 1 },
+});

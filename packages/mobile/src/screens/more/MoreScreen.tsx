@@ -1,0 +1,19 @@
+import { Header, ListGroup, Screen, ScrollContent } from '@courlis/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { SignOutRow } from './SignOutRow';
+
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen isTab header={<Header title={t('tabs.more')} />}>
+      <OfflineBanner />
+      <ScrollContent>
+        <ListGroup>
+          <SignOutRow />
+        </ListGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
