@@ -1,0 +1,71 @@
+import type { Locator, Page } from '@playwright/test';
+import { type Account, callApi } from './api';
+
+/** The app in the browser preview. Its locators skip the screens that others cover. */
+export class AppPage {
+  constructor(
+    readonly page: Page,
+    readonly language: string,
+  ) {}
+
+  /** Opens the deep link `path`, signed in as `account`. */
+  async open(account: Account, path = '/') {
+    await callApi(account, 'PATCH /user', { locale: this.language });
+    await this.page.goto('/status');
+    await this.page.evaluate(({ token, userId, deviceId }) => {
+      localStorage.clear();
+      localStorage.setItem('secure:sessionToken', token);
+      localStorage.setItem('storage:userId', userId);
+      localStorage.setItem('deviceId', deviceId);
+    }, account);
+    await this.page.goto(path);
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getField(name: string): Locator {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  /** Makes the API unreachable and reports it to the app, while the page itself can still reload. */
+  async setOffline(isOffline: boolean) {
+    if (isOffline) {
+      await this.page.route('**/api/v1/**', (route) => route.abort('internetdisconnected'));
+    } else {
+      await this.page.unroute('**/api/v1/**');
+    }
+    await this.page.evaluate((value) => {
+      sessionStorage.setItem('isOffline', String(value));
+      window.dispatchEvent(new Event(value ? 'offline' : 'online'));
+    }, isOffline);
+  }
+
+  /** Leaves requests whose URL matches `pattern` pending, to show a loading state. */
+  async stallRequests(pattern: RegExp) {
+    await this.page.route(pattern, () => undefined);
+  }
+
+  /** Answers requests whose URL matches `pattern` with an API error. */
+  async failRequests(pattern: RegExp, status = 500, code = 'internal_error') {
+    await this.page.route(pattern, (route) =>
+      route.fulfill({ status, json: { code, message: code, details: {} } }),
+    );
+  }
+
+  /** Saves `screenshots/<language>/<name>.png` once `readyLocator` is visible. */
+  async capture(name: string, readyLocator: Locator) {
+    await readyLocator.first().waitFor();
+    await this.page.mouse.move(0, 0);
+    await this.page.evaluate(() => document.fonts.ready);
+    await this.page.screenshot({
+      path: `screenshots/${this.language}/${name}.png`,
+      animations: 'disabled',
+    });
+  }
+}
