@@ -1,3 +1,4 @@
+from courlis.adapters.smtp import SmtplibConnector
 from courlis.adapters.system_mailer import SmtpSystemMailer
 from courlis.core.settings import Settings
 from courlis.service_interfaces.network_policy import NetworkPolicy
@@ -9,4 +10,5 @@ def build_services(settings: Settings, network_policy: NetworkPolicy) -> Service
     return Services(
         network_policy=network_policy,
         system_mailer=SmtpSystemMailer(settings, network_policy.get_tls_context()),
+        smtp_connector=SmtplibConnector(network_policy),
     )

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from courlis.service_interfaces.mail_submission import SmtpConnector
 from courlis.service_interfaces.network_policy import NetworkPolicy
 from courlis.service_interfaces.system_mailer import SystemMailer
 
@@ -15,6 +16,7 @@ class Services:
 
     network_policy: NetworkPolicy
     system_mailer: SystemMailer
+    smtp_connector: SmtpConnector
 
 
 def get_services() -> Services:
