@@ -1,0 +1,169 @@
+"""Full-text search of messages, ignoring case and accents.
+
+Words are split and folded here rather than by PostgreSQL's parser, so that indexing, querying and
+highlighting share one definition of a word.
+"""
+
+import re
+import unicodedata
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from datetime import datetime
+from operator import add
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, cast, select
+from sqlalchemy.dialects.postgresql import TSQUERY
+
+from courlis.core.pagination import PageQuery, fetch_page
+from courlis.mail.models import Message, Thread
+
+# Keeps a vector below PostgreSQL's limit of 1 MB.
+MAX_INDEXED_CHARACTERS = 150_000
+MAX_FIELD_WORD_COUNT = 300
+MAX_POSITION = 16_383
+RECENT_THREAD_COUNT = 300
+THREAD_SORT_COLUMNS = (Thread.last_message_at, Thread.id)
+
+# Chinese and Japanese have no spaces, so each of their characters is a word.
+CJK_RANGES = r"\u3040-\u30ff\u3400-\u9fff"
+WORD_PATTERN = re.compile(rf"[^\W_{CJK_RANGES}]{{1,64}}|[{CJK_RANGES}]")
+DIACRITIC_PATTERN = re.compile(r"[\u0300-\u036f\u064b-\u0655\u3099\u309a]")
+# Unicode defines no decomposition for these letters.
+LETTER_REPLACEMENTS = {"œ": "oe", "æ": "ae", "ø": "o", "ł": "l", "đ": "d", "ı": "i"}
+POSITION_SUFFIXES = [f":{position}" for position in range(1, MAX_POSITION + 1)]
+
+TERM_PATTERN = re.compile(
+    r'(?:(?P<field>from|to|subject):\s*)?(?:["“«](?P<phrase>[^"”»]*)["”»]?|(?P<text>\S*))',
+    re.IGNORECASE,
+)
+FLAG_COLUMNS = {
+    "has:attachment": Thread.has_attachments,
+    "is:unread": Thread.unread,
+    "is:starred": Thread.starred,
+}
+
+
+@dataclass
+class SearchQuery:
+    # Conditions in tsquery syntax that one message must all satisfy.
+    clauses: list[str] = field(default_factory=list)
+    # Keys of FLAG_COLUMNS.
+    flags: list[str] = field(default_factory=list)
+    words: list[str] = field(default_factory=list)
+
+
+def fold_text(text: str) -> str:
+    """Return `text` in lower case and without accents."""
+    if text.isascii():
+        return text.lower()
+    folded_text = DIACRITIC_PATTERN.sub("", unicodedata.normalize("NFKD", text).casefold())
+    for letter, replacement in LETTER_REPLACEMENTS.items():
+        folded_text = folded_text.replace(letter, replacement)
+    return folded_text
+
+
+def split_words(text: str) -> list[str]:
+    # Folding can lengthen the text, so the limit applies on both sides of it.
+    return WORD_PATTERN.findall(fold_text(text[:MAX_INDEXED_CHARACTERS])[:MAX_INDEXED_CHARACTERS])
+
+
+def build_field_lexemes(field_name: str, words: list[str]) -> list[str]:
+    """Return the lexemes that an operator such as `from:` matches. No word has an underscore."""
+    return [f"_{field_name}_{word}" for word in words[:MAX_FIELD_WORD_COUNT]]
+
+
+def build_search_vector(
+    subject: str,
+    sender: str,
+    recipients: Iterable[str],
+    body_text: str,
+    attachment_names: Iterable[str],
+) -> str:
+    """Return the value of `Message.search_vector` in tsvector syntax.
+
+    `sender` and each item of `recipients` hold a display name and an address, in any format.
+    """
+    recipient_text = " ".join(recipients)
+    lexemes = [
+        *build_field_lexemes("from", split_words(sender)),
+        *build_field_lexemes("to", split_words(recipient_text)),
+        *build_field_lexemes("subject", split_words(subject)),
+        *split_words(" ".join([subject, sender, recipient_text, *attachment_names, body_text])),
+    ]
+    return " ".join([*map(add, lexemes, POSITION_SUFFIXES), *set(lexemes[MAX_POSITION:])])
+
+
+def parse_search_query(query_text: str) -> SearchQuery:
+    """Parse words (matched as prefixes), quoted phrases and operators."""
+    query = SearchQuery()
+    for term in TERM_PATTERN.finditer(query_text):
+        words = split_words(term["phrase"] or term["text"] or "")
+        if term[0].lower() in FLAG_COLUMNS:
+            query.flags.append(term[0].lower())
+        elif words:
+            lexemes = build_field_lexemes(term["field"].lower(), words) if term["field"] else words
+            query.clauses.append(" <-> ".join(lexemes) + (":*" if term["text"] else ""))
+            query.words.extend(words)
+    return query
+
+
+def build_match_condition(query: SearchQuery) -> ColumnElement[bool]:
+    return Message.search_vector.bool_op("@@")(cast(" & ".join(query.clauses), TSQUERY))
+
+
+def select_matching_message_id(query: SearchQuery) -> Select[UUID]:
+    """Select the newest matching message of the enclosing statement's thread."""
+    # IS TRUE hides the condition from the GIN index, which would be scanned once for each thread.
+    return (
+        select(Message.id)
+        .where(Message.thread_id == Thread.id, build_match_condition(query).is_(True))
+        .order_by(Message.sent_at.desc())
+        .limit(1)
+        .correlate(Thread)
+    )
+
+
+def search_threads(
+    user_id: UUID,
+    query: SearchQuery,
+    page: PageQuery,
+    conditions: Iterable[ColumnElement[bool]] = (),
+) -> tuple[list[Thread], str | None]:
+    """Return one page of matching threads, newest first, and the next cursor.
+
+    A common word fills the page from the newest threads; only a rarer one needs the GIN index.
+    """
+    flag_columns = [FLAG_COLUMNS[flag] for flag in query.flags]
+    statement = select(Thread).where(Thread.user_id == user_id, *conditions, *flag_columns)
+    if not query.clauses:
+        return fetch_page(statement, page, THREAD_SORT_COLUMNS) if query.flags else ([], None)
+
+    recent_statement = statement.where(
+        Thread.last_message_at >= select_recent_boundary(user_id).scalar_subquery(),
+        select_matching_message_id(query).scalar_subquery().is_not(None),
+    )
+    threads, next_cursor = fetch_page(recent_statement, page, THREAD_SORT_COLUMNS)
+    if next_cursor:
+        return threads, next_cursor
+
+    matches = (
+        select(Message.thread_id)
+        .where(Message.user_id == user_id, build_match_condition(query))
+        .cte("matches")
+        .prefix_with("MATERIALIZED")
+    )
+    indexed_statement = statement.where(Thread.id.in_(select(matches.c.thread_id)))
+    return fetch_page(indexed_statement, page, THREAD_SORT_COLUMNS)
+
+
+def select_recent_boundary(user_id: UUID) -> Select[datetime]:
+    """Select the time at which the user's recent threads end. A small account has no such row."""
+    return (
+        select(Thread.last_message_at)
+        .where(Thread.user_id == user_id)
+        .order_by(Thread.last_message_at.desc())
+        .offset(RECENT_THREAD_COUNT)
+        .limit(1)
+        .correlate(None)
+    )
