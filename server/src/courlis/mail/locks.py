@@ -1,0 +1,30 @@
+"""PostgreSQL advisory locks on a mailbox. They end with their transaction or their process."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+
+from courlis.core.database import db
+
+
+def build_lock_key(name: str, mailbox_id: UUID) -> ColumnElement[int]:
+    return func.hashtextextended(f"{name}:{mailbox_id}", 0)
+
+
+def lock_mail_storage(mailbox_id: UUID) -> None:
+    """Serialise changes to the mailbox's folders, threads and flags until the next commit."""
+    lock_statement = select(func.pg_advisory_xact_lock(build_lock_key("storage", mailbox_id)))
+    # The connection bypasses autoflush, which would take row locks before this lock.
+    db.session.connection().execute(lock_statement)
+
+
+@contextmanager
+def hold_mailbox_lock(name: str, mailbox_id: UUID, *, blocking: bool) -> Iterator[bool]:
+    """Hold the lock `name` across the session's commits, and yield whether it was acquired."""
+    key = build_lock_key(name, mailbox_id)
+    with db.engine.begin() as connection:
+        if blocking:
+            connection.execute(select(func.pg_advisory_xact_lock(key)))
+        yield blocking or bool(connection.scalar(select(func.pg_try_advisory_xact_lock(key))))
