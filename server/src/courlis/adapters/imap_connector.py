@@ -45,7 +45,9 @@ class PinnedClient(IMAPClient):
     def __init__(self, transport: PinnedTransport) -> None:
         self.transport = transport
         uses_tls = transport.tls_mode == TlsMode.IMPLICIT
-        super().__init__(transport.host, transport.port, ssl=uses_tls, timeout=LOGIN_TIMEOUT_SECONDS)
+        super().__init__(
+            transport.host, transport.port, ssl=uses_tls, timeout=LOGIN_TIMEOUT_SECONDS
+        )
         self.normalise_times = False
         # IMAPClient enables imaplib's trace, which formats credentials and mail for the log.
         transport.debug = 0

@@ -8,7 +8,12 @@ from imapclient import IMAPClient
 from imapclient.exceptions import IMAPClientError
 
 from courlis.adapters.imap_errors import convert_imap_errors
-from courlis.adapters.imap_responses import parse_flags, parse_folder, parse_overview, parse_sections
+from courlis.adapters.imap_responses import (
+    parse_flags,
+    parse_folder,
+    parse_overview,
+    parse_sections,
+)
 from courlis.service_interfaces.imap import (
     FolderStatus,
     ImapFlag,

@@ -2,13 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
+from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 from typing_extensions import TypedDict
 
 from courlis.auth.models import UserOwnedEntity
 from courlis.core.database import Base
+from courlis.mail.subjects import build_subject_key
 from courlis.mailboxes.models import Mailbox
 
 
@@ -51,6 +53,18 @@ class SendState(StrEnum):
     FAILED = "failed"
 
 
+class OperationKind(StrEnum):
+    # The value of a flag operation is the name of the Message attribute that it writes.
+    UNREAD = "unread"
+    STARRED = "starred"
+    MOVE = "move"
+
+
+def build_default_subject_key(context: DefaultExecutionContext) -> str:
+    parameters = context.current_parameters or {}
+    return build_subject_key(parameters["subject"])
+
+
 class Folder(UserOwnedEntity):
     __tablename__ = "folders"
     __table_args__ = (UniqueConstraint("mailbox_id", "path"),)
@@ -59,9 +73,17 @@ class Folder(UserOwnedEntity):
     path: Mapped[str]
     name: Mapped[str]
     role: Mapped[FolderRole | None]
+    # Set on a Gmail label. Its messages are read from All Mail, so it has no UIDs.
+    label: Mapped[str | None]
+    is_pending_creation: Mapped[bool] = mapped_column(default=False)
+
+    # The provider's state at the last sync.
     uid_validity: Mapped[int | None] = mapped_column(BigInteger)
     uid_next: Mapped[int | None] = mapped_column(BigInteger)
     highest_modseq: Mapped[int | None] = mapped_column(BigInteger)
+    message_count: Mapped[int] = mapped_column(default=0)
+    # Set when a change may have concerned a message that was still being downloaded.
+    needs_full_scan: Mapped[bool] = mapped_column(default=False)
 
 
 class Thread(UserOwnedEntity):
@@ -104,6 +126,10 @@ class Message(UserOwnedEntity):
     __table_args__ = (
         UniqueConstraint("mailbox_id", "provider_id"),
         Index(None, "thread_id", "sent_at"),
+        Index(None, "mailbox_id", "subject_key", "sent_at"),
+        Index("ix_messages_sent", "mailbox_id", "sent_at", postgresql_where=text("sent_by_user")),
+        Index("ix_messages_expunged", "mailbox_id", postgresql_where=text("is_expunged")),
+        Index("ix_messages_unlinked", "mailbox_id", postgresql_where=text("is_unlinked_reply")),
         Index(None, "user_id", "search_vector", postgresql_using="gin"),
     )
 
@@ -113,8 +139,13 @@ class Message(UserOwnedEntity):
     provider_id: Mapped[str]
     # Message-ID values are stored without angle brackets.
     message_id_header: Mapped[str | None]
+    # The Message-ID that the provider substituted when it sent the message.
+    rewritten_message_id: Mapped[str | None]
     # References followed by In-Reply-To, oldest first.
     reference_ids: Mapped[list[str]] = mapped_column(default=list)
+    subject_key: Mapped[str] = mapped_column(default=build_default_subject_key)
+    # A reply with no reply headers, whose original has not been found yet.
+    is_unlinked_reply: Mapped[bool] = mapped_column(default=False)
 
     subject: Mapped[str]
     from_address: Mapped[str]
@@ -131,6 +162,18 @@ class Message(UserOwnedEntity):
     search_vector: Mapped[str] = mapped_column(TSVECTOR, default="", deferred=True)
 
     kind: Mapped[MessageKind] = mapped_column(default=MessageKind.HUMAN)
+    # The values of the List-Unsubscribe and List-Unsubscribe-Post headers.
+    list_unsubscribe: Mapped[str | None]
+    list_unsubscribe_post: Mapped[str | None]
+    # The addresses that a bounce or a delay warning is about.
+    failed_recipients: Mapped[list[str]] = mapped_column(default=list)
+    # False for a bounce whose cause is transient, such as a full mailbox.
+    is_permanent_failure: Mapped[bool] = mapped_column(default=False)
+
+    # A draft that another mail client saved at the provider.
+    is_draft: Mapped[bool] = mapped_column(default=False)
+    # The message had a location and has none now: it was deleted, or a move is being synced.
+    is_expunged: Mapped[bool] = mapped_column(default=False)
     sent_by_user: Mapped[bool] = mapped_column(default=False)
     unread: Mapped[bool] = mapped_column(default=False)
     starred: Mapped[bool] = mapped_column(default=False)
@@ -160,6 +203,40 @@ class MessageLocation(Base):
     message_id: Mapped[UUID] = mapped_column(
         ForeignKey("messages.id", ondelete="CASCADE"), index=True
     )
+    unread: Mapped[bool] = mapped_column(default=False)
+    starred: Mapped[bool] = mapped_column(default=False)
+    is_deleted: Mapped[bool] = mapped_column(default=False)
+    # On Gmail, the folders that list this copy in place of `folder_id`.
+    label_folder_ids: Mapped[list[UUID]] = mapped_column(default=list)
+
+
+class ThreadReference(Base):
+    """The thread of every Message-ID that a synced message has or cites."""
+
+    __tablename__ = "thread_references"
+
+    mailbox_id: Mapped[UUID] = mapped_column(
+        ForeignKey("mailboxes.id", ondelete="CASCADE"), primary_key=True
+    )
+    message_id_header: Mapped[str] = mapped_column(primary_key=True)
+    thread_id: Mapped[UUID] = mapped_column(
+        ForeignKey("threads.id", ondelete="CASCADE"), index=True
+    )
+
+
+class PendingOperation(UserOwnedEntity):
+    """A local change that sync has not written to the provider yet."""
+
+    __tablename__ = "pending_operations"
+    __table_args__ = (UniqueConstraint("message_id", "kind"),)
+
+    mailbox_id: Mapped[UUID] = mapped_column(
+        ForeignKey("mailboxes.id", ondelete="CASCADE"), index=True
+    )
+    message_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id", ondelete="CASCADE"))
+    kind: Mapped[OperationKind]
+    # For a move, every folder that must hold the message afterwards.
+    folder_ids: Mapped[list[UUID]] = mapped_column(default=list)
 
 
 class Attachment(UserOwnedEntity):
@@ -171,6 +248,7 @@ class Attachment(UserOwnedEntity):
         ForeignKey("messages.id", ondelete="CASCADE"), index=True
     )
     position: Mapped[int] = mapped_column(default=0)
+    # Empty if the sender gave the part no name.
     name: Mapped[str]
     content_type: Mapped[str]
     size: Mapped[int]

@@ -39,8 +39,12 @@ def build_element(tag: str, style: str, parent: Element) -> Element:
     }
     return Element(
         tag=tag,
-        is_hidden=parent.is_hidden or tag in INVISIBLE_TAGS or bool(HIDDEN_STYLE_PATTERN.search(style)),
-        has_unreadable_font=bool(font_size["unreadable"]) if font_size else parent.has_unreadable_font,
+        is_hidden=parent.is_hidden
+        or tag in INVISIBLE_TAGS
+        or bool(HIDDEN_STYLE_PATTERN.search(style)),
+        has_unreadable_font=bool(font_size["unreadable"])
+        if font_size
+        else parent.has_unreadable_font,
         color=colors.get("color", parent.color),
         background=colors.get("background", parent.background),
     )

@@ -40,7 +40,9 @@ def record_operations(threads: Sequence[Thread], operations: list[dict[str, obje
         # The new id keeps a running sync from deleting the operation as already written.
         replacement = {"id": statement.excluded.id, "folder_ids": statement.excluded.folder_ids}
         db.session.execute(
-            statement.on_conflict_do_update(index_elements=["message_id", "kind"], set_=replacement),
+            statement.on_conflict_do_update(
+                index_elements=["message_id", "kind"], set_=replacement
+            ),
             operations,
         )
         for mailbox in {thread.mailbox for thread in threads}:

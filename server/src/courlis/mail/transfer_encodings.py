@@ -56,4 +56,6 @@ def decode_chunks(chunks: Iterable[bytes], transfer_encoding: str | None) -> Ite
 
 
 def estimate_decoded_size(encoded_size: int, transfer_encoding: str) -> int:
-    return round(encoded_size * BASE64_SIZE_RATIO) if transfer_encoding == "base64" else encoded_size
+    return (
+        round(encoded_size * BASE64_SIZE_RATIO) if transfer_encoding == "base64" else encoded_size
+    )

@@ -1,3 +1,4 @@
+from courlis.adapters.imap_connector import ImapClientConnector
 from courlis.adapters.smtp import SmtplibConnector
 from courlis.adapters.system_mailer import SmtpSystemMailer
 from courlis.core.settings import Settings
@@ -10,5 +11,6 @@ def build_services(settings: Settings, network_policy: NetworkPolicy) -> Service
     return Services(
         network_policy=network_policy,
         system_mailer=SmtpSystemMailer(settings, network_policy.get_tls_context()),
+        imap_connector=ImapClientConnector(network_policy),
         smtp_connector=SmtplibConnector(network_policy),
     )

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from courlis.service_interfaces.imap import ImapConnector
 from courlis.service_interfaces.mail_submission import SmtpConnector
 from courlis.service_interfaces.network_policy import NetworkPolicy
 from courlis.service_interfaces.system_mailer import SystemMailer
@@ -16,6 +17,7 @@ class Services:
 
     network_policy: NetworkPolicy
     system_mailer: SystemMailer
+    imap_connector: ImapConnector
     smtp_connector: SmtpConnector
 
 

@@ -150,9 +150,13 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("is_pending_creation", sa.Boolean(), nullable=False),
         sa.Column("uid_validity", sa.BigInteger(), nullable=True),
         sa.Column("uid_next", sa.BigInteger(), nullable=True),
         sa.Column("highest_modseq", sa.BigInteger(), nullable=True),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("needs_full_scan", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["mailbox_id"], ["mailboxes.id"], name=op.f("fk_folders_mailbox_id"), ondelete="CASCADE"
@@ -234,7 +238,10 @@ def upgrade() -> None:
         sa.Column("thread_id", sa.Uuid(), nullable=False),
         sa.Column("provider_id", sa.Text(), nullable=False),
         sa.Column("message_id_header", sa.Text(), nullable=True),
+        sa.Column("rewritten_message_id", sa.Text(), nullable=True),
         sa.Column("reference_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("subject_key", sa.Text(), nullable=False),
+        sa.Column("is_unlinked_reply", sa.Boolean(), nullable=False),
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("from_address", sa.Text(), nullable=False),
         sa.Column("from_name", sa.Text(), nullable=False),
@@ -263,6 +270,12 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("list_unsubscribe", sa.Text(), nullable=True),
+        sa.Column("list_unsubscribe_post", sa.Text(), nullable=True),
+        sa.Column("failed_recipients", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_permanent_failure", sa.Boolean(), nullable=False),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("is_expunged", sa.Boolean(), nullable=False),
         sa.Column("sent_by_user", sa.Boolean(), nullable=False),
         sa.Column("unread", sa.Boolean(), nullable=False),
         sa.Column("starred", sa.Boolean(), nullable=False),
@@ -300,7 +313,34 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_messages_expunged",
+        "messages",
+        ["mailbox_id"],
+        unique=False,
+        postgresql_where=sa.text("is_expunged"),
+    )
+    op.create_index(
+        op.f("ix_messages_mailbox_id_subject_key_sent_at"),
+        "messages",
+        ["mailbox_id", "subject_key", "sent_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_messages_sent",
+        "messages",
+        ["mailbox_id", "sent_at"],
+        unique=False,
+        postgresql_where=sa.text("sent_by_user"),
+    )
+    op.create_index(
         op.f("ix_messages_thread_id_sent_at"), "messages", ["thread_id", "sent_at"], unique=False
+    )
+    op.create_index(
+        "ix_messages_unlinked",
+        "messages",
+        ["mailbox_id"],
+        unique=False,
+        postgresql_where=sa.text("is_unlinked_reply"),
     )
     op.create_index(op.f("ix_messages_user_id"), "messages", ["user_id"], unique=False)
     op.create_index(
@@ -309,6 +349,30 @@ def upgrade() -> None:
         ["user_id", "search_vector"],
         unique=False,
         postgresql_using="gin",
+    )
+    op.create_table(
+        "thread_references",
+        sa.Column("mailbox_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id_header", sa.Text(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mailbox_id"],
+            ["mailboxes.id"],
+            name=op.f("fk_thread_references_mailbox_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_thread_references_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "mailbox_id", "message_id_header", name=op.f("pk_thread_references")
+        ),
+    )
+    op.create_index(
+        op.f("ix_thread_references_thread_id"), "thread_references", ["thread_id"], unique=False
     )
     op.create_table(
         "attachments",
@@ -343,6 +407,10 @@ def upgrade() -> None:
         sa.Column("folder_id", sa.Uuid(), nullable=False),
         sa.Column("uid", sa.BigInteger(), nullable=False),
         sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("unread", sa.Boolean(), nullable=False),
+        sa.Column("starred", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("label_folder_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.ForeignKeyConstraint(
             ["folder_id"],
             ["folders.id"],
@@ -360,19 +428,78 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_message_locations_message_id"), "message_locations", ["message_id"], unique=False
     )
+    op.create_table(
+        "pending_operations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("mailbox_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "unread", "starred", "move", name="operationkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("folder_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mailbox_id"],
+            ["mailboxes.id"],
+            name=op.f("fk_pending_operations_mailbox_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_pending_operations_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_pending_operations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_operations")),
+        sa.UniqueConstraint(
+            "message_id", "kind", name=op.f("uq_pending_operations_message_id_kind")
+        ),
+    )
+    op.create_index(
+        op.f("ix_pending_operations_mailbox_id"), "pending_operations", ["mailbox_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_pending_operations_user_id"), "pending_operations", ["user_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_pending_operations_user_id"), table_name="pending_operations")
+    op.drop_index(op.f("ix_pending_operations_mailbox_id"), table_name="pending_operations")
+    op.drop_table("pending_operations")
     op.drop_index(op.f("ix_message_locations_message_id"), table_name="message_locations")
     op.drop_table("message_locations")
     op.drop_index(op.f("ix_attachments_user_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_table("attachments")
+    op.drop_index(op.f("ix_thread_references_thread_id"), table_name="thread_references")
+    op.drop_table("thread_references")
     op.drop_index(
         op.f("ix_messages_user_id_search_vector"), table_name="messages", postgresql_using="gin"
     )
     op.drop_index(op.f("ix_messages_user_id"), table_name="messages")
+    op.drop_index(
+        "ix_messages_unlinked", table_name="messages", postgresql_where=sa.text("is_unlinked_reply")
+    )
     op.drop_index(op.f("ix_messages_thread_id_sent_at"), table_name="messages")
+    op.drop_index(
+        "ix_messages_sent", table_name="messages", postgresql_where=sa.text("sent_by_user")
+    )
+    op.drop_index(op.f("ix_messages_mailbox_id_subject_key_sent_at"), table_name="messages")
+    op.drop_index(
+        "ix_messages_expunged", table_name="messages", postgresql_where=sa.text("is_expunged")
+    )
     op.drop_table("messages")
     op.drop_index(op.f("ix_threads_user_id_last_message_at_id"), table_name="threads")
     op.drop_index(op.f("ix_threads_user_id"), table_name="threads")

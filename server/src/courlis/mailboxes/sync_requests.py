@@ -1,0 +1,10 @@
+from courlis.core.clock import get_current_time
+from courlis.core.task_queue import enqueue_after_commit
+from courlis.mailboxes.models import Mailbox, MailboxStatus
+
+
+def request_sync(mailbox: Mailbox) -> None:
+    """Sync `mailbox` after the commit. A refused password is not retried, to avoid a lockout."""
+    if mailbox.status != MailboxStatus.AUTH_ERROR:
+        mailbox.next_sync_at = get_current_time()
+        enqueue_after_commit("sync.sync_mailbox", mailbox.id)
