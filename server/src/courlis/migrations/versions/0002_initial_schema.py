@@ -222,7 +222,94 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
     )
+    op.create_index(
+        "ix_threads_archive",
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "(folder_roles && '{archive}') AND NOT ((folder_roles && '{inbox}') OR is_kept_in_inbox)"
+        ),
+    )
+    op.create_index(
+        "ix_threads_hot",
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("intent_score >= 70"),
+    )
+    op.create_index(
+        "ix_threads_inbox",
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND NOT is_newsletter"
+        ),
+    )
+    op.create_index(
+        "ix_threads_inbox_unread",
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND NOT is_newsletter AND unread"
+        ),
+    )
     op.create_index(op.f("ix_threads_mailbox_id"), "threads", ["mailbox_id"], unique=False)
+    op.create_index(
+        "ix_threads_newsletters",
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND is_newsletter"
+        ),
+    )
+    op.create_index(
+        "ix_threads_sent",
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("folder_roles && '{sent}'"),
+    )
+    op.create_index(
+        "ix_threads_snoozed",
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("snoozed_until IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_threads_spam",
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("folder_roles && '{spam}'"),
+    )
+    op.create_index(
+        "ix_threads_starred",
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "((folder_roles && '{inbox}') OR is_kept_in_inbox OR NOT (folder_roles && '{spam,trash}')) AND starred"
+        ),
+    )
+    op.create_index(
+        "ix_threads_trash",
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("folder_roles && '{trash}'"),
+    )
+    op.create_index(
+        "ix_threads_unread",
+        "threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where="unread",
+    )
     op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
     op.create_index(
         op.f("ix_threads_user_id_last_message_at_id"),
@@ -503,7 +590,66 @@ def downgrade() -> None:
     op.drop_table("messages")
     op.drop_index(op.f("ix_threads_user_id_last_message_at_id"), table_name="threads")
     op.drop_index(op.f("ix_threads_user_id"), table_name="threads")
+    op.drop_index("ix_threads_unread", table_name="threads", postgresql_where="unread")
+    op.drop_index(
+        "ix_threads_trash",
+        table_name="threads",
+        postgresql_where=sa.text("folder_roles && '{trash}'"),
+    )
+    op.drop_index(
+        "ix_threads_starred",
+        table_name="threads",
+        postgresql_where=sa.text(
+            "((folder_roles && '{inbox}') OR is_kept_in_inbox OR NOT (folder_roles && '{spam,trash}')) AND starred"
+        ),
+    )
+    op.drop_index(
+        "ix_threads_spam",
+        table_name="threads",
+        postgresql_where=sa.text("folder_roles && '{spam}'"),
+    )
+    op.drop_index(
+        "ix_threads_snoozed",
+        table_name="threads",
+        postgresql_where=sa.text("snoozed_until IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_threads_sent",
+        table_name="threads",
+        postgresql_where=sa.text("folder_roles && '{sent}'"),
+    )
+    op.drop_index(
+        "ix_threads_newsletters",
+        table_name="threads",
+        postgresql_where=sa.text(
+            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND is_newsletter"
+        ),
+    )
     op.drop_index(op.f("ix_threads_mailbox_id"), table_name="threads")
+    op.drop_index(
+        "ix_threads_inbox_unread",
+        table_name="threads",
+        postgresql_where=sa.text(
+            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND NOT is_newsletter AND unread"
+        ),
+    )
+    op.drop_index(
+        "ix_threads_inbox",
+        table_name="threads",
+        postgresql_where=sa.text(
+            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND NOT is_newsletter"
+        ),
+    )
+    op.drop_index(
+        "ix_threads_hot", table_name="threads", postgresql_where=sa.text("intent_score >= 70")
+    )
+    op.drop_index(
+        "ix_threads_archive",
+        table_name="threads",
+        postgresql_where=sa.text(
+            "(folder_roles && '{archive}') AND NOT ((folder_roles && '{inbox}') OR is_kept_in_inbox)"
+        ),
+    )
     op.drop_table("threads")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")

@@ -1,0 +1,1 @@
+"""The routes for reading, sorting and writing mail."""

@@ -1,0 +1,96 @@
+"""Conversion of a stored body to the safe HTML that the app displays."""
+
+import re
+from dataclasses import dataclass
+from html import unescape
+from urllib.parse import unquote
+
+from jinja2.utils import urlize
+
+from courlis.inbox.thread_schemas import BodyPresentation
+from courlis.mail.html_quotes import remove_quoted_nodes
+from courlis.mail.models import Attachment, Message
+from courlis.mail.quotes import remove_quoted_text
+from courlis.mail.sanitizing import (
+    HtmlLimitError,
+    extract_style_sheet,
+    parse_html,
+    sanitize_document,
+)
+
+MAX_INLINE_IMAGE_BYTES = 10 * 1024 * 1024
+
+# These patterns read the sanitiser's output, whose quoting and case are normalised.
+CONTENT_ID_PATTERN = re.compile(r' src="cid:([^"]+)"', re.IGNORECASE)
+REMOTE_IMAGE_PATTERN = re.compile(r' src="https?:|url\([^)]{0,8}https?:', re.IGNORECASE)
+COLORED_BLOCK_PATTERN = re.compile(
+    r'<(?:div|table|td|th|tr) [^<>]*(?:bgcolor="|background(?:-color|-image)?:)'
+    r"(?!\s*(?:#fff\b|#ffffff|white|transparent|none|inherit|initial|rgba?\(255, ?255, ?255))",
+    re.IGNORECASE,
+)
+LAYOUT_TABLE_PATTERN = re.compile(r'<table [^<>]*width(?:="|:\s*)[5-9]\d\d')
+
+
+@dataclass(frozen=True)
+class RenderedBody:
+    html: str
+    # None when the body quotes nothing.
+    reply_html: str | None
+    style_sheet: str = ""
+    is_simplified: bool = False
+
+
+def convert_text_to_html(text: str) -> str:
+    linked_text = urlize(text.strip(), rel="noopener noreferrer")
+    return f'<div dir="auto" style="white-space:pre-wrap">{linked_text}</div>'
+
+
+def render_text(text: str, is_simplified: bool = False) -> RenderedBody:
+    reply_text = remove_quoted_text(text)
+    reply_html = None if reply_text == text else convert_text_to_html(reply_text)
+    return RenderedBody(convert_text_to_html(text), reply_html, is_simplified=is_simplified)
+
+
+def render_html(html: str) -> RenderedBody:
+    document = parse_html(html)
+    style_sheet = extract_style_sheet(document)
+    full_html = sanitize_document(document)
+    reply_html = sanitize_document(document) if remove_quoted_nodes(document) else None
+    return RenderedBody(full_html, reply_html, style_sheet)
+
+
+def render_body(message: Message) -> RenderedBody:
+    if not message.body_html:
+        return render_text(message.body_text)
+    try:
+        return render_html(message.body_html)
+    except HtmlLimitError:
+        return render_text(message.body_text, is_simplified=True)
+
+
+def list_inline_images(message: Message, body: RenderedBody) -> list[Attachment]:
+    """Return the images that `body` refers to, up to MAX_INLINE_IMAGE_BYTES in total."""
+    content_ids = {unquote(unescape(value)) for value in CONTENT_ID_PATTERN.findall(body.html)}
+    images = []
+    remaining_bytes = MAX_INLINE_IMAGE_BYTES
+    for attachment in message.attachments:
+        is_image = attachment.content_type.startswith("image/")
+        if is_image and attachment.content_id in content_ids and attachment.size <= remaining_bytes:
+            images.append(attachment)
+            remaining_bytes -= attachment.size
+    return images
+
+
+def build_presentation(message: Message, body: RenderedBody) -> BodyPresentation:
+    visible_html = body.reply_html or body.html
+    is_designed = bool(
+        COLORED_BLOCK_PATTERN.search(visible_html) or LAYOUT_TABLE_PATTERN.search(visible_html)
+    )
+    return BodyPresentation(
+        reply_html=body.reply_html,
+        is_designed=is_designed,
+        style_sheet=body.style_sheet if is_designed else "",
+        has_remote_images=bool(REMOTE_IMAGE_PATTERN.search(visible_html)),
+        inline_image_ids=[image.id for image in list_inline_images(message, body)],
+        is_simplified=body.is_simplified,
+    )

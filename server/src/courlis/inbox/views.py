@@ -1,0 +1,80 @@
+"""Which threads each view and filter lists.
+
+The conditions hold SQL literals, because a bound parameter cannot match a partial index.
+"""
+
+from datetime import timedelta
+from enum import StrEnum
+
+from sqlalchemy import ColumnElement, literal_column, select
+
+from courlis.core.clock import get_current_time
+from courlis.mail.models import FolderRole, Message, MessageKind, Thread
+
+HOT_SCORE_THRESHOLD = 70
+# An older conversation is over rather than unanswered.
+UNANSWERED_MAX_AGE = timedelta(days=30)
+
+
+class ThreadView(StrEnum):
+    INBOX = "inbox"
+    NEWSLETTERS = "newsletters"
+    STARRED = "starred"
+    SNOOZED = "snoozed"
+    SENT = "sent"
+    ARCHIVE = "archive"
+    ALL = "all"
+    SPAM = "spam"
+    TRASH = "trash"
+
+
+class ThreadFilter(StrEnum):
+    UNREAD = "unread"
+    HOT = "hot"
+    AWAITING_REPLY = "awaitingReply"
+    NEEDS_REPLY = "needsReply"
+
+
+def has_folder_role(*roles: FolderRole) -> ColumnElement[bool]:
+    return Thread.folder_roles.bool_op("&&")(literal_column(f"'{{{','.join(roles)}}}'"))
+
+
+IS_DISCARDED = has_folder_role(FolderRole.SPAM, FolderRole.TRASH)
+IS_IN_INBOX = has_folder_role(FolderRole.INBOX) | Thread.is_kept_in_inbox
+IS_RETAINED = IS_IN_INBOX | ~IS_DISCARDED
+IS_SNOOZED = Thread.snoozed_until.is_not(None)
+IS_HOT = Thread.intent_score >= literal_column(str(HOT_SCORE_THRESHOLD))
+# Null when no person wrote in the thread. An out-of-office neither is a reply nor needs one.
+IS_LAST_HUMAN_MESSAGE_FROM_USER = (
+    select(Message.sent_by_user)
+    .where(Message.thread_id == Thread.id, Message.kind == MessageKind.HUMAN)
+    .order_by(Message.sent_at.desc())
+    .limit(1)
+    .correlate(Thread)
+    .scalar_subquery()
+)
+
+# ThreadView.ALL has no condition.
+VIEW_CONDITIONS: dict[ThreadView, ColumnElement[bool]] = {
+    ThreadView.INBOX: IS_IN_INBOX & ~IS_SNOOZED & ~Thread.is_newsletter,
+    ThreadView.NEWSLETTERS: IS_IN_INBOX & ~IS_SNOOZED & Thread.is_newsletter,
+    ThreadView.STARRED: IS_RETAINED & Thread.starred,
+    ThreadView.SNOOZED: IS_SNOOZED,
+    ThreadView.SENT: has_folder_role(FolderRole.SENT),
+    ThreadView.ARCHIVE: has_folder_role(FolderRole.ARCHIVE) & ~IS_IN_INBOX,
+    ThreadView.SPAM: has_folder_role(FolderRole.SPAM),
+    ThreadView.TRASH: has_folder_role(FolderRole.TRASH),
+}
+
+
+def build_filter_condition(thread_filter: ThreadFilter) -> ColumnElement[bool]:
+    is_recent = Thread.last_message_at > get_current_time() - UNANSWERED_MAX_AGE
+    match thread_filter:
+        case ThreadFilter.UNREAD:
+            return Thread.unread.expression
+        case ThreadFilter.HOT:
+            return IS_HOT
+        case ThreadFilter.AWAITING_REPLY:
+            return is_recent & IS_LAST_HUMAN_MESSAGE_FROM_USER.is_(True)
+        case ThreadFilter.NEEDS_REPLY:
+            return is_recent & IS_LAST_HUMAN_MESSAGE_FROM_USER.is_(False)
