@@ -2,6 +2,7 @@ from courlis.core.settings import Settings
 from courlis.production.services import build_services
 from courlis.service_interfaces.services import Services
 from dev.certificates import ensure_certificates
+from dev.fakes.lookups import FakeAutoconfigClient, FakeDnsResolver
 from dev.fakes.network_policy import DevNetworkPolicy
 from dev.mail_emulator import MailEmulator
 from dev.settings import DevSettings
@@ -13,4 +14,6 @@ def build_dev_services(
     """Return the real services, with a fake for each one that needs an outside account."""
     certificates = ensure_certificates(dev_settings.data_directory)
     services = build_services(settings, DevNetworkPolicy(certificates.authority_path))
+    services.dns_resolver = FakeDnsResolver()
+    services.autoconfig_client = FakeAutoconfigClient(mail_emulator.ports)
     return services

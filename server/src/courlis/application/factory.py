@@ -10,6 +10,7 @@ from courlis.auth.current_user import authenticate_request, get_current_user
 from courlis.billing.entitlements import require_feature
 from courlis.billing.rules import Feature
 from courlis.core.database import init_database
+from courlis.core.errors import NotFoundError
 from courlis.core.i18n import gettext, ngettext
 from courlis.core.page_rendering import add_security_headers
 from courlis.core.rate_limits import init_rate_limits
@@ -21,6 +22,12 @@ from courlis.service_interfaces.services import Services
 
 # An upload route raises its own limit with `limit_request_size`.
 MAX_REQUEST_BYTES = 2 * 1024 * 1024
+
+
+def reject_nul_in_path() -> None:
+    """PostgreSQL refuses a NUL in a parameter, so no token or slug can hold one."""
+    if "\x00" in request.path:
+        raise NotFoundError("Path")
 
 
 def enforce_api_access() -> None:
@@ -49,6 +56,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     app.jinja_env.add_extension("jinja2.ext.i18n")
     app.jinja_env.install_gettext_callables(gettext, ngettext, newstyle=True)  # type: ignore[attr-defined]
 
+    app.before_request(reject_nul_in_path)
     app.before_request(enforce_api_access)
     app.after_request(add_security_headers)
     register_error_handlers(app)

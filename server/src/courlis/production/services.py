@@ -1,3 +1,6 @@
+from courlis.adapters.autoconfig import HttpAutoconfigClient
+from courlis.adapters.country_lookup import build_country_lookup
+from courlis.adapters.dns_resolver import SystemDnsResolver
 from courlis.adapters.imap_connector import ImapClientConnector
 from courlis.adapters.smtp import SmtplibConnector
 from courlis.adapters.system_mailer import SmtpSystemMailer
@@ -10,6 +13,9 @@ def build_services(settings: Settings, network_policy: NetworkPolicy) -> Service
     """Build the real adapter of every capability that the environment configures."""
     return Services(
         network_policy=network_policy,
+        dns_resolver=SystemDnsResolver(),
+        autoconfig_client=HttpAutoconfigClient(network_policy),
+        country_lookup=build_country_lookup(),
         system_mailer=SmtpSystemMailer(settings, network_policy.get_tls_context()),
         imap_connector=ImapClientConnector(network_policy),
         smtp_connector=SmtplibConnector(network_policy),

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from flask import current_app
 
 from courlis.service_interfaces.imap import ImapConnector
+from courlis.service_interfaces.lookups import AutoconfigClient, CountryLookup, DnsResolver
 from courlis.service_interfaces.mail_submission import SmtpConnector
 from courlis.service_interfaces.network_policy import NetworkPolicy
 from courlis.service_interfaces.system_mailer import SystemMailer
@@ -17,6 +18,9 @@ class Services:
 
     network_policy: NetworkPolicy
     system_mailer: SystemMailer
+    dns_resolver: DnsResolver
+    autoconfig_client: AutoconfigClient
+    country_lookup: CountryLookup | None
     imap_connector: ImapConnector
     smtp_connector: SmtpConnector
 

@@ -129,6 +129,41 @@ def upgrade() -> None:
     op.create_index(op.f("ix_mailboxes_next_sync_at"), "mailboxes", ["next_sync_at"], unique=False)
     op.create_index(op.f("ix_mailboxes_user_id"), "mailboxes", ["user_id"], unique=False)
     op.create_table(
+        "tracking_consents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("is_allowed", sa.Boolean(), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("wording", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tracking_consents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tracking_consents")),
+        sa.UniqueConstraint(
+            "user_id", "address", name=op.f("uq_tracking_consents_user_id_address")
+        ),
+    )
+    op.create_index(
+        op.f("ix_tracking_consents_user_id"), "tracking_consents", ["user_id"], unique=False
+    )
+    op.create_table(
+        "tracking_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("requires_consent", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tracking_settings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tracking_settings")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_tracking_settings_user_id")),
+    )
+    op.create_index(
+        op.f("ix_tracking_settings_user_id"), "tracking_settings", ["user_id"], unique=False
+    )
+    op.create_table(
         "folders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -462,6 +497,34 @@ def upgrade() -> None:
         op.f("ix_thread_references_thread_id"), "thread_references", ["thread_id"], unique=False
     )
     op.create_table(
+        "thread_scores",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("adjustment", sa.Integer(), nullable=False),
+        sa.Column("adjustment_reason", sa.Text(), nullable=False),
+        sa.Column("next_decay_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "adjustment BETWEEN -20 AND 20", name=op.f("ck_thread_scores_adjustment_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_thread_scores_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_thread_scores_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_thread_scores")),
+        sa.UniqueConstraint("thread_id", name=op.f("uq_thread_scores_thread_id")),
+    )
+    op.create_index(
+        op.f("ix_thread_scores_next_decay_at"), "thread_scores", ["next_decay_at"], unique=False
+    )
+    op.create_index(op.f("ix_thread_scores_user_id"), "thread_scores", ["user_id"], unique=False)
+    op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -559,9 +622,194 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_pending_operations_user_id"), "pending_operations", ["user_id"], unique=False
     )
+    op.create_table(
+        "tracked_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("consent_token", sa.Text(), nullable=False),
+        sa.Column("instrumented_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_tracked_messages_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tracked_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tracked_messages")),
+        sa.UniqueConstraint("consent_token", name=op.f("uq_tracked_messages_consent_token")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_tracked_messages_message_id")),
+    )
+    op.create_index(
+        op.f("ix_tracked_messages_user_id"), "tracked_messages", ["user_id"], unique=False
+    )
+    op.create_table(
+        "tracked_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "open",
+                "click",
+                "attachment_view",
+                name="trackingeventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("target_url", sa.Text(), nullable=False),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"],
+            ["attachments.id"],
+            name=op.f("fk_tracked_links_attachment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_tracked_links_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tracked_links_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tracked_links")),
+        sa.UniqueConstraint("token", name=op.f("uq_tracked_links_token")),
+    )
+    op.create_index(
+        op.f("ix_tracked_links_attachment_id"), "tracked_links", ["attachment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tracked_links_message_id"), "tracked_links", ["message_id"], unique=False
+    )
+    op.create_index(op.f("ix_tracked_links_user_id"), "tracked_links", ["user_id"], unique=False)
+    op.create_table(
+        "tracking_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "open",
+                "click",
+                "attachment_view",
+                name="trackingeventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "classification",
+            sa.Enum(
+                "human",
+                "privacy_proxy",
+                "automated",
+                name="trackingclassification",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_agent", sa.Text(), nullable=False),
+        sa.Column("ip_country", sa.Text(), nullable=False),
+        sa.Column("is_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["link_id"],
+            ["tracked_links.id"],
+            name=op.f("fk_tracking_events_link_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_tracking_events_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tracking_events_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tracking_events")),
+    )
+    op.create_index(
+        op.f("ix_tracking_events_link_id"), "tracking_events", ["link_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tracking_events_message_id_at"),
+        "tracking_events",
+        ["message_id", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tracking_events_user_id"), "tracking_events", ["user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tracking_events_user_id_at_id"),
+        "tracking_events",
+        ["user_id", "at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "tracking_requests",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "classification",
+            sa.Enum(
+                "human",
+                "privacy_proxy",
+                "automated",
+                name="trackingclassification",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_agent", sa.Text(), nullable=False),
+        sa.Column("ip_country", sa.Text(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["link_id"],
+            ["tracked_links.id"],
+            name=op.f("fk_tracking_requests_link_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tracking_requests")),
+    )
+    op.create_index(
+        op.f("ix_tracking_requests_link_id"), "tracking_requests", ["link_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_tracking_requests_link_id"), table_name="tracking_requests")
+    op.drop_table("tracking_requests")
+    op.drop_index(op.f("ix_tracking_events_user_id_at_id"), table_name="tracking_events")
+    op.drop_index(op.f("ix_tracking_events_user_id"), table_name="tracking_events")
+    op.drop_index(op.f("ix_tracking_events_message_id_at"), table_name="tracking_events")
+    op.drop_index(op.f("ix_tracking_events_link_id"), table_name="tracking_events")
+    op.drop_table("tracking_events")
+    op.drop_index(op.f("ix_tracked_links_user_id"), table_name="tracked_links")
+    op.drop_index(op.f("ix_tracked_links_message_id"), table_name="tracked_links")
+    op.drop_index(op.f("ix_tracked_links_attachment_id"), table_name="tracked_links")
+    op.drop_table("tracked_links")
+    op.drop_index(op.f("ix_tracked_messages_user_id"), table_name="tracked_messages")
+    op.drop_table("tracked_messages")
     op.drop_index(op.f("ix_pending_operations_user_id"), table_name="pending_operations")
     op.drop_index(op.f("ix_pending_operations_mailbox_id"), table_name="pending_operations")
     op.drop_table("pending_operations")
@@ -570,6 +818,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attachments_user_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_table("attachments")
+    op.drop_index(op.f("ix_thread_scores_user_id"), table_name="thread_scores")
+    op.drop_index(op.f("ix_thread_scores_next_decay_at"), table_name="thread_scores")
+    op.drop_table("thread_scores")
     op.drop_index(op.f("ix_thread_references_thread_id"), table_name="thread_references")
     op.drop_table("thread_references")
     op.drop_index(
@@ -655,6 +906,10 @@ def downgrade() -> None:
     op.drop_table("socket_connections")
     op.drop_index(op.f("ix_folders_user_id"), table_name="folders")
     op.drop_table("folders")
+    op.drop_index(op.f("ix_tracking_settings_user_id"), table_name="tracking_settings")
+    op.drop_table("tracking_settings")
+    op.drop_index(op.f("ix_tracking_consents_user_id"), table_name="tracking_consents")
+    op.drop_table("tracking_consents")
     op.drop_index(op.f("ix_mailboxes_user_id"), table_name="mailboxes")
     op.drop_index(op.f("ix_mailboxes_next_sync_at"), table_name="mailboxes")
     op.drop_table("mailboxes")

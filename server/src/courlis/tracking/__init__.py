@@ -1,0 +1,1 @@
+"""Opens, clicks and attachment views, recipient consent and the intent score."""

@@ -1,0 +1,126 @@
+"""Reading the inputs of intent scores and storing the results."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+
+from courlis.core.clock import get_current_time
+from courlis.core.database import db
+from courlis.core.realtime import emit_after_commit
+from courlis.mail.events import ThreadUpdatedEvent
+from courlis.mail.models import Message, MessageKind, SendState, Thread
+from courlis.tracking.models import IS_COUNTED_EVENT, ThreadScore, TrackingEvent
+from courlis.tracking.score_rules import (
+    FactorTimes,
+    ScoreComponent,
+    ScoreFactor,
+    clamp_adjustment,
+    compute_intent_score,
+    find_timely_reply,
+    get_next_decay_time,
+    list_score_components,
+)
+
+
+def load_reply_times(thread_ids: Collection[UUID]) -> dict[UUID, datetime | None]:
+    is_delivered = Message.send_state.is_(None) | (Message.send_state == SendState.SENT)
+    statement = select(Message.thread_id, Message.sent_at, Message.sent_by_user).where(
+        Message.thread_id.in_(thread_ids), Message.kind == MessageKind.HUMAN, is_delivered
+    )
+    messages_by_thread = defaultdict(list)
+    for thread_id, sent_at, sent_by_user in db.session.execute(statement):
+        # A Date header has no fraction of a second, while a send from Courlis has one.
+        messages_by_thread[thread_id].append((sent_at.replace(microsecond=0), sent_by_user))
+    return {
+        thread_id: find_timely_reply(messages) for thread_id, messages in messages_by_thread.items()
+    }
+
+
+def load_factor_times(
+    thread_ids: Collection[UUID],
+) -> dict[UUID, dict[ScoreFactor, list[datetime]]]:
+    factor_times: dict[UUID, dict[ScoreFactor, list[datetime]]] = {
+        thread_id: defaultdict(list) for thread_id in thread_ids
+    }
+    statement = (
+        select(Message.thread_id, TrackingEvent.kind, TrackingEvent.at)
+        .join_from(TrackingEvent, Message)
+        .where(Message.thread_id.in_(thread_ids), IS_COUNTED_EVENT)
+    )
+    for thread_id, kind, at in db.session.execute(statement):
+        factor_times[thread_id][ScoreFactor(kind)].append(at)
+    for thread_id, reply_at in load_reply_times(thread_ids).items():
+        if reply_at:
+            factor_times[thread_id][ScoreFactor.REPLY].append(reply_at)
+    return factor_times
+
+
+def load_thread_scores(thread_ids: Collection[UUID]) -> dict[UUID, ThreadScore]:
+    rows = db.session.scalars(select(ThreadScore).where(ThreadScore.thread_id.in_(thread_ids)))
+    return {row.thread_id: row for row in rows}
+
+
+def create_thread_score(thread: Thread) -> ThreadScore:
+    thread_score = ThreadScore(user_id=thread.user_id, thread_id=thread.id)
+    db.session.add(thread_score)
+    return thread_score
+
+
+def build_components(
+    factor_times: FactorTimes, thread_score: ThreadScore | None
+) -> list[ScoreComponent]:
+    now = get_current_time()
+    if thread_score is None:
+        return list_score_components(factor_times, now)
+    return list_score_components(
+        factor_times, now, thread_score.adjustment, thread_score.adjustment_reason
+    )
+
+
+def load_score_components(thread_id: UUID) -> list[ScoreComponent]:
+    factor_times = load_factor_times([thread_id])[thread_id]
+    return build_components(factor_times, load_thread_scores([thread_id]).get(thread_id))
+
+
+def lock_threads(thread_ids: Collection[UUID]) -> Sequence[Thread]:
+    return db.session.scalars(
+        select(Thread)
+        .where(Thread.id.in_(thread_ids))
+        .order_by(Thread.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    ).all()
+
+
+def recompute_scores(thread_ids: Collection[UUID]) -> None:
+    """Store each thread's intent score, and emit `thread:updated` for those that changed."""
+    if not thread_ids:
+        return
+    threads = lock_threads(thread_ids)
+    factor_times = load_factor_times(thread_ids)
+    thread_scores = load_thread_scores(thread_ids)
+    changed_ids_by_user = defaultdict(list)
+    for thread in threads:
+        thread_score = thread_scores.get(thread.id)
+        score = compute_intent_score(build_components(factor_times[thread.id], thread_score))
+        next_decay_at = get_next_decay_time(factor_times[thread.id], get_current_time())
+        if thread_score or next_decay_at:
+            (thread_score or create_thread_score(thread)).next_decay_at = next_decay_at
+        if score != thread.intent_score:
+            thread.intent_score = score
+            changed_ids_by_user[thread.user_id].append(thread.id)
+    db.session.flush()
+    for user_id, changed_ids in changed_ids_by_user.items():
+        emit_after_commit(user_id, ThreadUpdatedEvent(thread_ids=changed_ids))
+
+
+def set_score_adjustment(thread: Thread, adjustment: int, reason: str) -> None:
+    """Store the AI's adjustment, clamped to ±20, and recompute the score."""
+    lock_threads([thread.id])
+    thread_score = load_thread_scores([thread.id]).get(thread.id) or create_thread_score(thread)
+    thread_score.adjustment = clamp_adjustment(adjustment)
+    thread_score.adjustment_reason = reason
+    recompute_scores([thread.id])

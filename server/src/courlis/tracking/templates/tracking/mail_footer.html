@@ -1,0 +1,1 @@
+<p style="margin:24px 0 0;color:#6b7280;font-size:11px">{{ _("The sender can see when this email and its links are opened.") }} <a href="{{ consent_url }}" style="color:#6b7280">{{ _("Change this") }}</a></p><img src="{{ pixel_url }}" width="1" height="1" alt="">
