@@ -33,7 +33,7 @@ def test_view_lists_its_threads(client, mailbox, view, expected_subjects):
         "newsletter": {"is_newsletter": True},
         "snoozed": {"snoozed_until": get_current_time() + timedelta(days=1)},
         "sent": {"folder_roles": ["sent"]},
-        "tracked": {"folder_roles": ["sent"], "is_kept_in_inbox": True},
+        "tracked": {"folder_roles": ["inbox", "sent"]},
         "archived": {"folder_roles": ["archive"]},
         "labelled": {"folder_roles": ["archive", "inbox"]},
         "spam": {"folder_roles": ["spam"]},

@@ -19,9 +19,12 @@ from courlis.mail.sanitizing import (
 )
 
 MAX_INLINE_IMAGE_BYTES = 10 * 1024 * 1024
+MAX_INLINE_IMAGE_COUNT = 20
+# SVG is absent because it can hold script.
+RASTER_IMAGE_TYPES = {f"image/{name}" for name in ("bmp", "gif", "jpeg", "jpg", "png", "webp")}
 
 # These patterns read the sanitiser's output, whose quoting and case are normalised.
-CONTENT_ID_PATTERN = re.compile(r' src="cid:([^"]+)"', re.IGNORECASE)
+CONTENT_ID_PATTERN = re.compile(r' src="(cid:([^"]+))"', re.IGNORECASE)
 REMOTE_IMAGE_PATTERN = re.compile(r' src="https?:|url\([^)]{0,8}https?:', re.IGNORECASE)
 COLORED_BLOCK_PATTERN = re.compile(
     r'<(?:div|table|td|th|tr) [^<>]*(?:bgcolor="|background(?:-color|-image)?:)'
@@ -68,16 +71,20 @@ def render_body(message: Message) -> RenderedBody:
         return render_text(message.body_text, is_simplified=True)
 
 
-def list_inline_images(message: Message, body: RenderedBody) -> list[Attachment]:
-    """Return the images that `body` refers to, up to MAX_INLINE_IMAGE_BYTES in total."""
-    content_ids = {unquote(unescape(value)) for value in CONTENT_ID_PATTERN.findall(body.html)}
-    images = []
+def find_inline_images(message: Message, body: RenderedBody) -> dict[str, Attachment]:
+    """Return the images of `body` by `src` attribute, up to MAX_INLINE_IMAGE_BYTES in total."""
+    images_by_content_id = {
+        attachment.content_id: attachment
+        for attachment in message.attachments
+        if attachment.content_type in RASTER_IMAGE_TYPES
+    }
+    images = {}
     remaining_bytes = MAX_INLINE_IMAGE_BYTES
-    for attachment in message.attachments:
-        is_image = attachment.content_type.startswith("image/")
-        if is_image and attachment.content_id in content_ids and attachment.size <= remaining_bytes:
-            images.append(attachment)
-            remaining_bytes -= attachment.size
+    for source, content_id in dict(CONTENT_ID_PATTERN.findall(body.html)).items():
+        image = images_by_content_id.get(unquote(unescape(content_id)))
+        if image and image.size <= remaining_bytes and len(images) < MAX_INLINE_IMAGE_COUNT:
+            images[source] = image
+            remaining_bytes -= image.size
     return images
 
 
@@ -91,6 +98,6 @@ def build_presentation(message: Message, body: RenderedBody) -> BodyPresentation
         is_designed=is_designed,
         style_sheet=body.style_sheet if is_designed else "",
         has_remote_images=bool(REMOTE_IMAGE_PATTERN.search(visible_html)),
-        inline_image_ids=[image.id for image in list_inline_images(message, body)],
+        inline_image_ids=[image.id for image in find_inline_images(message, body).values()],
         is_simplified=body.is_simplified,
     )

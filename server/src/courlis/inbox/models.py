@@ -16,7 +16,7 @@ for name, condition in INDEXED_CONDITIONS.items():
     Index(
         f"ix_threads_{name}",
         Thread.user_id,
-        Thread.last_message_at,
+        Thread.listed_at,
         Thread.id,
         postgresql_where=condition,
     )

@@ -70,7 +70,7 @@ def select_thread_count(conditions: Conditions, thread_filter: ThreadFilter) -> 
     thread_ids = (
         select(Thread.id)
         .where(*conditions, build_filter_condition(thread_filter))
-        .order_by(Thread.last_message_at.desc())
+        .order_by(Thread.listed_at.desc())
         .limit(MAX_THREAD_COUNT)
     )
     return select(func.count()).select_from(thread_ids.subquery()).scalar_subquery()

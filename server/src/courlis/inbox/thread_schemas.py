@@ -39,10 +39,10 @@ class ThreadFields(ApiModel):
     has_attachments: bool
     is_newsletter: bool
     is_last_sent_by_user: bool
-    is_kept_in_inbox: bool
     folder_ids: list[UUID]
     folder_roles: list[FolderRole]
     snoozed_until: datetime | None
+    snooze_ended_at: datetime | None
     intent_score: int
     sentiment: Sentiment | None
 
@@ -119,7 +119,7 @@ class ThreadDetail(ThreadFields):
 
 
 class InlineImage(ApiModel):
-    content_id: str
+    source: str = Field(description="The `src` attribute in `bodyHtml` that `dataUrl` replaces.")
     data_url: str
 
 

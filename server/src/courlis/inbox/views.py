@@ -40,7 +40,7 @@ def has_folder_role(*roles: FolderRole) -> ColumnElement[bool]:
 
 
 IS_DISCARDED = has_folder_role(FolderRole.SPAM, FolderRole.TRASH)
-IS_IN_INBOX = has_folder_role(FolderRole.INBOX) | Thread.is_kept_in_inbox
+IS_IN_INBOX = has_folder_role(FolderRole.INBOX)
 IS_RETAINED = IS_IN_INBOX | ~IS_DISCARDED
 IS_SNOOZED = Thread.snoozed_until.is_not(None)
 IS_HOT = Thread.intent_score >= literal_column(str(HOT_SCORE_THRESHOLD))
@@ -68,7 +68,7 @@ VIEW_CONDITIONS: dict[ThreadView, ColumnElement[bool]] = {
 
 
 def build_filter_condition(thread_filter: ThreadFilter) -> ColumnElement[bool]:
-    is_recent = Thread.last_message_at > get_current_time() - UNANSWERED_MAX_AGE
+    is_recent = Thread.listed_at > get_current_time() - UNANSWERED_MAX_AGE
     match thread_filter:
         case ThreadFilter.UNREAD:
             return Thread.unread.expression

@@ -2,7 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -90,7 +98,7 @@ class Thread(UserOwnedEntity):
     __tablename__ = "threads"
     __table_args__ = (
         CheckConstraint("intent_score BETWEEN 0 AND 100", name="intent_score_range"),
-        Index(None, "user_id", "last_message_at", "id"),
+        Index(None, "user_id", "listed_at", "id"),
     )
 
     mailbox_id: Mapped[UUID] = mapped_column(
@@ -115,6 +123,11 @@ class Thread(UserOwnedEntity):
     # Lists a thread that the user started with tracking in the inbox until it is archived.
     is_kept_in_inbox: Mapped[bool] = mapped_column(default=False)
     snoozed_until: Mapped[datetime | None]
+    snooze_ended_at: Mapped[datetime | None]
+    # The sort key of lists, so that a thread returns to the top when its snooze ends.
+    listed_at: Mapped[datetime] = mapped_column(
+        Computed("GREATEST(last_message_at, snooze_ended_at)", persisted=True)
+    )
     intent_score: Mapped[int] = mapped_column(default=0)
     sentiment: Mapped[Sentiment | None]
 

@@ -23,7 +23,7 @@ MAX_INDEXED_CHARACTERS = 150_000
 MAX_FIELD_WORD_COUNT = 300
 MAX_POSITION = 16_383
 RECENT_THREAD_COUNT = 300
-THREAD_SORT_COLUMNS = (Thread.last_message_at, Thread.id)
+THREAD_SORT_COLUMNS = (Thread.listed_at, Thread.id)
 
 # Chinese and Japanese have no spaces, so each of their characters is a word.
 CJK_RANGES = r"\u3040-\u30ff\u3400-\u9fff"
@@ -140,7 +140,7 @@ def search_threads(
         return fetch_page(statement, page, THREAD_SORT_COLUMNS) if query.flags else ([], None)
 
     recent_statement = statement.where(
-        Thread.last_message_at >= select_recent_boundary(user_id).scalar_subquery(),
+        Thread.listed_at >= select_recent_boundary(user_id).scalar_subquery(),
         select_matching_message_id(query).scalar_subquery().is_not(None),
     )
     threads, next_cursor = fetch_page(recent_statement, page, THREAD_SORT_COLUMNS)
@@ -160,9 +160,9 @@ def search_threads(
 def select_recent_boundary(user_id: UUID) -> Select[datetime]:
     """Select the time at which the user's recent threads end. A small account has no such row."""
     return (
-        select(Thread.last_message_at)
+        select(Thread.listed_at)
         .where(Thread.user_id == user_id)
-        .order_by(Thread.last_message_at.desc())
+        .order_by(Thread.listed_at.desc())
         .offset(RECENT_THREAD_COUNT)
         .limit(1)
         .correlate(None)

@@ -237,6 +237,13 @@ def upgrade() -> None:
         sa.Column("folder_roles", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("is_kept_in_inbox", sa.Boolean(), nullable=False),
         sa.Column("snoozed_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("snooze_ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "listed_at",
+            sa.DateTime(timezone=True),
+            sa.Computed("GREATEST(last_message_at, snooze_ended_at)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("intent_score", sa.Integer(), nullable=False),
         sa.Column(
             "sentiment",
@@ -260,96 +267,96 @@ def upgrade() -> None:
     op.create_index(
         "ix_threads_archive",
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
         postgresql_where=sa.text(
-            "(folder_roles && '{archive}') AND NOT ((folder_roles && '{inbox}') OR is_kept_in_inbox)"
+            "(folder_roles && '{archive}') AND NOT (folder_roles && '{inbox}')"
         ),
     )
     op.create_index(
         "ix_threads_hot",
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
         postgresql_where=sa.text("intent_score >= 70"),
     )
     op.create_index(
         "ix_threads_inbox",
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
         postgresql_where=sa.text(
-            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND NOT is_newsletter"
+            "(folder_roles && '{inbox}') AND snoozed_until IS NULL AND NOT is_newsletter"
         ),
     )
     op.create_index(
         "ix_threads_inbox_unread",
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
         postgresql_where=sa.text(
-            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND NOT is_newsletter AND unread"
+            "(folder_roles && '{inbox}') AND snoozed_until IS NULL AND NOT is_newsletter AND unread"
         ),
     )
     op.create_index(op.f("ix_threads_mailbox_id"), "threads", ["mailbox_id"], unique=False)
     op.create_index(
         "ix_threads_newsletters",
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
         postgresql_where=sa.text(
-            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND is_newsletter"
+            "(folder_roles && '{inbox}') AND snoozed_until IS NULL AND is_newsletter"
         ),
     )
     op.create_index(
         "ix_threads_sent",
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
         postgresql_where=sa.text("folder_roles && '{sent}'"),
     )
     op.create_index(
         "ix_threads_snoozed",
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
         postgresql_where=sa.text("snoozed_until IS NOT NULL"),
     )
     op.create_index(
         "ix_threads_spam",
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
         postgresql_where=sa.text("folder_roles && '{spam}'"),
     )
     op.create_index(
         "ix_threads_starred",
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
         postgresql_where=sa.text(
-            "((folder_roles && '{inbox}') OR is_kept_in_inbox OR NOT (folder_roles && '{spam,trash}')) AND starred"
+            "((folder_roles && '{inbox}') OR NOT (folder_roles && '{spam,trash}')) AND starred"
         ),
     )
     op.create_index(
         "ix_threads_trash",
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
         postgresql_where=sa.text("folder_roles && '{trash}'"),
     )
     op.create_index(
         "ix_threads_unread",
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
         postgresql_where="unread",
     )
     op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
     op.create_index(
-        op.f("ix_threads_user_id_last_message_at_id"),
+        op.f("ix_threads_user_id_listed_at_id"),
         "threads",
-        ["user_id", "last_message_at", "id"],
+        ["user_id", "listed_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -839,7 +846,7 @@ def downgrade() -> None:
         "ix_messages_expunged", table_name="messages", postgresql_where=sa.text("is_expunged")
     )
     op.drop_table("messages")
-    op.drop_index(op.f("ix_threads_user_id_last_message_at_id"), table_name="threads")
+    op.drop_index(op.f("ix_threads_user_id_listed_at_id"), table_name="threads")
     op.drop_index(op.f("ix_threads_user_id"), table_name="threads")
     op.drop_index("ix_threads_unread", table_name="threads", postgresql_where="unread")
     op.drop_index(
@@ -851,7 +858,7 @@ def downgrade() -> None:
         "ix_threads_starred",
         table_name="threads",
         postgresql_where=sa.text(
-            "((folder_roles && '{inbox}') OR is_kept_in_inbox OR NOT (folder_roles && '{spam,trash}')) AND starred"
+            "((folder_roles && '{inbox}') OR NOT (folder_roles && '{spam,trash}')) AND starred"
         ),
     )
     op.drop_index(
@@ -873,7 +880,7 @@ def downgrade() -> None:
         "ix_threads_newsletters",
         table_name="threads",
         postgresql_where=sa.text(
-            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND is_newsletter"
+            "(folder_roles && '{inbox}') AND snoozed_until IS NULL AND is_newsletter"
         ),
     )
     op.drop_index(op.f("ix_threads_mailbox_id"), table_name="threads")
@@ -881,14 +888,14 @@ def downgrade() -> None:
         "ix_threads_inbox_unread",
         table_name="threads",
         postgresql_where=sa.text(
-            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND NOT is_newsletter AND unread"
+            "(folder_roles && '{inbox}') AND snoozed_until IS NULL AND NOT is_newsletter AND unread"
         ),
     )
     op.drop_index(
         "ix_threads_inbox",
         table_name="threads",
         postgresql_where=sa.text(
-            "((folder_roles && '{inbox}') OR is_kept_in_inbox) AND snoozed_until IS NULL AND NOT is_newsletter"
+            "(folder_roles && '{inbox}') AND snoozed_until IS NULL AND NOT is_newsletter"
         ),
     )
     op.drop_index(
@@ -898,7 +905,7 @@ def downgrade() -> None:
         "ix_threads_archive",
         table_name="threads",
         postgresql_where=sa.text(
-            "(folder_roles && '{archive}') AND NOT ((folder_roles && '{inbox}') OR is_kept_in_inbox)"
+            "(folder_roles && '{archive}') AND NOT (folder_roles && '{inbox}')"
         ),
     )
     op.drop_table("threads")
