@@ -43,6 +43,8 @@ class Settings(EnvironmentSettings):
     system_mail_username: str | None = None
     system_mail_password: SecretStr | None = None
 
+    secure_message_lifetime_days: int = Field(default=30, ge=1)
+
 
 def get_settings() -> Settings:
     settings: Settings = current_app.extensions["settings"]

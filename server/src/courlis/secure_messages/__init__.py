@@ -1,0 +1,1 @@
+"""Messages that are stored encrypted and that their recipient opens with a PIN."""
