@@ -129,6 +129,22 @@ def upgrade() -> None:
     op.create_index(op.f("ix_mailboxes_next_sync_at"), "mailboxes", ["next_sync_at"], unique=False)
     op.create_index(op.f("ix_mailboxes_user_id"), "mailboxes", ["user_id"], unique=False)
     op.create_table(
+        "message_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_message_templates_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_templates")),
+    )
+    op.create_index(
+        op.f("ix_message_templates_user_id"), "message_templates", ["user_id"], unique=False
+    )
+    op.create_table(
         "tracking_consents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -560,6 +576,102 @@ def upgrade() -> None:
     op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
     op.create_index(op.f("ix_attachments_user_id"), "attachments", ["user_id"], unique=False)
     op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_scheduled", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "auth_failed",
+                "unreachable",
+                "message_refused",
+                "recipients_refused",
+                "partly_refused",
+                "unconfirmed",
+                "mailbox_inactive",
+                "plan_expired",
+                "internal_error",
+                name="failurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("provider_reply", sa.Text(), nullable=False),
+        sa.Column("refused_recipients", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("sent_copy_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("linked_attachment_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_ai_written", sa.Boolean(), nullable=False),
+        sa.Column("calendar_method", sa.Text(), nullable=True),
+        sa.Column("calendar_content", sa.Text(), nullable=True),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
+        sa.Column("is_forward", sa.Boolean(), nullable=False),
+        sa.Column("authored_html_length", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_deliveries_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deliveries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_deliveries_message_id")),
+    )
+    op.create_index(op.f("ix_deliveries_due_at"), "deliveries", ["due_at"], unique=False)
+    op.create_index(
+        "ix_deliveries_outbox",
+        "deliveries",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL OR failure_reason IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_deliveries_sent_copy_due_at"), "deliveries", ["sent_copy_due_at"], unique=False
+    )
+    op.create_index(op.f("ix_deliveries_user_id"), "deliveries", ["user_id"], unique=False)
+    op.create_table(
+        "drafts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("mailbox_id", sa.Uuid(), nullable=False),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
+        sa.Column("is_forward", sa.Boolean(), nullable=False),
+        sa.Column("includes_quote", sa.Boolean(), nullable=False),
+        sa.Column("to", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("cc", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("bcc", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body_html", sa.Text(), nullable=False),
+        sa.Column("tracked", sa.Boolean(), nullable=False),
+        sa.Column("encrypted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mailbox_id"], ["mailboxes.id"], name=op.f("fk_drafts_mailbox_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_message_id"],
+            ["messages.id"],
+            name=op.f("fk_drafts_source_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_drafts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_drafts")),
+    )
+    op.create_index(op.f("ix_drafts_mailbox_id"), "drafts", ["mailbox_id"], unique=False)
+    op.create_index(
+        op.f("ix_drafts_source_message_id"), "drafts", ["source_message_id"], unique=False
+    )
+    op.create_index(op.f("ix_drafts_user_id"), "drafts", ["user_id"], unique=False)
+    op.create_table(
         "message_locations",
         sa.Column("folder_id", sa.Uuid(), nullable=False),
         sa.Column("uid", sa.BigInteger(), nullable=False),
@@ -628,6 +740,39 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_pending_operations_user_id"), "pending_operations", ["user_id"], unique=False
+    )
+    op.create_table(
+        "secure_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("cipher_ref", sa.Text(), nullable=False),
+        sa.Column("content_key", sa.Text(), nullable=False),
+        sa.Column("pin_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempts", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "failed_attempts BETWEEN 0 AND 5", name=op.f("ck_secure_messages_attempt_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_secure_messages_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_secure_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_secure_messages")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_secure_messages_message_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_secure_messages_token")),
+    )
+    op.create_index(
+        op.f("ix_secure_messages_user_id"), "secure_messages", ["user_id"], unique=False
     )
     op.create_table(
         "tracked_messages",
@@ -700,6 +845,28 @@ def upgrade() -> None:
         op.f("ix_tracked_links_message_id"), "tracked_links", ["message_id"], unique=False
     )
     op.create_index(op.f("ix_tracked_links_user_id"), "tracked_links", ["user_id"], unique=False)
+    op.create_table(
+        "uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("draft_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size", sa.Integer(), nullable=False),
+        sa.Column("is_link", sa.Boolean(), nullable=False),
+        sa.Column("file_ref", sa.Text(), nullable=False),
+        sa.Column("content_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["draft_id"], ["drafts.id"], name=op.f("fk_uploads_draft_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_uploads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+    )
+    op.create_index(op.f("ix_uploads_draft_id"), "uploads", ["draft_id"], unique=False)
+    op.create_index(op.f("ix_uploads_user_id"), "uploads", ["user_id"], unique=False)
     op.create_table(
         "tracking_events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -811,17 +978,35 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tracking_events_message_id_at"), table_name="tracking_events")
     op.drop_index(op.f("ix_tracking_events_link_id"), table_name="tracking_events")
     op.drop_table("tracking_events")
+    op.drop_index(op.f("ix_uploads_user_id"), table_name="uploads")
+    op.drop_index(op.f("ix_uploads_draft_id"), table_name="uploads")
+    op.drop_table("uploads")
     op.drop_index(op.f("ix_tracked_links_user_id"), table_name="tracked_links")
     op.drop_index(op.f("ix_tracked_links_message_id"), table_name="tracked_links")
     op.drop_index(op.f("ix_tracked_links_attachment_id"), table_name="tracked_links")
     op.drop_table("tracked_links")
     op.drop_index(op.f("ix_tracked_messages_user_id"), table_name="tracked_messages")
     op.drop_table("tracked_messages")
+    op.drop_index(op.f("ix_secure_messages_user_id"), table_name="secure_messages")
+    op.drop_table("secure_messages")
     op.drop_index(op.f("ix_pending_operations_user_id"), table_name="pending_operations")
     op.drop_index(op.f("ix_pending_operations_mailbox_id"), table_name="pending_operations")
     op.drop_table("pending_operations")
     op.drop_index(op.f("ix_message_locations_message_id"), table_name="message_locations")
     op.drop_table("message_locations")
+    op.drop_index(op.f("ix_drafts_user_id"), table_name="drafts")
+    op.drop_index(op.f("ix_drafts_source_message_id"), table_name="drafts")
+    op.drop_index(op.f("ix_drafts_mailbox_id"), table_name="drafts")
+    op.drop_table("drafts")
+    op.drop_index(op.f("ix_deliveries_user_id"), table_name="deliveries")
+    op.drop_index(op.f("ix_deliveries_sent_copy_due_at"), table_name="deliveries")
+    op.drop_index(
+        "ix_deliveries_outbox",
+        table_name="deliveries",
+        postgresql_where=sa.text("due_at IS NOT NULL OR failure_reason IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_deliveries_due_at"), table_name="deliveries")
+    op.drop_table("deliveries")
     op.drop_index(op.f("ix_attachments_user_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_table("attachments")
@@ -917,6 +1102,8 @@ def downgrade() -> None:
     op.drop_table("tracking_settings")
     op.drop_index(op.f("ix_tracking_consents_user_id"), table_name="tracking_consents")
     op.drop_table("tracking_consents")
+    op.drop_index(op.f("ix_message_templates_user_id"), table_name="message_templates")
+    op.drop_table("message_templates")
     op.drop_index(op.f("ix_mailboxes_user_id"), table_name="mailboxes")
     op.drop_index(op.f("ix_mailboxes_next_sync_at"), table_name="mailboxes")
     op.drop_table("mailboxes")

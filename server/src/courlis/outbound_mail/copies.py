@@ -1,0 +1,43 @@
+"""The two copies of an outgoing message: the recipients' and the one filed in Sent."""
+
+from html import escape
+
+from courlis.mail.models import Attachment, Message
+from courlis.outbound_mail.attachments import read_attachment
+from courlis.outbound_mail.mime import build_raw_message
+from courlis.outbound_mail.models import Delivery
+from courlis.outbound_mail.outgoing_message import OutgoingAttachment
+from courlis.tracking.instrumentation import add_tracking, create_attachment_link
+
+
+def list_recipient_addresses(message: Message) -> list[str]:
+    participants = [*message.to, *message.cc, *message.bcc]
+    return list(dict.fromkeys(participant["address"] for participant in participants))
+
+
+def build_link_html(attachment: Attachment) -> str:
+    url = create_attachment_link(attachment)
+    return f'<p><a href="{escape(url)}">{escape(attachment.name)}</a></p>'
+
+
+def build_delivered_content(delivery: Delivery) -> tuple[str, list[OutgoingAttachment]]:
+    """Return the HTML and the files that recipients get. Untracked mail has no linked files."""
+    message = delivery.message
+    if not message.tracked:
+        return message.body_html, list(map(read_attachment, message.attachments))
+    links_html = ""
+    files = []
+    for attachment in message.attachments:
+        if attachment.id in delivery.linked_attachment_ids:
+            links_html += build_link_html(attachment)
+        else:
+            files.append(read_attachment(attachment))
+    quote_offset = delivery.authored_html_length
+    html = message.body_html[:quote_offset] + links_html + message.body_html[quote_offset:]
+    return add_tracking(message, html), files
+
+
+def build_sent_copy(delivery: Delivery) -> bytes:
+    message = delivery.message
+    files = list(map(read_attachment, message.attachments))
+    return build_raw_message(delivery, message.body_html, files, includes_bcc=True)
