@@ -56,6 +56,7 @@ export function loadDevConfig(isE2e: boolean): DevConfig {
       FLASK_APP: 'dev.app',
       DATABASE_URL: databaseUrl,
       API_PORT: String(apiPort),
+      METRO_PORT: String(metroPort),
       API_URL: apiUrl,
     },
   };

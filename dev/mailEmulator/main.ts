@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { parseArgs } from 'node:util';
-import imapkit from 'imapkit';
+import imapkit, { type IMAPServerOptions } from 'imapkit';
 import { loadAccounts, saveAccounts } from './accounts';
 import { EMULATOR_HOST, EMULATOR_LISTENERS, type EmulatorListener } from './ports';
 import { createSmtpServer } from './smtpServer';
@@ -43,6 +43,20 @@ const GENERIC_PROVIDER = {
   },
 };
 
+const OAUTH_PROVIDER: IMAPServerOptions['oauth'] = {
+  google: true,
+  microsoft: true,
+  refreshTokens: 'always',
+  rotateRefreshTokens: true,
+  clients: {
+    courlis: {
+      name: 'Courlis',
+      secret: 'secret',
+      redirectUris: ['http://127.0.0.1/oauth/callback'],
+    },
+  },
+};
+
 const { values: options } = parseArgs({
   options: {
     certificate: { type: 'string', default: '' },
@@ -71,7 +85,7 @@ const imapServer = imapkit({
   credentials: { key: certificate, cert: certificate },
   tls: { host: EMULATOR_HOST, port: getRequestedPort('imapTls') },
   rest: { host: EMULATOR_HOST, port: getRequestedPort('rest') },
-  oauth: { host: EMULATOR_HOST, port: getRequestedPort('oauth') },
+  oauth: { ...OAUTH_PROVIDER, host: EMULATOR_HOST, port: getRequestedPort('oauth') },
   dav: { host: EMULATOR_HOST, port: getRequestedPort('dav'), secure: true },
 });
 const imapPort = await imapServer.start(getRequestedPort('imapStarttls'), EMULATOR_HOST);

@@ -5,6 +5,7 @@ from dev.certificates import ensure_certificates
 from dev.fakes.lookups import FakeAutoconfigClient, FakeDnsResolver
 from dev.fakes.network_policy import DevNetworkPolicy
 from dev.mail_emulator import MailEmulator
+from dev.oauth_providers import build_emulator_oauth_providers
 from dev.settings import DevSettings
 
 
@@ -16,4 +17,5 @@ def build_dev_services(
     services = build_services(settings, DevNetworkPolicy(certificates.authority_path))
     services.dns_resolver = FakeDnsResolver()
     services.autoconfig_client = FakeAutoconfigClient(mail_emulator.ports)
+    services.oauth_providers = build_emulator_oauth_providers(mail_emulator.ports)
     return services

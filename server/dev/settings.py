@@ -19,6 +19,7 @@ class DevSettings(EnvironmentSettings):
     database_url: str = "postgresql:///courlis_dev"
     redis_url: str = "redis://127.0.0.1:6379"
     api_port: int = 5050
+    metro_port: int = 8081
     dev_host: str = "127.0.0.1"
 
     @property
@@ -44,6 +45,10 @@ def build_settings(dev_settings: DevSettings, smtp_port: int) -> Settings:
         redis_url=dev_settings.redis_url,
         redis_namespace=dev_settings.database_name,
         public_url=f"http://{dev_settings.dev_host}:{dev_settings.api_port}",
+        app_link_prefixes=[
+            "courlis://",
+            *(f"http://{host}:{dev_settings.metro_port}/" for host in ("localhost", "127.0.0.1")),
+        ],
         file_store_url=str(dev_settings.data_directory / "files"),
         secret_key=SecretStr(DEV_SECRET.decode()),
         encryption_keys=[SecretStr(urlsafe_b64encode(DEV_SECRET).decode())],

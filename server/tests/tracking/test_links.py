@@ -33,6 +33,13 @@ def test_link_redirects_after_the_plan_expired(mail):
     assert mail.fetch_path(mail.link_paths[0], after_seconds=20 * 86400).status_code == 302
 
 
+def test_link_redirects_after_its_message_was_deleted(mail):
+    db.session.flush()
+    db.session.delete(mail.message)
+
+    assert mail.fetch_path(mail.link_paths[0]).status_code == 302
+
+
 def test_unknown_link_token_returns_404(anonymous_client):
     assert anonymous_client.get(f"/t/c/{'0' * 32}").status_code == 404
 

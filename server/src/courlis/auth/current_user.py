@@ -43,6 +43,11 @@ def get_current_user() -> User:
     return get_current_session().user
 
 
+def get_user_limit_key() -> str:
+    """The `key_func` of a rate limit that applies per user."""
+    return str(get_current_user().id)
+
+
 def get_owned_row(
     model: type[OwnedT], row_id: UUID, user: User, for_update: bool = False
 ) -> OwnedT:

@@ -30,6 +30,7 @@ class Settings(EnvironmentSettings):
     redis_url: str
     redis_namespace: str = "courlis"
     public_url: BaseUrl
+    app_link_prefixes: Annotated[list[str], NoDecode, CommaSeparated] = ["courlis://"]
     file_store_url: str
     trusted_proxy_count: int = Field(default=0, ge=0)
 

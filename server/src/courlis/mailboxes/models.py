@@ -1,7 +1,8 @@
 from datetime import datetime
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from courlis.auth.models import User, UserOwnedEntity
@@ -44,8 +45,11 @@ class Mailbox(UserOwnedEntity):
     smtp_port: Mapped[int]
     smtp_tls: Mapped[TlsMode]
     smtp_username: Mapped[str]
-    # The password, or the OAuth refresh token.
+    # The password. It is empty for a mailbox with an OAuth grant.
     secret: Mapped[str] = mapped_column(EncryptedText, deferred=True)
+    oauth_grant_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("oauth_grants.id", ondelete="SET NULL"), index=True
+    )
 
     status: Mapped[MailboxStatus] = mapped_column(default=MailboxStatus.SYNCING)
     last_sync_at: Mapped[datetime | None]

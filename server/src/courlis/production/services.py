@@ -2,6 +2,7 @@ from courlis.adapters.autoconfig import HttpAutoconfigClient
 from courlis.adapters.country_lookup import build_country_lookup
 from courlis.adapters.dns_resolver import SystemDnsResolver
 from courlis.adapters.imap_connector import ImapClientConnector
+from courlis.adapters.oauth import build_oauth_providers
 from courlis.adapters.smtp import SmtplibConnector
 from courlis.adapters.system_mailer import SmtpSystemMailer
 from courlis.core.settings import Settings
@@ -13,6 +14,7 @@ def build_services(settings: Settings, network_policy: NetworkPolicy) -> Service
     """Build the real adapter of every capability that the environment configures."""
     return Services(
         network_policy=network_policy,
+        oauth_providers=build_oauth_providers(),
         dns_resolver=SystemDnsResolver(),
         autoconfig_client=HttpAutoconfigClient(network_policy),
         country_lookup=build_country_lookup(),

@@ -6,6 +6,7 @@ from courlis.service_interfaces.imap import ImapConnector
 from courlis.service_interfaces.lookups import AutoconfigClient, CountryLookup, DnsResolver
 from courlis.service_interfaces.mail_submission import SmtpConnector
 from courlis.service_interfaces.network_policy import NetworkPolicy
+from courlis.service_interfaces.oauth import OAuthProvider, OAuthProviderName
 from courlis.service_interfaces.system_mailer import SystemMailer
 
 
@@ -18,6 +19,7 @@ class Services:
 
     network_policy: NetworkPolicy
     system_mailer: SystemMailer
+    oauth_providers: dict[OAuthProviderName, OAuthProvider]
     dns_resolver: DnsResolver
     autoconfig_client: AutoconfigClient
     country_lookup: CountryLookup | None

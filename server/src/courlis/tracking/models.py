@@ -47,8 +47,9 @@ class TrackedLink(UserOwnedEntity):
 
     __tablename__ = "tracked_links"
 
-    message_id: Mapped[UUID] = mapped_column(
-        ForeignKey("messages.id", ondelete="CASCADE"), index=True
+    # A link that was sent still redirects after its message is deleted.
+    message_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("messages.id", ondelete="SET NULL"), index=True
     )
     kind: Mapped[TrackingEventKind]
     token: Mapped[str] = mapped_column(default=generate_token, unique=True)

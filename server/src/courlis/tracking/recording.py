@@ -98,7 +98,8 @@ def record_pending_requests(link_id: UUID) -> int:
     """Process the pending requests of the link's message and return how many there were."""
     message = db.session.scalar(select(Message).join(TrackedLink).where(TrackedLink.id == link_id))
     if message is None:
-        return 0
+        orphans = delete(TrackingRequest).where(TrackingRequest.link_id == link_id)
+        return len(db.session.execute(orphans.returning(TrackingRequest.id)).all())
     lock_threads([message.thread_id])
     requests = take_pending_requests(message)
     if recordable_requests := filter_recordable(message, requests):

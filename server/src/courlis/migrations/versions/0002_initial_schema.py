@@ -69,66 +69,6 @@ def upgrade() -> None:
         op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
     )
     op.create_table(
-        "mailboxes",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "google", "microsoft", "imap", name="mailboxkind", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("address", sa.Text(), nullable=False),
-        sa.Column("display_name", sa.Text(), nullable=False),
-        sa.Column("signature", sa.Text(), nullable=False),
-        sa.Column("is_primary", sa.Boolean(), nullable=False),
-        sa.Column("is_active", sa.Boolean(), nullable=False),
-        sa.Column("imap_host", sa.Text(), nullable=False),
-        sa.Column("imap_port", sa.Integer(), nullable=False),
-        sa.Column(
-            "imap_tls",
-            sa.Enum("implicit", "starttls", name="tlsmode", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("imap_username", sa.Text(), nullable=False),
-        sa.Column("smtp_host", sa.Text(), nullable=False),
-        sa.Column("smtp_port", sa.Integer(), nullable=False),
-        sa.Column(
-            "smtp_tls",
-            sa.Enum("implicit", "starttls", name="tlsmode", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("smtp_username", sa.Text(), nullable=False),
-        sa.Column("secret", sa.Text(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "syncing",
-                "ok",
-                "auth_error",
-                "unreachable",
-                name="mailboxstatus",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("failing_since", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("synced_message_count", sa.Integer(), nullable=False),
-        sa.Column("total_message_count", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_mailboxes_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_mailboxes")),
-        sa.UniqueConstraint("user_id", "address", name=op.f("uq_mailboxes_user_id_address")),
-    )
-    op.create_index(op.f("ix_mailboxes_next_sync_at"), "mailboxes", ["next_sync_at"], unique=False)
-    op.create_index(op.f("ix_mailboxes_user_id"), "mailboxes", ["user_id"], unique=False)
-    op.create_table(
         "message_templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -144,6 +84,57 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_message_templates_user_id"), "message_templates", ["user_id"], unique=False
     )
+    op.create_table(
+        "oauth_flows",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("google", "microsoft", name="oauthprovidername", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "purpose",
+            sa.Enum("mailbox", "calendar", name="oauthpurpose", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("code_verifier", sa.Text(), nullable=False),
+        sa.Column("return_url", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_oauth_flows_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_oauth_flows")),
+        sa.UniqueConstraint("state", name=op.f("uq_oauth_flows_state")),
+    )
+    op.create_index(op.f("ix_oauth_flows_user_id"), "oauth_flows", ["user_id"], unique=False)
+    op.create_table(
+        "oauth_grants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("google", "microsoft", name="oauthprovidername", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("account_address", sa.Text(), nullable=False),
+        sa.Column("account_name", sa.Text(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_oauth_grants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_oauth_grants")),
+    )
+    op.create_index(
+        op.f("ix_oauth_grants_account_address"), "oauth_grants", ["account_address"], unique=False
+    )
+    op.create_index(
+        op.f("ix_oauth_grants_released_at"), "oauth_grants", ["released_at"], unique=False
+    )
+    op.create_index(op.f("ix_oauth_grants_user_id"), "oauth_grants", ["user_id"], unique=False)
     op.create_table(
         "tracking_consents",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -178,6 +169,105 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_tracking_settings_user_id"), "tracking_settings", ["user_id"], unique=False
+    )
+    op.create_table(
+        "mailboxes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "google", "microsoft", "imap", name="mailboxkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("signature", sa.Text(), nullable=False),
+        sa.Column("is_primary", sa.Boolean(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("imap_host", sa.Text(), nullable=False),
+        sa.Column("imap_port", sa.Integer(), nullable=False),
+        sa.Column(
+            "imap_tls",
+            sa.Enum("implicit", "starttls", name="tlsmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("imap_username", sa.Text(), nullable=False),
+        sa.Column("smtp_host", sa.Text(), nullable=False),
+        sa.Column("smtp_port", sa.Integer(), nullable=False),
+        sa.Column(
+            "smtp_tls",
+            sa.Enum("implicit", "starttls", name="tlsmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("smtp_username", sa.Text(), nullable=False),
+        sa.Column("secret", sa.Text(), nullable=False),
+        sa.Column("oauth_grant_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "syncing",
+                "ok",
+                "auth_error",
+                "unreachable",
+                name="mailboxstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failing_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("synced_message_count", sa.Integer(), nullable=False),
+        sa.Column("total_message_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["oauth_grant_id"],
+            ["oauth_grants.id"],
+            name=op.f("fk_mailboxes_oauth_grant_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_mailboxes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mailboxes")),
+        sa.UniqueConstraint("user_id", "address", name=op.f("uq_mailboxes_user_id_address")),
+    )
+    op.create_index(op.f("ix_mailboxes_next_sync_at"), "mailboxes", ["next_sync_at"], unique=False)
+    op.create_index(
+        op.f("ix_mailboxes_oauth_grant_id"), "mailboxes", ["oauth_grant_id"], unique=False
+    )
+    op.create_index(op.f("ix_mailboxes_user_id"), "mailboxes", ["user_id"], unique=False)
+    op.create_table(
+        "oauth_access_tokens",
+        sa.Column("grant_id", sa.Uuid(), nullable=False),
+        sa.Column("scope", sa.Text(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["grant_id"],
+            ["oauth_grants.id"],
+            name=op.f("fk_oauth_access_tokens_grant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("grant_id", "scope", name=op.f("pk_oauth_access_tokens")),
+    )
+    op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_socket_connections_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
     )
     op.create_table(
         "folders",
@@ -219,21 +309,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("mailbox_id", "path", name=op.f("uq_folders_mailbox_id_path")),
     )
     op.create_index(op.f("ix_folders_user_id"), "folders", ["user_id"], unique=False)
-    op.create_table(
-        "socket_connections",
-        sa.Column("socket_id", sa.Text(), nullable=False),
-        sa.Column("session_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["session_id"],
-            ["device_sessions.id"],
-            name=op.f("fk_socket_connections_session_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
-    )
-    op.create_index(
-        op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
-    )
     op.create_table(
         "threads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -802,7 +877,7 @@ def upgrade() -> None:
         "tracked_links",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
         sa.Column(
             "kind",
             sa.Enum(
@@ -830,7 +905,7 @@ def upgrade() -> None:
             ["message_id"],
             ["messages.id"],
             name=op.f("fk_tracked_links_message_id"),
-            ondelete="CASCADE",
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_tracked_links_user_id"), ondelete="CASCADE"
@@ -1094,19 +1169,27 @@ def downgrade() -> None:
         ),
     )
     op.drop_table("threads")
-    op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
-    op.drop_table("socket_connections")
     op.drop_index(op.f("ix_folders_user_id"), table_name="folders")
     op.drop_table("folders")
+    op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_table("oauth_access_tokens")
+    op.drop_index(op.f("ix_mailboxes_user_id"), table_name="mailboxes")
+    op.drop_index(op.f("ix_mailboxes_oauth_grant_id"), table_name="mailboxes")
+    op.drop_index(op.f("ix_mailboxes_next_sync_at"), table_name="mailboxes")
+    op.drop_table("mailboxes")
     op.drop_index(op.f("ix_tracking_settings_user_id"), table_name="tracking_settings")
     op.drop_table("tracking_settings")
     op.drop_index(op.f("ix_tracking_consents_user_id"), table_name="tracking_consents")
     op.drop_table("tracking_consents")
+    op.drop_index(op.f("ix_oauth_grants_user_id"), table_name="oauth_grants")
+    op.drop_index(op.f("ix_oauth_grants_released_at"), table_name="oauth_grants")
+    op.drop_index(op.f("ix_oauth_grants_account_address"), table_name="oauth_grants")
+    op.drop_table("oauth_grants")
+    op.drop_index(op.f("ix_oauth_flows_user_id"), table_name="oauth_flows")
+    op.drop_table("oauth_flows")
     op.drop_index(op.f("ix_message_templates_user_id"), table_name="message_templates")
     op.drop_table("message_templates")
-    op.drop_index(op.f("ix_mailboxes_user_id"), table_name="mailboxes")
-    op.drop_index(op.f("ix_mailboxes_next_sync_at"), table_name="mailboxes")
-    op.drop_table("mailboxes")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
     op.drop_table("users")

@@ -1,0 +1,1 @@
+"""OAuth grants at Google and Microsoft, for mailboxes and calendars."""

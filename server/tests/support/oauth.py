@@ -1,0 +1,19 @@
+from urllib.parse import parse_qsl, urlsplit
+
+import httpx
+
+
+def authorize_account(client, emulator, address, provider, purpose="mailbox", consent="approve"):
+    """Run the browser's part of an OAuth flow and return the parameters of the app's deep link."""
+    emulator.ensure_account(address)
+    emulator.call_api("POST", "/oauth/decisions", {"user": address, "consent": consent})
+    flow = {
+        "provider": provider,
+        "purpose": purpose,
+        "loginHint": address,
+        "returnUrl": "courlis://oauth",
+    }
+    authorization_url = client.post("/api/v1/oauth-flows", json=flow).json["authorizationUrl"]
+    callback_url = urlsplit(httpx.get(authorization_url).headers["Location"])
+    deep_link = client.get(f"{callback_url.path}?{callback_url.query}").location
+    return dict(parse_qsl(urlsplit(deep_link).query))
