@@ -24,7 +24,7 @@ READ_TIMEOUT_SECONDS = 60
 LOGIN_TIMEOUT_SECONDS = 20
 
 
-class PinnedTransport(ResumableIMAP4):
+class PinnedTransport(ResumableIMAP4):  # type: ignore[misc]
     """Connects to an address that the policy approved, and verifies TLS against the host name."""
 
     def __init__(self, network_policy: NetworkPolicy, login: MailServerLogin) -> None:
@@ -41,7 +41,7 @@ class PinnedTransport(ResumableIMAP4):
         return tls_context.wrap_socket(connection, server_hostname=self.host)
 
 
-class PinnedClient(IMAPClient):
+class PinnedClient(IMAPClient):  # type: ignore[misc]
     def __init__(self, transport: PinnedTransport) -> None:
         self.transport = transport
         uses_tls = transport.tls_mode == TlsMode.IMPLICIT

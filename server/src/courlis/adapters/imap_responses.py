@@ -44,6 +44,7 @@ def parse_flags(items: FetchItems) -> MessageFlags:
         unread=b"\\seen" not in flags,
         starred=b"\\flagged" in flags,
         is_deleted=b"\\deleted" in flags,
+        is_draft=b"\\draft" in flags,
         labels=[imap_utf7.decode(read_bytes(label)) for label in labels],
     )
 

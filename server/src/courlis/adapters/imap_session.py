@@ -135,12 +135,8 @@ class ImapClientSession:
     def move_messages(self, uids: Sequence[int], destination_path: str) -> None:
         if self.client.has_capability("MOVE"):
             self.client.move(uids, destination_path)
-        else:
-            self.copy_messages(uids, destination_path)
-            self.delete_messages(uids)
-
-    @convert_imap_errors()
-    def delete_messages(self, uids: Sequence[int]) -> None:
+            return
+        self.copy_messages(uids, destination_path)
         self.set_flag(uids, ImapFlag.DELETED, True)
         # A plain EXPUNGE would also erase messages that another client only marked as deleted.
         if self.client.has_capability("UIDPLUS"):

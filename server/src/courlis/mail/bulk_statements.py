@@ -1,11 +1,13 @@
 """Building blocks of statements that cover a batch of rows."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from typing import Any, TypeVar
 
-from sqlalchemy import ColumnElement, any_, literal
+from sqlalchemy import ColumnElement, any_, insert, literal
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
+
+from courlis.core.database import Base, db
 
 Item = TypeVar("Item")
 
@@ -13,6 +15,12 @@ Item = TypeVar("Item")
 def match_any(column: InstrumentedAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
     """Like IN, but with one array parameter, because a statement takes at most 65,535."""
     return column == any_(literal(list(values), ARRAY(column.type)))
+
+
+def insert_rows(model: type[Base], rows: Sequence[Mapping[str, object]]) -> None:
+    """Insert `rows`, which all have the same keys, without creating ORM objects."""
+    if rows:
+        db.session.connection().execute(insert(model), rows)
 
 
 def split_into_batches(items: Sequence[Item], batch_size: int) -> list[Sequence[Item]]:

@@ -141,6 +141,9 @@ class Message(UserOwnedEntity):
         Index(None, "thread_id", "sent_at"),
         Index(None, "mailbox_id", "subject_key", "sent_at"),
         Index("ix_messages_sent", "mailbox_id", "sent_at", postgresql_where=text("sent_by_user")),
+        Index(
+            "ix_messages_outgoing", "mailbox_id", postgresql_where=text("send_state IS NOT NULL")
+        ),
         Index("ix_messages_expunged", "mailbox_id", postgresql_where=text("is_expunged")),
         Index("ix_messages_unlinked", "mailbox_id", postgresql_where=text("is_unlinked_reply")),
         Index(None, "user_id", "search_vector", postgresql_using="gin"),

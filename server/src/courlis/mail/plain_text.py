@@ -95,7 +95,8 @@ def convert_html_to_text(html: str) -> str:
     extractor = TextExtractor()
     # HTML5 reads "<![" as a comment, where HTMLParser raises on an unknown section keyword.
     extractor.feed(html.replace("<![", "<! ["))
-    extractor.close()
+    # This flushes the last text. `close()` would too, but is quadratic on unterminated tags.
+    extractor.feed("\n")
     lines = ZERO_WIDTH_PATTERN.sub("", "".join(extractor.fragments)).splitlines()
     text = "\n".join(" ".join(line.split()) for line in lines)
     return re.sub(r"\n{3,}", "\n\n", text).strip()

@@ -37,7 +37,11 @@ def list_correspondents(message: Message) -> list[Participant]:
 def list_participants(messages: Sequence[Message], own_address: str) -> list[Participant]:
     """Return the correspondents, most recent first, then the other recipients."""
     people = [person for message in reversed(messages) for person in list_correspondents(message)]
-    people += [person for message in messages for person in (*message.to, *message.cc)]
+    for message in messages:
+        recipients = [*message.to, *message.cc]
+        # Otherwise a recipient is probably an alias of the user, or a list.
+        if any(person["address"] == own_address for person in recipients):
+            people += recipients
     names: dict[str, str] = {}
     for person in people:
         names[person["address"]] = names.get(person["address"]) or person["name"]

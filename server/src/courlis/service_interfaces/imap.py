@@ -50,6 +50,7 @@ class MessageFlags:
     unread: bool
     starred: bool
     is_deleted: bool
+    is_draft: bool
     labels: Sequence[str]
 
 
@@ -116,8 +117,6 @@ class ImapSession(Protocol):
     def copy_messages(self, uids: Sequence[int], destination_path: str) -> None: ...
 
     def move_messages(self, uids: Sequence[int], destination_path: str) -> None: ...
-
-    def delete_messages(self, uids: Sequence[int]) -> None: ...
 
     def append_message(self, path: str, raw_message: bytes) -> None:
         """Store `raw_message` in `path`, marked as read."""

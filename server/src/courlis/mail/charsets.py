@@ -1,0 +1,34 @@
+"""Decoding mail text as browsers do, so that ISO-8859-1 includes the Windows-1252 characters."""
+
+import charset_normalizer
+import webencodings
+
+# Labels that mail uses and the WHATWG Encoding Standard lacks or disables.
+MAIL_ONLY_CODECS = {
+    "utf-7": "utf_7",
+    "unicode-1-1-utf-7": "utf_7",
+    "iso-2022-kr": "iso2022_kr",
+    "hz-gb-2312": "hz",
+    "cp850": "cp850",
+    "cp932": "cp932",
+    "cp949": "cp949",
+}
+UNDECLARED_CODECS = ["utf_8", "cp1252"]
+
+
+def find_codec_name(content: bytes, charset: str) -> str:
+    if charset in MAIL_ONLY_CODECS:
+        return MAIL_ONLY_CODECS[charset]
+    # IMAP servers report us-ascii for a part that declares no charset.
+    if charset != "us-ascii" and (encoding := webencodings.lookup(charset)):
+        return str(encoding.codec_info.name)
+    if content.isascii():
+        return "ascii"
+    match = charset_normalizer.from_bytes(content, cp_isolation=UNDECLARED_CODECS).best()
+    return match.encoding if match else "utf_8"
+
+
+def decode_text(content: bytes, charset: str = "") -> str:
+    """Return text that PostgreSQL can store: no NUL and no lone surrogate."""
+    text = content.decode(find_codec_name(content, charset.lower().strip()), errors="replace")
+    return text.encode(errors="replace").decode("utf-8-sig").replace("\x00", "")
