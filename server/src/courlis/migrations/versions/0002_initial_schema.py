@@ -451,6 +451,34 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "backfill_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("mailbox_id", sa.Uuid(), nullable=False),
+        sa.Column("folder_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("uids", postgresql.ARRAY(sa.BigInteger()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["folder_id"],
+            ["folders.id"],
+            name=op.f("fk_backfill_batches_folder_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["mailbox_id"],
+            ["mailboxes.id"],
+            name=op.f("fk_backfill_batches_mailbox_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_backfill_batches")),
+    )
+    op.create_index(
+        op.f("ix_backfill_batches_folder_id"), "backfill_batches", ["folder_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_backfill_batches_mailbox_id"), "backfill_batches", ["mailbox_id"], unique=False
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -544,6 +572,13 @@ def upgrade() -> None:
         "messages",
         ["mailbox_id", "subject_key", "sent_at"],
         unique=False,
+    )
+    op.create_index(
+        "ix_messages_outgoing",
+        "messages",
+        ["mailbox_id"],
+        unique=False,
+        postgresql_where=sa.text("send_state IS NOT NULL"),
     )
     op.create_index(
         "ix_messages_sent",
@@ -1101,11 +1136,19 @@ def downgrade() -> None:
     op.drop_index(
         "ix_messages_sent", table_name="messages", postgresql_where=sa.text("sent_by_user")
     )
+    op.drop_index(
+        "ix_messages_outgoing",
+        table_name="messages",
+        postgresql_where=sa.text("send_state IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_messages_mailbox_id_subject_key_sent_at"), table_name="messages")
     op.drop_index(
         "ix_messages_expunged", table_name="messages", postgresql_where=sa.text("is_expunged")
     )
     op.drop_table("messages")
+    op.drop_index(op.f("ix_backfill_batches_mailbox_id"), table_name="backfill_batches")
+    op.drop_index(op.f("ix_backfill_batches_folder_id"), table_name="backfill_batches")
+    op.drop_table("backfill_batches")
     op.drop_index(op.f("ix_threads_user_id_listed_at_id"), table_name="threads")
     op.drop_index(op.f("ix_threads_user_id"), table_name="threads")
     op.drop_index("ix_threads_unread", table_name="threads", postgresql_where="unread")

@@ -1,0 +1,1 @@
+"""Two-way synchronisation of mailboxes over IMAP."""

@@ -1,0 +1,149 @@
+"""Storing a batch of downloaded messages, in the caller's transaction."""
+
+from collections.abc import Mapping, Sequence
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import select, update
+from sqlalchemy.orm import selectinload
+
+from courlis.core.database import db
+from courlis.mail.bulk_statements import insert_rows, match_any
+from courlis.mail.header_threading import assign_threads
+from courlis.mail.locks import lock_mail_storage
+from courlis.mail.models import Attachment, Folder, Message, MessageLocation
+from courlis.mail.subject_threading import link_replies_by_subject
+from courlis.mail.subjects import build_subject_key, has_reply_prefix
+from courlis.mail.thread_summaries import AUTOMATIC_RESPONSE_KINDS, refresh_threads
+from courlis.mailboxes.models import Mailbox
+from courlis.service_interfaces.imap import ImapSession
+from courlis.sync.downloads import DownloadedMessage, download_messages
+from courlis.sync.locations import LabelResolver, refresh_messages
+from courlis.sync.message_identity import (
+    MessageCopy,
+    OutgoingMessages,
+    describe_copy,
+    find_stored_message_ids,
+    load_outgoing_messages,
+)
+
+
+def get_ordered_sent_time(copy: MessageCopy, outgoing_messages: OutgoingMessages) -> datetime:
+    """Date has whole seconds and another clock, but a response follows the message it cites."""
+    columns = copy.parsed.columns
+    cited_messages = filter(None, map(outgoing_messages.get, columns["reference_ids"]))
+    lower_bounds = [message.sent_at + timedelta(milliseconds=1) for message in cited_messages]
+    return max([columns["sent_at"], *lower_bounds])
+
+
+def build_message_row(copy: MessageCopy) -> dict[str, object]:
+    columns = copy.parsed.columns
+    is_response = (
+        has_reply_prefix(columns["subject"]) or columns["kind"] in AUTOMATIC_RESPONSE_KINDS
+    )
+    return {
+        **columns,
+        "provider_id": copy.provider_id,
+        "search_vector": copy.parsed.search_vector,
+        "is_unlinked_reply": is_response and not columns["reference_ids"] and not copy.is_draft,
+        "is_draft": copy.is_draft,
+        "sent_by_user": copy.sent_by_user,
+        "unread": copy.flags.unread,
+        "starred": copy.flags.starred,
+    }
+
+
+def insert_messages(
+    mailbox: Mailbox, copies: Mapping[UUID, MessageCopy], outgoing_messages: OutgoingMessages
+) -> set[UUID]:
+    """Insert and thread the messages, and return the ids of the threads to refresh."""
+    # A draft has a thread of its own, so that it is not shown as part of the exchange.
+    header_ids = {
+        message_id: [] if copy.is_draft else copy.parsed.list_header_ids()
+        for message_id, copy in copies.items()
+    }
+    assignment = assign_threads(mailbox, header_ids)
+    message_rows = [
+        {
+            **build_message_row(copy),
+            "id": message_id,
+            "user_id": mailbox.user_id,
+            "mailbox_id": mailbox.id,
+            "thread_id": assignment.thread_ids_by_message[message_id],
+            "sent_at": get_ordered_sent_time(copy, outgoing_messages),
+        }
+        for message_id, copy in copies.items()
+    ]
+    attachment_rows = [
+        {**attachment, "message_id": message_id, "user_id": mailbox.user_id}
+        for message_id, copy in copies.items()
+        for attachment in copy.parsed.attachments
+    ]
+    insert_rows(Message, message_rows)
+    insert_rows(Attachment, attachment_rows)
+    subject_keys = {build_subject_key(copy.parsed.columns["subject"]) for copy in copies.values()}
+    return assignment.changed_thread_ids | link_replies_by_subject(mailbox, subject_keys)
+
+
+def end_snoozes(new_messages: Sequence[Message]) -> None:
+    """Older mail that the backfill adds to a thread does not end its snooze."""
+    for message in new_messages:
+        if not message.sent_by_user and message.sent_at == message.thread.last_message_at:
+            message.thread.snoozed_until = None
+
+
+def handle_new_messages(message_ids: Sequence[UUID]) -> None:
+    """Call the features that react to mail, once for each message, in chronological order."""
+    statement = select(Message).where(match_any(Message.id, message_ids), ~Message.is_draft)
+    statement = statement.options(selectinload(Message.thread)).order_by(Message.sent_at)
+    new_messages = db.session.scalars(statement).all()
+    end_snoozes(new_messages)
+
+
+def mark_sent_by_user(message_ids: Sequence[UUID]) -> None:
+    """A message from an alias is recognised as the user's only when its Sent copy arrives."""
+    if message_ids:
+        db.session.execute(
+            update(Message).where(match_any(Message.id, message_ids)).values(sent_by_user=True)
+        )
+
+
+def ingest_messages(
+    mailbox: Mailbox, folder: Folder, messages: Sequence[DownloadedMessage]
+) -> None:
+    """Store the new messages and give every message its location. Stored content never changes."""
+    lock_mail_storage(mailbox.id)
+    label_resolver = LabelResolver(folder)
+    copies = [
+        describe_copy(mailbox, message, label_resolver.list_folders(message.flags))
+        for message in messages
+    ]
+    outgoing_messages = load_outgoing_messages(mailbox, copies)
+    message_ids = find_stored_message_ids(mailbox, copies, outgoing_messages)
+    new_copies: dict[UUID, MessageCopy] = {}
+    known_copies = []
+    for copy in copies:
+        if copy.provider_id in message_ids:
+            known_copies.append(copy)
+        else:
+            message_ids[copy.provider_id] = uuid4()
+            new_copies[message_ids[copy.provider_id]] = copy
+    changed_thread_ids = insert_messages(mailbox, new_copies, outgoing_messages)
+    location_rows = [
+        {"folder_id": folder.id, "uid": copy.uid, "message_id": message_ids[copy.provider_id]}
+        | label_resolver.build_location_state(copy.flags)
+        for copy in copies
+    ]
+    insert_rows(MessageLocation, location_rows)
+    refresh_threads(changed_thread_ids)
+    mark_sent_by_user([message_ids[copy.provider_id] for copy in known_copies if copy.is_in_sent])
+    refresh_messages({message_ids[copy.provider_id] for copy in known_copies})
+    handle_new_messages(list(new_copies))
+
+
+def ingest_uids(
+    session: ImapSession, mailbox: Mailbox, folder: Folder, uids: Sequence[int]
+) -> None:
+    """Download and store `uids` of `folder`, which `session` has selected."""
+    for messages in download_messages(session, uids):
+        ingest_messages(mailbox, folder, messages)
