@@ -24,6 +24,7 @@ export function listServerProcesses(config: DevConfig): ConcurrentlyCommandInput
       name: 'scheduler',
       command: `celery --quiet --app dev.app:celery beat --schedule "${dataDirectory}/schedule"`,
     },
+    { name: 'watcher', command: 'flask --app dev.app watch-mailboxes' },
   ];
   return processes.map((process) => ({ cwd: SERVER_DIRECTORY, env: environment, ...process }));
 }
