@@ -1,6 +1,7 @@
 import pytest
 
 from courlis.inbox.thread_details import MAX_BODY_COUNT
+from courlis.tracking.instrumentation import add_tracking
 from tests.support.factories import MessageFactory, ThreadFactory
 from tests.support.queries import record_statements
 
@@ -89,6 +90,16 @@ def test_presentation_reports_remote_images(render_message, source, expected_is_
     message = render_message(body_html=f'<img src="{source}">')
 
     assert message["presentation"]["hasRemoteImages"] is expected_is_remote
+
+
+def test_quoted_tracked_mail_has_no_pixel_and_direct_links(mailbox, render_message):
+    sent_message = MessageFactory(thread__mailbox=mailbox, sent_by_user=True, tracked=True)
+    tracked_html = add_tracking(sent_message, '<a href="https://studio.example/work">Work</a>')
+
+    body_html = render_message(body_html=tracked_html)["bodyHtml"]
+
+    assert "<img" not in body_html
+    assert 'href="https://studio.example/work"' in body_html
 
 
 def test_long_thread_includes_only_the_newest_bodies(client, thread):

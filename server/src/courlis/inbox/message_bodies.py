@@ -17,6 +17,7 @@ from courlis.mail.sanitizing import (
     parse_html,
     sanitize_document,
 )
+from courlis.tracking.instrumentation import remove_tracking, restore_links
 
 MAX_INLINE_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_INLINE_IMAGE_COUNT = 20
@@ -48,14 +49,15 @@ def convert_text_to_html(text: str) -> str:
     return f'<div dir="auto" style="white-space:pre-wrap">{linked_text}</div>'
 
 
-def render_text(text: str, is_simplified: bool = False) -> RenderedBody:
+def render_text(message: Message, is_simplified: bool = False) -> RenderedBody:
+    text = restore_links(message.user_id, message.body_text, is_html=False)
     reply_text = remove_quoted_text(text)
     reply_html = None if reply_text == text else convert_text_to_html(reply_text)
     return RenderedBody(convert_text_to_html(text), reply_html, is_simplified=is_simplified)
 
 
-def render_html(html: str) -> RenderedBody:
-    document = parse_html(html)
+def render_html(message: Message) -> RenderedBody:
+    document = parse_html(remove_tracking(message.user_id, message.body_html))
     style_sheet = extract_style_sheet(document)
     full_html = sanitize_document(document)
     reply_html = sanitize_document(document) if remove_quoted_nodes(document) else None
@@ -64,11 +66,11 @@ def render_html(html: str) -> RenderedBody:
 
 def render_body(message: Message) -> RenderedBody:
     if not message.body_html:
-        return render_text(message.body_text)
+        return render_text(message)
     try:
-        return render_html(message.body_html)
+        return render_html(message)
     except HtmlLimitError:
-        return render_text(message.body_text, is_simplified=True)
+        return render_text(message, is_simplified=True)
 
 
 def find_inline_images(message: Message, body: RenderedBody) -> dict[str, Attachment]:

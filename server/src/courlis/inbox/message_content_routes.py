@@ -6,10 +6,17 @@ from apiflask import APIBlueprint, FileSchema
 from flask import Response
 
 from courlis.auth.current_user import get_current_user, get_owned_row
+from courlis.core.database import db
 from courlis.core.route_access import API_PREFIX
 from courlis.inbox.message_bodies import RASTER_IMAGE_TYPES, find_inline_images, render_body
 from courlis.inbox.thread_details import build_thread_message
-from courlis.inbox.thread_schemas import InlineImage, InlineImageList, ThreadMessage
+from courlis.inbox.thread_schemas import (
+    InlineImage,
+    InlineImageList,
+    ThreadMessage,
+    UnsubscribeResult,
+)
+from courlis.inbox.unsubscribing import unsubscribe_from_sender
 from courlis.mail.attachment_content import stream_attachment
 from courlis.mail.models import Attachment, Message
 
@@ -44,6 +51,14 @@ def list_inline_images(message_id: UUID) -> InlineImageList:
             for source, image in images.items()
         ]
     )
+
+
+@blueprint.post("/messages/<uuid:message_id>/unsubscription")
+@blueprint.output(UnsubscribeResult)
+def unsubscribe_from_list(message_id: UUID) -> UnsubscribeResult:
+    result = unsubscribe_from_sender(get_owned_row(Message, message_id, get_current_user()))
+    db.session.commit()
+    return result
 
 
 @blueprint.get("/attachments/<uuid:attachment_id>/content")

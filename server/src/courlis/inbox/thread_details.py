@@ -8,7 +8,9 @@ from courlis.core.database import db
 from courlis.inbox.message_bodies import build_presentation, render_body
 from courlis.inbox.thread_lists import get_thread_fields
 from courlis.inbox.thread_schemas import MessageAttachment, ThreadDetail, ThreadMessage
+from courlis.inbox.unsubscribing import find_subscription
 from courlis.mail.models import Message, Participant, Thread
+from courlis.tracking.timeline import get_score_breakdown, list_thread_events
 
 # The app requests the bodies beyond these limits one at a time, as the user opens them.
 MAX_BODY_COUNT = 20
@@ -80,4 +82,7 @@ def build_thread_detail(thread: Thread) -> ThreadDetail:
     return ThreadDetail(
         **get_thread_fields(thread),
         messages=[build_thread_message(message, message.id in loaded_ids) for message in messages],
+        tracking_events=list_thread_events(thread.id),
+        score_breakdown=get_score_breakdown(thread.id),
+        subscription=find_subscription(messages[-1]) if messages else None,
     )

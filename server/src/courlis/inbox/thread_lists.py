@@ -21,6 +21,7 @@ from courlis.inbox.views import VIEW_CONDITIONS, ThreadFilter, ThreadView, build
 from courlis.mail.models import Folder, Thread
 from courlis.mail.search import THREAD_SORT_COLUMNS, parse_search_query, search_threads
 from courlis.mailboxes.models import Mailbox
+from courlis.tracking.timeline import count_events_by_thread
 
 MAX_THREAD_COUNT = 100
 
@@ -59,8 +60,13 @@ def build_thread_page(user: User, query: ThreadListQuery) -> ThreadPage:
         statement = select(Thread).where(*conditions)
         threads, next_cursor = fetch_page(statement, query, THREAD_SORT_COLUMNS)
 
+    tracking_counts = count_events_by_thread([thread.id for thread in threads])
     items = [
-        ThreadListItem(**get_thread_fields(thread), search_match=search_matches.get(thread.id))
+        ThreadListItem(
+            **get_thread_fields(thread),
+            tracking_counts=tracking_counts[thread.id],
+            search_match=search_matches.get(thread.id),
+        )
         for thread in threads
     ]
     return ThreadPage(items=items, next_cursor=next_cursor)

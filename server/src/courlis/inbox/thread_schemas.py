@@ -7,6 +7,11 @@ from courlis.core.pagination import Page, PageQuery
 from courlis.core.schemas import ApiModel, RequestModel, ShortText
 from courlis.inbox.views import ThreadFilter, ThreadView
 from courlis.mail.models import FolderRole, MessageKind, Participant, SendState, Sentiment
+from courlis.tracking.schemas import (
+    ScoreComponentResponse,
+    TrackingCountsResponse,
+    TrackingEventResponse,
+)
 
 
 class ThreadScopeQuery(RequestModel):
@@ -53,6 +58,7 @@ class SearchMatch(ApiModel):
 
 
 class ThreadListItem(ThreadFields):
+    tracking_counts: TrackingCountsResponse
     search_match: SearchMatch | None
 
 
@@ -114,8 +120,22 @@ class ThreadMessage(ApiModel):
     presentation: BodyPresentation | None
 
 
+class ThreadSubscription(ApiModel):
+    """The mailing list that sent the thread's last message."""
+
+    message_id: UUID
+    is_unsubscribed: bool
+
+
 class ThreadDetail(ThreadFields):
     messages: list[ThreadMessage]
+    tracking_events: list[TrackingEventResponse]
+    score_breakdown: list[ScoreComponentResponse]
+    subscription: ThreadSubscription | None
+
+
+class UnsubscribeResult(ApiModel):
+    web_url: str | None = Field(description="The page on which the user must finish, if any.")
 
 
 class InlineImage(ApiModel):

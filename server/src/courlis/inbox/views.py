@@ -10,8 +10,8 @@ from sqlalchemy import ColumnElement, literal_column, select
 
 from courlis.core.clock import get_current_time
 from courlis.mail.models import FolderRole, Message, MessageKind, Thread
+from courlis.tracking.score_rules import HOT_SCORE_THRESHOLD
 
-HOT_SCORE_THRESHOLD = 70
 # An older conversation is over rather than unanswered.
 UNANSWERED_MAX_AGE = timedelta(days=30)
 

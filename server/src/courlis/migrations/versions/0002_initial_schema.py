@@ -451,6 +451,33 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "unsubscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("mailbox_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_address", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mailbox_id"],
+            ["mailboxes.id"],
+            name=op.f("fk_unsubscriptions_mailbox_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_unsubscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unsubscriptions")),
+    )
+    op.create_index(
+        op.f("ix_unsubscriptions_mailbox_id_sender_address"),
+        "unsubscriptions",
+        ["mailbox_id", "sender_address"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_unsubscriptions_user_id"), "unsubscriptions", ["user_id"], unique=False
+    )
+    op.create_table(
         "backfill_batches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("mailbox_id", sa.Uuid(), nullable=False),
@@ -1149,6 +1176,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_backfill_batches_mailbox_id"), table_name="backfill_batches")
     op.drop_index(op.f("ix_backfill_batches_folder_id"), table_name="backfill_batches")
     op.drop_table("backfill_batches")
+    op.drop_index(op.f("ix_unsubscriptions_user_id"), table_name="unsubscriptions")
+    op.drop_index(
+        op.f("ix_unsubscriptions_mailbox_id_sender_address"), table_name="unsubscriptions"
+    )
+    op.drop_table("unsubscriptions")
     op.drop_index(op.f("ix_threads_user_id_listed_at_id"), table_name="threads")
     op.drop_index(op.f("ix_threads_user_id"), table_name="threads")
     op.drop_index("ix_threads_unread", table_name="threads", postgresql_where="unread")
