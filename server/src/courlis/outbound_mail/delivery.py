@@ -11,7 +11,8 @@ from courlis.billing.rules import Feature
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.mail.sent_copies import record_rewritten_message_id
-from courlis.mailboxes.credentials import get_smtp_login
+from courlis.mailboxes.credentials import get_graph_access_token, get_smtp_login
+from courlis.mailboxes.models import MailboxKind
 from courlis.outbound_mail.copies import build_delivered_content, list_recipient_addresses
 from courlis.outbound_mail.mime import build_raw_message, collapse_whitespace
 from courlis.outbound_mail.models import Delivery, FailureReason
@@ -28,9 +29,11 @@ from courlis.secure_messages.content import compute_expiry_time, get_owned_secur
 from courlis.service_interfaces.mail_server import ConnectionStep, MailConnectionError
 from courlis.service_interfaces.mail_submission import (
     MessageRefusedError,
+    SmtpAuthDisabledError,
     SubmissionResult,
     SubmissionUnconfirmedError,
 )
+from courlis.service_interfaces.oauth import OAuthProviderName
 from courlis.service_interfaces.services import get_services
 from courlis.tracking.instrumentation import can_track_recipients
 
@@ -46,8 +49,16 @@ def submit_message(
     services = get_services()
     recipients = list_recipient_addresses(delivery.message)
     raw_message = build_raw_message(delivery, html, files, includes_bcc=False)
-    with services.smtp_connector.connect(get_smtp_login(mailbox)) as session:
-        return session.send_message(mailbox.address, recipients, raw_message)
+    try:
+        with services.smtp_connector.connect(get_smtp_login(mailbox)) as session:
+            return session.send_message(mailbox.address, recipients, raw_message)
+    except SmtpAuthDisabledError:
+        if mailbox.kind != MailboxKind.MICROSOFT:
+            raise
+    # Graph has no envelope: it reads the Bcc header and removes it.
+    raw_message = build_raw_message(delivery, html, files, includes_bcc=True)
+    api_url = services.oauth_providers[OAuthProviderName.MICROSOFT].endpoints.api_url
+    return services.graph_mailer.send_message(api_url, get_graph_access_token(mailbox), raw_message)
 
 
 def record_failure(delivery: Delivery, reason: FailureReason, is_temporary: bool) -> None:

@@ -14,6 +14,7 @@ from courlis.mail.models import Message, SendState
 from courlis.mail.thread_summaries import refresh_threads
 from courlis.outbound_mail.attachments import delete_file_after_commit, read_attachment
 from courlis.outbound_mail.drafts import save_draft
+from courlis.outbound_mail.events import emit_outbox_update
 from courlis.outbound_mail.models import Delivery, Draft, FailureReason
 from courlis.outbound_mail.outgoing_message import OutgoingAttachment, OutgoingMessage
 from courlis.outbound_mail.send_states import (
@@ -93,6 +94,7 @@ def delete_message(message: Message) -> None:
         delete_file_after_commit(file_ref)
     db.session.delete(message)
     refresh_threads([message.thread_id])
+    emit_outbox_update(message)
 
 
 def convert_to_draft(delivery: Delivery) -> Draft:
@@ -121,6 +123,7 @@ def acknowledge_failure(delivery: Delivery) -> None:
         set_sent(delivery)
     elif delivery.message.send_state == SendState.SENT:
         delivery.failure_reason = None
+        emit_outbox_update(delivery.message)
     else:
         raise ConflictError("not_sent", "Only a message that was or may be sent can be dismissed")
 

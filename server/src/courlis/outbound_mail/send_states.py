@@ -8,6 +8,7 @@ from courlis.core.task_queue import enqueue_after_commit
 from courlis.mail.models import SendState
 from courlis.mail.thread_summaries import refresh_threads
 from courlis.mailboxes.models import MailboxKind
+from courlis.outbound_mail.events import emit_outbox_update
 from courlis.outbound_mail.models import Delivery, FailureReason
 
 # A message that is still sending after this long lost its worker.
@@ -21,6 +22,7 @@ def set_send_state(delivery: Delivery, send_state: SendState, due_at: datetime |
     delivery.due_at = due_at
     db.session.flush()
     refresh_threads([delivery.message.thread_id])
+    emit_outbox_update(delivery.message)
 
 
 def set_queued(delivery: Delivery, due_at: datetime) -> None:

@@ -1,6 +1,7 @@
 from courlis.adapters.autoconfig import HttpAutoconfigClient
 from courlis.adapters.country_lookup import build_country_lookup
 from courlis.adapters.dns_resolver import SystemDnsResolver
+from courlis.adapters.graph_mailer import HttpGraphMailer
 from courlis.adapters.imap_connector import ImapClientConnector
 from courlis.adapters.oauth import build_oauth_providers
 from courlis.adapters.smtp import SmtplibConnector
@@ -21,4 +22,5 @@ def build_services(settings: Settings, network_policy: NetworkPolicy) -> Service
         system_mailer=SmtpSystemMailer(settings, network_policy.get_tls_context()),
         imap_connector=ImapClientConnector(network_policy),
         smtp_connector=SmtplibConnector(network_policy),
+        graph_mailer=HttpGraphMailer(),
     )

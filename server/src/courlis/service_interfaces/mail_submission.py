@@ -58,5 +58,5 @@ class SmtpConnector(Protocol):
 
 
 class GraphMailer(Protocol):
-    def send_message(self, access_token: str, raw_message: bytes) -> SubmissionResult:
+    def send_message(self, api_url: str, access_token: str, raw_message: bytes) -> SubmissionResult:
         """Send to the To, Cc and Bcc headers of `raw_message`. Raises as SmtpSession does."""

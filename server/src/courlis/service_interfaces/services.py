@@ -4,7 +4,7 @@ from flask import current_app
 
 from courlis.service_interfaces.imap import ImapConnector
 from courlis.service_interfaces.lookups import AutoconfigClient, CountryLookup, DnsResolver
-from courlis.service_interfaces.mail_submission import SmtpConnector
+from courlis.service_interfaces.mail_submission import GraphMailer, SmtpConnector
 from courlis.service_interfaces.network_policy import NetworkPolicy
 from courlis.service_interfaces.oauth import OAuthProvider, OAuthProviderName
 from courlis.service_interfaces.system_mailer import SystemMailer
@@ -25,6 +25,7 @@ class Services:
     country_lookup: CountryLookup | None
     imap_connector: ImapConnector
     smtp_connector: SmtpConnector
+    graph_mailer: GraphMailer
 
 
 def get_services() -> Services:
