@@ -1,6 +1,7 @@
 /** The persisted stores that belong to the signed-in user. */
 
 import type { PersistedStore } from '../runtime/persistedStore';
+import { useRecentSearchStore } from './recentSearches';
 import { useWriteQueueStore } from './writeQueue/store';
 
 interface UserStore {
@@ -20,7 +21,10 @@ function describeStore<State>(
   };
 }
 
-const USER_STORES = [describeStore(useWriteQueueStore, (state) => state.writes.length > 0)];
+const USER_STORES = [
+  describeStore(useRecentSearchStore),
+  describeStore(useWriteQueueStore, (state) => state.writes.length > 0),
+];
 
 export async function loadUserStores(): Promise<void> {
   await Promise.all(USER_STORES.map((store) => store.load()));

@@ -1,0 +1,71 @@
+/** The keys of the thread queries, and the updates that apply to several of them. */
+
+import type { InfiniteData, Query } from '@tanstack/react-query';
+import type { ThreadDetail, ThreadListItem, ThreadPage } from './api/generated';
+import { queryClient } from './queryClient';
+
+/** The fields that a list row and a thread's detail share. */
+export type ThreadFields = Pick<ThreadListItem, keyof ThreadListItem & keyof ThreadDetail>;
+
+export const THREADS_QUERY_KEY = ['threads'];
+export const THREAD_LIST_QUERY_KEY = [...THREADS_QUERY_KEY, 'list'];
+export const THREAD_COUNTS_QUERY_KEY = [...THREADS_QUERY_KEY, 'counts'];
+export const THREAD_DETAIL_QUERY_KEY = [...THREADS_QUERY_KEY, 'detail'];
+
+const staleThreadIds = new Set<unknown>();
+let isRefreshing = false;
+
+async function refetchStaleThreads(): Promise<void> {
+  isRefreshing = true;
+  while (staleThreadIds.size > 0) {
+    const threadIds = new Set(staleThreadIds);
+    staleThreadIds.clear();
+    const filters = {
+      queryKey: THREADS_QUERY_KEY,
+      predicate: ({ queryKey: [, kind, threadId] }: Query) =>
+        kind !== 'detail' || threadIds.has(threadId),
+    };
+    // Invalidation alone would keep a first fetch that started before the change.
+    await queryClient.cancelQueries(filters);
+    await queryClient.invalidateQueries(filters);
+  }
+  isRefreshing = false;
+}
+
+/** Refetches the lists and these threads. Calls made during a refetch share the next one. */
+export function refreshThreads(threadIds: string[]): void {
+  threadIds.forEach((threadId) => staleThreadIds.add(threadId));
+  if (!isRefreshing) {
+    void refetchStaleThreads();
+  }
+}
+
+/** Applies `update` to every cached copy of these threads. */
+export async function updateCachedThreads(
+  threadIds: string[],
+  update: <Thread extends ThreadFields>(thread: Thread) => Thread,
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: THREAD_LIST_QUERY_KEY });
+  queryClient.setQueriesData<InfiniteData<ThreadPage>>(
+    { queryKey: THREAD_LIST_QUERY_KEY },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: page.items.map((item) => (threadIds.includes(item.id) ? update(item) : item)),
+        })),
+      },
+  );
+  for (const threadId of threadIds) {
+    const queryKey = [...THREAD_DETAIL_QUERY_KEY, threadId];
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData<ThreadDetail>(queryKey, (thread) => thread && update(thread));
+  }
+}
+
+/** Returns a function that puts the visible lists back as they are now. */
+export function captureThreadLists(): () => void {
+  const lists = queryClient.getQueriesData({ queryKey: THREAD_LIST_QUERY_KEY, type: 'active' });
+  return () => lists.forEach(([queryKey, data]) => queryClient.setQueryData(queryKey, data));
+}

@@ -1,0 +1,88 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import {
+  getThread,
+  getThreadCounts,
+  type GetThreadCountsParams,
+  listThreads,
+  type ListThreadsParams,
+  type ThreadCounts,
+  type ThreadDetail,
+  type ThreadFilter,
+  type ThreadListItem,
+  type ThreadView,
+} from './api/generated';
+import { type PagedQuery, usePagedQuery } from './pagination';
+import { useRealtimeEvent } from './realtimeEvents';
+import { applyQueuedActions, isStillListed, threadActionHandler } from './threadActions';
+import {
+  refreshThreads,
+  THREAD_COUNTS_QUERY_KEY,
+  THREAD_DETAIL_QUERY_KEY,
+  THREAD_LIST_QUERY_KEY,
+} from './threadCache';
+import { useQueuedWrites } from './writeQueue/store';
+
+/** What the Inbox tab lists. A `folderId` takes the place of `view`. */
+export interface InboxScope {
+  view?: ThreadView;
+  mailboxId?: string;
+  folderId?: string;
+  filter?: ThreadFilter;
+}
+
+export interface ThreadList {
+  query: PagedQuery<ThreadListItem>;
+  /** The query's threads with the queued actions applied. */
+  threads: ThreadListItem[];
+}
+
+export function useThreadList(
+  params: ListThreadsParams,
+  options?: Parameters<typeof usePagedQuery<ThreadListItem>>[2],
+): ThreadList {
+  const { view, folderId } = params;
+  const writes = useQueuedWrites(threadActionHandler);
+  const query = usePagedQuery(
+    [...THREAD_LIST_QUERY_KEY, params],
+    (cursor) => listThreads({ ...params, cursor }),
+    options,
+  );
+  const threads = useMemo(
+    () =>
+      (query.data ?? [])
+        .map((thread) => applyQueuedActions(thread, writes))
+        .filter((thread) => isStillListed(thread, { view, folderId })),
+    [query.data, writes, view, folderId],
+  );
+  return { query, threads };
+}
+
+/** Keeps the previous results on screen while the next ones load. */
+export function useThreadSearch(searchText: string): ThreadList {
+  return useThreadList(
+    { q: searchText },
+    { enabled: searchText !== '', meta: { isEphemeral: true }, placeholderData: keepPreviousData },
+  );
+}
+
+export function useThreadCountsQuery(params: GetThreadCountsParams): UseQueryResult<ThreadCounts> {
+  return useQuery({
+    queryKey: [...THREAD_COUNTS_QUERY_KEY, params],
+    queryFn: () => getThreadCounts(params),
+  });
+}
+
+export function useThreadQuery(threadId: string): UseQueryResult<ThreadDetail> {
+  const writes = useQueuedWrites(threadActionHandler);
+  return useQuery({
+    queryKey: [...THREAD_DETAIL_QUERY_KEY, threadId],
+    queryFn: () => getThread(threadId),
+    select: useCallback((thread: ThreadDetail) => applyQueuedActions(thread, writes), [writes]),
+  });
+}
+
+export function useThreadEvents(): void {
+  useRealtimeEvent('thread:updated', ({ threadIds }) => refreshThreads(threadIds));
+  useRealtimeEvent('tracking:event', ({ threadId }) => refreshThreads([threadId]));
+}
