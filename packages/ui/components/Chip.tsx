@@ -6,6 +6,12 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_EXACT_COUNT = 99;
+
+export function formatCount(count: number): string {
+  return count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : String(count);
+}
+
 interface ChipProps {
   label: string;
   onPress: () => void;
@@ -26,7 +32,7 @@ export function Chip({ label, onPress, selected, icon, count = 0 }: ChipProps): 
         </Text>
         {count > 0 && (
           <Text variant="figureSmall" color={selected ? 'primary' : 'textTertiary'}>
-            {count}
+            {formatCount(count)}
           </Text>
         )}
       </Row>
