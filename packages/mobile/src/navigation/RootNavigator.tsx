@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSessionStore } from '../runtime/sessionStore';
 import { authScreens } from './authScreens';
+import { inboxScreens } from './inboxScreens';
 import { SignedInEffects } from './SignedInEffects';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -8,6 +9,7 @@ import { TabNavigator } from './TabNavigator';
 const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    {inboxScreens}
   </>
 );
 

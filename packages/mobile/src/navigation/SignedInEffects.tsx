@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useRealtimeConnection } from '../data/realtimeConnection';
 import { useSessionExpiry } from '../data/session';
+import { useThreadEvents } from '../data/threads';
 import { useProfileLanguage } from '../data/user';
 import { useWriteQueueReplay } from '../data/writeQueue/handlers';
 
@@ -10,5 +11,6 @@ export function SignedInEffects(): ReactNode {
   useProfileLanguage();
   useRealtimeConnection();
   useWriteQueueReplay();
+  useThreadEvents();
   return null;
 }

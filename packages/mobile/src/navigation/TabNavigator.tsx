@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import type { TabParamList } from './routes';
 import { buildTabOptions, TabBar } from './TabBar';
@@ -15,6 +17,11 @@ export function TabNavigator(): ReactNode {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
+      <Tabs.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={buildTabOptions(t('tabs.inbox'), Inbox)}
+      />
       <Tabs.Screen
         name="More"
         component={MoreScreen}

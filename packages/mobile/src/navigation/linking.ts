@@ -8,9 +8,12 @@ export const linking: LinkingOptions<RootStackParamList> = {
     screens: {
       Tabs: {
         screens: {
+          Inbox: 'inbox',
           More: 'more',
         },
       },
+      Thread: 'threads/:threadId',
+      Search: 'search',
     },
   },
 };

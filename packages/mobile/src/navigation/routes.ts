@@ -1,8 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AttachmentReference } from '../data/threadMessages';
+import type { InboxScope } from '../data/threads';
 
 export type TabParamList = {
+  Inbox: InboxScope | undefined;
   More: undefined;
 };
 
@@ -10,6 +13,9 @@ export type RootStackParamList = {
   Welcome: undefined;
   SignInCode: { email: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Thread: { threadId: string };
+  Attachment: AttachmentReference;
+  Search: { query?: string } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,0 +1,73 @@
+import { colors, Icon, ListGroup, ListRow } from '@courlis/ui';
+import { useNavigation } from '@react-navigation/native';
+import File from 'lucide-react-native/icons/file';
+import FileText from 'lucide-react-native/icons/file-text';
+import Image from 'lucide-react-native/icons/image';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+import type { MessageAttachment } from '../../data/api/generated';
+import { useShareAttachmentMutation } from '../../data/threadMessages';
+import { formatFileSize } from '../../i18n/formats';
+import { getPreviewKind } from './attachmentTypes';
+
+/** A smaller image in the body is a logo or an icon, which nobody wants to save. */
+const MIN_LISTED_INLINE_BYTES = 100_000;
+const PREVIEW_ICONS = { pdf: FileText, image: Image };
+
+function AttachmentRow({ attachment }: { attachment: MessageAttachment }): ReactNode {
+  const { t } = useTranslation('thread');
+  const navigation = useNavigation();
+  const share = useShareAttachmentMutation();
+  const { id, contentType } = attachment;
+  const name = attachment.name || t('attachment.unnamed');
+  const row = { label: name, description: formatFileSize(attachment.size) };
+  const previewKind = getPreviewKind(attachment);
+
+  if (previewKind) {
+    return (
+      <ListRow
+        {...row}
+        icon={PREVIEW_ICONS[previewKind]}
+        onPress={() => navigation.navigate('Attachment', { id, name, contentType })}
+      />
+    );
+  }
+  return (
+    <ListRow
+      {...row}
+      icon={File}
+      chevron={false}
+      disabled={share.isPending}
+      trailing={
+        share.isPending ? (
+          <ActivityIndicator size={16} color={colors.primary} />
+        ) : (
+          <Icon source={Share} size={16} color="textTertiary" />
+        )
+      }
+      onPress={() => share.mutate({ id, name, contentType })}
+    />
+  );
+}
+
+interface AttachmentListProps {
+  attachments: MessageAttachment[];
+  inlineImageIds: string[];
+}
+
+export function AttachmentList({ attachments, inlineImageIds }: AttachmentListProps): ReactNode {
+  const listedAttachments = attachments.filter(
+    ({ id, size }) => !inlineImageIds.includes(id) || size >= MIN_LISTED_INLINE_BYTES,
+  );
+  return (
+    listedAttachments.length > 0 && (
+      <ListGroup>
+        {listedAttachments.map((attachment) => (
+          <AttachmentRow key={attachment.id} attachment={attachment} />
+        ))}
+      </ListGroup>
+    )
+  );
+}

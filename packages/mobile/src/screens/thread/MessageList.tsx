@@ -1,0 +1,58 @@
+import { colors, IconAvatar, spacing, Text, Touchable } from '@courlis/ui';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ThreadMessage } from '../../data/api/generated';
+import { MessageItem } from './MessageItem';
+
+const RECENT_MESSAGE_COUNT = 4;
+const MIN_HIDDEN_COUNT = 2;
+const REVEAL_STEP = 25;
+
+function getInitialHiddenCount(messages: ThreadMessage[]): number {
+  const hiddenCount = messages.length - 1 - RECENT_MESSAGE_COUNT;
+  return hiddenCount >= MIN_HIDDEN_COUNT ? hiddenCount : 0;
+}
+
+/** Shows the first and the recent messages. Those between them are rendered on request. */
+export function MessageList({ messages }: { messages: ThreadMessage[] }): ReactNode {
+  const { t } = useTranslation('thread');
+  const [hiddenCount, setHiddenCount] = useState(() => getInitialHiddenCount(messages));
+  const recentMessages = messages.slice(-RECENT_MESSAGE_COUNT);
+
+  function renderMessage(message: ThreadMessage): ReactNode {
+    const isExpanded =
+      message === messages.at(-1) || (message.unread && recentMessages.includes(message));
+    return <MessageItem key={message.id} message={message} isInitiallyExpanded={isExpanded} />;
+  }
+
+  return (
+    <View>
+      {messages.slice(0, 1).map(renderMessage)}
+      {hiddenCount > 0 && (
+        <Touchable
+          onPress={() => setHiddenCount(Math.max(0, hiddenCount - REVEAL_STEP))}
+          style={styles.revealButton}
+        >
+          <IconAvatar icon={ChevronsUpDown} size={32} />
+          <Text variant="captionStrong" color="textSecondary">
+            {t('earlierMessages', { count: hiddenCount })}
+          </Text>
+        </Touchable>
+      )}
+      {messages.slice(1 + hiddenCount).map(renderMessage)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  revealButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+});

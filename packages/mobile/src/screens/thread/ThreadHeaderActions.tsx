@@ -1,0 +1,28 @@
+import type { SheetAction } from '@courlis/ui';
+import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ThreadToolbar } from '../../components/threads/ThreadToolbar';
+import type { ThreadDetail } from '../../data/api/generated';
+
+export function ThreadHeaderActions({ thread }: { thread: ThreadDetail }): ReactNode {
+  const { t } = useTranslation(['thread', 'inbox']);
+  const navigation = useNavigation();
+  const [correspondent] = thread.participants;
+  const menuActions: (SheetAction | undefined)[] = [
+    correspondent && {
+      label: t('searchCorrespondent', { name: correspondent.name || correspondent.address }),
+      icon: Search,
+      onPress: () => navigation.navigate('Search', { query: correspondent.address }),
+    },
+  ];
+  return (
+    <ThreadToolbar
+      threads={[thread]}
+      menuTitle={thread.subject || t('inbox:noSubject')}
+      extraActions={menuActions.filter((action) => !!action)}
+      onFinish={() => navigation.goBack()}
+    />
+  );
+}

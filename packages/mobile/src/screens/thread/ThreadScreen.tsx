@@ -1,0 +1,62 @@
+import { Column, Screen, ScrollContent, spacing, Text } from '@courlis/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { StackHeader } from '../../components/StackHeader';
+import type { ThreadDetail, ThreadMessage } from '../../data/api/generated';
+import { useThreadQuery } from '../../data/threads';
+import type { RootScreenProps } from '../../navigation/routes';
+import { MessageList } from './MessageList';
+import { SubscriptionBanner } from './SubscriptionBanner';
+import { ThreadFooter } from './ThreadFooter';
+import { ThreadHeaderActions } from './ThreadHeaderActions';
+import { ThreadTags } from './ThreadTags';
+import { useMarkAsRead } from './useMarkAsRead';
+
+/** A reply goes to the last person who wrote, not to a bounce or an out-of-office. */
+function findReplyTarget(messages: ThreadMessage[]): ThreadMessage | undefined {
+  return messages.filter(({ kind }) => kind === 'human').at(-1) ?? messages.at(-1);
+}
+
+function ThreadContent({ thread }: { thread: ThreadDetail }): ReactNode {
+  const { t } = useTranslation('inbox');
+  return (
+    <ScrollContent contentContainerStyle={styles.content}>
+      <Column gap="sm">
+        <Text role="heading" selectable variant="heading">
+          {thread.subject || t('noSubject')}
+        </Text>
+        <ThreadTags thread={thread} />
+      </Column>
+      <SubscriptionBanner thread={thread} />
+      <MessageList messages={thread.messages} />
+    </ScrollContent>
+  );
+}
+
+export function ThreadScreen({ route }: RootScreenProps<'Thread'>): ReactNode {
+  const { threadId } = route.params;
+  const query = useThreadQuery(threadId);
+  const replyTarget = findReplyTarget(query.data?.messages ?? []);
+  useMarkAsRead(query.data);
+
+  return (
+    <Screen
+      header={
+        <StackHeader>{query.data && <ThreadHeaderActions thread={query.data} />}</StackHeader>
+      }
+      footer={replyTarget && <ThreadFooter message={replyTarget} />}
+    >
+      <OfflineBanner />
+      <QueryView query={query}>
+        {(thread) => <ThreadContent key={thread.id} thread={thread} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});
