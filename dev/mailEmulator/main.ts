@@ -45,6 +45,8 @@ const GENERIC_PROVIDER = {
 
 const OAUTH_PROVIDER: IMAPServerOptions['oauth'] = {
   google: true,
+  // imapkit takes one mail scope, and only the identity scopes are common to both providers.
+  mailScope: 'email',
   microsoft: true,
   refreshTokens: 'always',
   rotateRefreshTokens: true,

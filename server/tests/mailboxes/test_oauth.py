@@ -119,9 +119,7 @@ def test_revoked_grant_sets_auth_error(client, mail_emulator, services):
 
 def test_throttled_token_endpoint_backs_off_without_auth_error(client, mail_emulator):
     mailbox = connect_account(client, mail_emulator)
-    mail_emulator.call_api(
-        "POST", "/oauth/token-faults", {"status": 429, "error": "slow_down", "times": 1}
-    )
+    mail_emulator.call_api("POST", "/oauth/token-faults", {"status": 429, "error": "slow_down"})
 
     run_queued_tasks()
 

@@ -6,7 +6,7 @@ import httpx
 def authorize_account(client, emulator, address, provider, purpose="mailbox", consent="approve"):
     """Run the browser's part of an OAuth flow and return the parameters of the app's deep link."""
     emulator.ensure_account(address)
-    emulator.call_api("POST", "/oauth/decisions", {"user": address, "consent": consent})
+    emulator.call_api("POST", "/oauth/decisions", {"user": address, "decision": consent})
     flow = {
         "provider": provider,
         "purpose": purpose,

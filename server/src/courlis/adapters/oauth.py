@@ -6,9 +6,9 @@ from datetime import timedelta
 from http import HTTPStatus
 from typing import Any
 
-import httpx
 import jwt
-from authlib.integrations.httpx_client import OAuth2Client, OAuthError
+import requests
+from authlib.integrations.requests_client import OAuth2Session, OAuthError
 from pydantic import SecretStr
 
 from courlis.core.clock import get_current_time
@@ -89,22 +89,22 @@ class AuthlibOAuthProvider:
         self.endpoints = endpoints
 
     @contextmanager
-    def open_client(self) -> Iterator[OAuth2Client]:
+    def open_client(self) -> Iterator[OAuth2Session]:
         try:
-            with OAuth2Client(
+            with OAuth2Session(
                 self.settings.client_id,
                 self.settings.client_secret.get_secret_value(),
                 token_endpoint_auth_method="client_secret_post",
                 revocation_endpoint_auth_method="client_secret_post",
                 code_challenge_method="S256",
-                timeout=REQUEST_TIMEOUT_SECONDS,
+                default_timeout=REQUEST_TIMEOUT_SECONDS,
             ) as client:
                 yield client
         except OAuthError as error:
             if error.error in REFUSAL_ERRORS:
                 raise OAuthRefusedError(f"{error.error}: {error.description}") from error
             raise OAuthUnavailableError(f"{self.name} returned {error.error}") from error
-        except (httpx.HTTPError, KeyError, ValueError) as error:
+        except (requests.RequestException, KeyError, ValueError) as error:
             raise OAuthUnavailableError(
                 f"{self.name} failed with {type(error).__name__}"
             ) from error

@@ -4,13 +4,12 @@ from sqlalchemy import select
 
 from courlis.auth.current_user import lock_user
 from courlis.auth.models import User
-from courlis.core.clock import get_current_time
 from courlis.core.database import db
-from courlis.core.task_queue import enqueue_after_commit
 from courlis.mailboxes.credentials import get_imap_login, get_smtp_login
 from courlis.mailboxes.models import Mailbox, MailboxKind, MailboxStatus
 from courlis.mailboxes.schemas import MailboxConnectionRequest
 from courlis.mailboxes.selection import ensure_primary_mailbox, require_mailbox_capacity
+from courlis.mailboxes.sync_requests import request_sync
 from courlis.mailboxes.verification import verify_imap_login, verify_smtp_login
 from courlis.oauth.flows import complete_flow
 from courlis.oauth.grants import get_provider, release_grant
@@ -32,11 +31,6 @@ CONNECTION_COLUMNS = (
     Mailbox.smtp_tls,
     Mailbox.smtp_username,
 )
-
-
-def request_sync(mailbox: Mailbox) -> None:
-    mailbox.next_sync_at = get_current_time()
-    enqueue_after_commit("sync.sync_mailbox", mailbox.id)
 
 
 def get_default_tls_mode(port: int) -> TlsMode:

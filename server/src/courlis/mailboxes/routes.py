@@ -11,7 +11,6 @@ from courlis.mailboxes.connections import (
     connect_with_oauth,
     connect_with_password,
     remove_mailbox,
-    request_sync,
 )
 from courlis.mailboxes.discovery import discover_provider
 from courlis.mailboxes.models import Mailbox
@@ -29,6 +28,7 @@ from courlis.mailboxes.selection import (
     require_mailbox_capacity,
     set_primary_mailbox,
 )
+from courlis.mailboxes.sync_requests import request_sync
 from courlis.oauth.schemas import OAuthResult
 
 blueprint = APIBlueprint("mailboxes", __name__, url_prefix=API_PREFIX)

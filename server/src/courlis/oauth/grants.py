@@ -11,6 +11,7 @@ from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.core.task_queue import enqueue_after_commit
 from courlis.oauth.models import OAuthAccessToken, OAuthGrant
+from courlis.oauth.scopes import IDENTITY_SCOPES
 from courlis.service_interfaces.oauth import (
     OAuthProvider,
     OAuthProviderName,
@@ -42,7 +43,9 @@ def get_access_token(grant_id: UUID, scopes: Sequence[str]) -> str:
         cached_token = session.get(OAuthAccessToken, (grant_id, scope))
         if cached_token and cached_token.expires_at - get_current_time() > MIN_REMAINING_LIFETIME:
             return cached_token.token
-        tokens = get_provider(grant.provider).refresh_tokens(grant.refresh_token, scopes)
+        tokens = get_provider(grant.provider).refresh_tokens(
+            grant.refresh_token, [*IDENTITY_SCOPES[grant.provider], *scopes]
+        )
         grant.refresh_token = tokens.refresh_token or grant.refresh_token
         session.merge(
             OAuthAccessToken(
