@@ -2,6 +2,8 @@ from pathlib import Path
 
 from courlis.auth.models import User
 from courlis.core.database import db
+from dev.seed.mail import seed_mailbox
+from dev.seed.tracking import seed_tracking
 from dev.settings import DevSettings
 
 DEMO_EMAIL = "alex@studio-vela.example"
@@ -19,4 +21,6 @@ def seed_demo_account() -> None:
     user = User(email=DEMO_EMAIL, name="Alex Vidal", company="Studio Vela")
     db.session.add(user)
     db.session.commit()
+    seed_mailbox(user)
+    seed_tracking(user)
     get_marker_path().touch()
