@@ -33,6 +33,7 @@ const connectivity: ConnectivityService = {
 export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
+    appLinkPrefix: `${location.origin}/`,
     connectRealtime: (token, listener) => connectSocket(apiUrl, token, listener),
     storage: createBrowserStorage('storage:'),
     secureStorage: createBrowserStorage('secure:'),

@@ -50,6 +50,7 @@ export function createFakeServices(): FakeServices {
       connectivityListener?.(isOnline);
     },
     apiUrl: 'https://api.courlis.example',
+    appLinkPrefix: 'courlis://',
     httpAdapter: server.adapter,
     connectRealtime: realtime.connect,
     storage: createMemoryStorage(),

@@ -27,6 +27,7 @@ export function createNativeServices({ apiUrl }: BuildConfig): Services {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     apiUrl,
+    appLinkPrefix: 'courlis://',
     connectRealtime: (token, listener) => connectSocket(apiUrl, token, listener),
     storage: createAsyncStorage('courlis'),
     secureStorage,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useSessionStore } from '../runtime/sessionStore';
 import { authScreens } from './authScreens';
 import { inboxScreens } from './inboxScreens';
+import { mailboxScreens } from './mailboxScreens';
 import { SignedInEffects } from './SignedInEffects';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -9,6 +10,7 @@ import { TabNavigator } from './TabNavigator';
 const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    {mailboxScreens}
     {inboxScreens}
   </>
 );

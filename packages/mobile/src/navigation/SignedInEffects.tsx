@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { useSyncProgressUpdates } from '../data/mailboxes';
 import { useRealtimeConnection } from '../data/realtimeConnection';
 import { useSessionExpiry } from '../data/session';
 import { useThreadEvents } from '../data/threads';
 import { useProfileLanguage } from '../data/user';
 import { useWriteQueueReplay } from '../data/writeQueue/handlers';
+import { useOnboardingRedirect } from './useOnboardingRedirect';
 
 /** Runs the subscriptions that last as long as the user is signed in. */
 export function SignedInEffects(): ReactNode {
@@ -12,5 +14,7 @@ export function SignedInEffects(): ReactNode {
   useRealtimeConnection();
   useWriteQueueReplay();
   useThreadEvents();
+  useSyncProgressUpdates();
+  useOnboardingRedirect();
   return null;
 }

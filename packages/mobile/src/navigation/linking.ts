@@ -6,6 +6,9 @@ export const linking: LinkingOptions<RootStackParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
+      ConnectMailbox: 'connect',
+      MailboxOAuth: 'oauth/mailbox',
+      Mailboxes: 'mailboxes',
       Tabs: {
         screens: {
           Inbox: 'inbox',

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { OAuthLinkParams } from '../data/oauth';
 import type { AttachmentReference } from '../data/threadMessages';
 import type { InboxScope } from '../data/threads';
 
@@ -12,6 +13,11 @@ export type TabParamList = {
 export type RootStackParamList = {
   Welcome: undefined;
   SignInCode: { email: string };
+  ConnectMailbox: undefined;
+  ImapConnection: { mailboxId: string } | undefined;
+  MailboxOAuth: OAuthLinkParams | undefined;
+  Mailboxes: undefined;
+  MailboxDetail: { mailboxId: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Thread: { threadId: string };
   Attachment: AttachmentReference;

@@ -13,6 +13,8 @@ export type * from './views';
 /** Every outside capability. An entry point hands it to `<App>`. */
 export interface Services {
   apiUrl: string;
+  /** The start of a URL that opens this app. */
+  appLinkPrefix: string;
   /** Defaults to the platform's HTTP transport. */
   httpAdapter?: AxiosAdapter;
   /** Opens a connection that reconnects by itself, and returns the function that closes it. */

@@ -2,6 +2,7 @@ import { Header, ListGroup, Screen, ScrollContent } from '@courlis/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { MailboxesRow } from '../mailboxes/MailboxesRow';
 import { SignOutRow } from './SignOutRow';
 
 export function MoreScreen(): ReactNode {
@@ -11,6 +12,7 @@ export function MoreScreen(): ReactNode {
       <OfflineBanner />
       <ScrollContent>
         <ListGroup>
+          <MailboxesRow />
           <SignOutRow />
         </ListGroup>
       </ScrollContent>
