@@ -92,7 +92,11 @@ def update_mailbox(mailbox_id: UUID, json_data: MailboxUpdate) -> MailboxRespons
 @allow_expired_plan
 @blueprint.output({}, HTTPStatus.NO_CONTENT)
 def delete_mailbox(mailbox_id: UUID) -> str:
-    remove_mailbox(get_owned_row(Mailbox, mailbox_id, get_current_user()))
+    mailbox = get_owned_row(Mailbox, mailbox_id, get_current_user())
+    # This stops a running sync, whose overlapping batches would keep the deletion waiting.
+    mailbox.is_active = False
+    db.session.commit()
+    remove_mailbox(mailbox)
     db.session.commit()
     return ""
 
