@@ -1,12 +1,14 @@
-import { FloatingButton, Screen } from '@courlis/ui';
+import { FloatingButton, RowListSkeleton, Screen } from '@courlis/ui';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MailboxStatusBanners } from '../../components/MailboxStatusBanners';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SelectionHeader } from '../../components/threads/SelectionHeader';
 import { ThreadListView } from '../../components/threads/ThreadListView';
 import { useThreadSelection } from '../../components/threads/useThreadSelection';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { syncAllMailboxes, useMailboxListQuery } from '../../data/mailboxes';
 import { type InboxScope, useThreadCountsQuery, useThreadList } from '../../data/threads';
 import { formatRelativeTime } from '../../i18n/formats';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -14,19 +16,19 @@ import { FilterBar } from './FilterBar';
 import { InboxEmptyState } from './InboxEmptyState';
 import { InboxHeader } from './InboxHeader';
 import { NewslettersRow } from './NewslettersRow';
+import { NoMailboxScreen } from './NoMailboxScreen';
+import { useInboxScope } from './useInboxScope';
 
 export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): ReactNode {
   const { t } = useTranslation('inbox');
-  const { view = 'inbox', mailboxId, folderId, filter } = route.params ?? {};
-  const scope: InboxScope = { view: folderId ? undefined : view, mailboxId, folderId, filter };
+  const { data: mailboxes } = useMailboxListQuery();
+  const scope = useInboxScope(route.params);
+  const { filter, ...unfilteredScope } = scope;
   const list = useThreadList(scope);
-  const { data: counts, refetch: refetchCounts } = useThreadCountsQuery({
-    ...scope,
-    filter: undefined,
-  });
+  const { data: counts, refetch: refetchCounts } = useThreadCountsQuery(unfilteredScope);
   const selection = useThreadSelection(list.threads);
   const refreshControl = usePullToRefresh(() =>
-    Promise.all([list.query.refetch(), refetchCounts()]),
+    Promise.all([syncAllMailboxes(), list.query.refetch(), refetchCounts()]),
   );
   const openThread = useCallback(
     (threadId: string) => navigation.navigate('Thread', { threadId }),
@@ -38,6 +40,11 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
     navigation.setParams(change);
   }
 
+  if (mailboxes?.length === 0) {
+    return <NoMailboxScreen />;
+  }
+
+  const isSyncing = mailboxes?.some(({ isActive, status }) => isActive && status === 'syncing');
   const isSelecting = selection.threads.length > 0;
   const newsletterCount = scope.view === 'inbox' && !filter ? counts?.unreadNewsletters : 0;
   const offlineMessage =
@@ -55,6 +62,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
       }
     >
       <OfflineBanner message={offlineMessage} />
+      <MailboxStatusBanners />
       <FilterBar scope={scope} counts={counts} onChangeScope={changeScope} />
       <ThreadListView
         key={JSON.stringify(scope)}
@@ -70,7 +78,13 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
             />
           ) : undefined
         }
-        emptyState={<InboxEmptyState scope={scope} onChangeScope={changeScope} />}
+        emptyState={
+          isSyncing ? (
+            <RowListSkeleton />
+          ) : (
+            <InboxEmptyState scope={scope} onChangeScope={changeScope} />
+          )
+        }
       />
       {!isSelecting && (
         <FloatingButton

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ThreadMessage } from '../../data/api/generated';
+import { useMailboxListQuery } from '../../data/mailboxes';
 import { formatRelativeTime } from '../../i18n/formats';
 import { MessageMenu } from './MessageMenu';
 
@@ -15,8 +16,11 @@ interface MessageHeaderProps {
 
 function RecipientLine({ message }: { message: ThreadMessage }): ReactNode {
   const { t } = useTranslation('thread');
-  const names = [...message.to, ...message.cc, ...message.bcc].map(
-    (address) => message.recipientNames[address] ?? address,
+  const ownAddresses = useMailboxListQuery().data?.map(({ address }) => address);
+  const names = [...message.to, ...message.cc, ...message.bcc].map((address) =>
+    ownAddresses?.includes(address)
+      ? t('recipients.me')
+      : (message.recipientNames[address] ?? address),
   );
   return (
     <Text variant="caption" color="textTertiary" numberOfLines={1}>

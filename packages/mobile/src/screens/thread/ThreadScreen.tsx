@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { StackHeader } from '../../components/StackHeader';
+import { ActivityCard } from '../../components/tracking/ActivityCard';
 import type { ThreadDetail, ThreadMessage } from '../../data/api/generated';
 import { useThreadQuery } from '../../data/threads';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -22,6 +23,7 @@ function findReplyTarget(messages: ThreadMessage[]): ThreadMessage | undefined {
 
 function ThreadContent({ thread }: { thread: ThreadDetail }): ReactNode {
   const { t } = useTranslation('inbox');
+  const hasActivity = thread.intentScore > 0 || thread.messages.some(({ tracked }) => tracked);
   return (
     <ScrollContent contentContainerStyle={styles.content}>
       <Column gap="sm">
@@ -31,6 +33,13 @@ function ThreadContent({ thread }: { thread: ThreadDetail }): ReactNode {
         <ThreadTags thread={thread} />
       </Column>
       <SubscriptionBanner thread={thread} />
+      {hasActivity && (
+        <ActivityCard
+          events={thread.trackingEvents}
+          score={thread.intentScore}
+          scoreBreakdown={thread.scoreBreakdown}
+        />
+      )}
       <MessageList messages={thread.messages} />
     </ScrollContent>
   );
