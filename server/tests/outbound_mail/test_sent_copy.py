@@ -1,6 +1,7 @@
 from datetime import timedelta
 
-from courlis.mail.models import Message, SendState
+from courlis.mail.models import Message, MessageLocation, SendState, Thread
+from courlis.sync.mailbox_sync import sync_mailbox_now
 from dev.mail_emulator import ACCOUNT_PASSWORD
 from tests.support.mail_emulator import list_delivered_mail
 from tests.support.queries import get_only_row
@@ -46,3 +47,24 @@ def test_failure_to_file_retries_only_the_copy(client, mailbox, recipient, clock
 
     assert len(list_delivered_mail(mailbox.address, "Sent")) == 1
     assert len(list_delivered_mail(recipient)) == 1
+
+
+def test_synced_copy_is_the_same_message(client, mailbox, clock):
+    send_message(client, mailbox)
+    clock.shift(timedelta(minutes=1))
+    run_delivery_sweep()
+
+    sync_mailbox_now(mailbox.id)
+
+    assert get_only_row(MessageLocation).message_id == get_only_row(Message).id
+
+
+def test_answer_that_precedes_the_copy_joins_the_thread(client, mailbox, recipient, mail_emulator):
+    send_message(client, mailbox, to=[recipient])
+    message_id = list_delivered_mail(recipient)[0]["Message-ID"]
+    answer = f"From: {recipient}\r\nSubject: Yes\r\nIn-Reply-To: {message_id}\r\n\r\nAgreed"
+    mail_emulator.add_message(mailbox.address, answer.encode())
+
+    sync_mailbox_now(mailbox.id)
+
+    assert get_only_row(Thread).message_count == 2
