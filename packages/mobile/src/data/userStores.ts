@@ -1,6 +1,7 @@
 /** The persisted stores that belong to the signed-in user. */
 
 import type { PersistedStore } from '../runtime/persistedStore';
+import { useDraftStore, useSecureDraftStore } from './compose/draftStore';
 import { useRecentSearchStore } from './recentSearches';
 import { useWriteQueueStore } from './writeQueue/store';
 
@@ -22,6 +23,8 @@ function describeStore<State>(
 }
 
 const USER_STORES = [
+  describeStore(useDraftStore, (state) => state.drafts.length > 0),
+  describeStore(useSecureDraftStore, (state) => state.drafts.length > 0),
   describeStore(useRecentSearchStore),
   describeStore(useWriteQueueStore, (state) => state.writes.length > 0),
 ];

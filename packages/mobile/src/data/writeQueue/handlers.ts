@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
+import { sendHandler } from '../compose/sending';
 import { useIsOnline } from '../connectivity';
+import { draftDeletionHandler } from '../drafts';
 import { threadActionHandler } from '../threadActions';
 import { startReplay } from './replay';
 import type { WriteHandler } from './store';
 
-const WRITE_HANDLERS: WriteHandler[] = [threadActionHandler];
+const WRITE_HANDLERS: WriteHandler[] = [threadActionHandler, sendHandler, draftDeletionHandler];
 
 export function useWriteQueueReplay(): void {
   const isOnline = useIsOnline();
