@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSessionStore } from '../runtime/sessionStore';
 import { authScreens } from './authScreens';
+import { composeScreens } from './composeScreens';
 import { inboxScreens } from './inboxScreens';
 import { mailboxScreens } from './mailboxScreens';
 import { SignedInEffects } from './SignedInEffects';
@@ -12,6 +13,7 @@ const signedInScreens = (
     <Stack.Screen name="Tabs" component={TabNavigator} />
     {mailboxScreens}
     {inboxScreens}
+    {composeScreens}
   </>
 );
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useSyncProgressUpdates } from '../data/mailboxes';
+import { useOutboxUpdates } from '../data/outbox';
 import { useRealtimeConnection } from '../data/realtimeConnection';
 import { useSessionExpiry } from '../data/session';
 import { useThreadEvents } from '../data/threads';
@@ -14,6 +15,7 @@ export function SignedInEffects(): ReactNode {
   useRealtimeConnection();
   useWriteQueueReplay();
   useThreadEvents();
+  useOutboxUpdates();
   useSyncProgressUpdates();
   useOnboardingRedirect();
   return null;

@@ -17,6 +17,10 @@ export const linking: LinkingOptions<RootStackParamList> = {
       },
       Thread: 'threads/:threadId',
       Search: 'search',
+      Compose: 'compose',
+      Drafts: 'drafts',
+      Outbox: 'outbox',
+      Templates: 'templates',
     },
   },
 };

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { OAuthLinkParams } from '../data/oauth';
 import type { AttachmentReference } from '../data/threadMessages';
 import type { InboxScope } from '../data/threads';
+import type { ComposeParams } from '../screens/compose/initialContent';
 
 export type TabParamList = {
   Inbox: InboxScope | undefined;
@@ -21,6 +22,11 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Thread: { threadId: string };
   Attachment: AttachmentReference;
+  Compose: ComposeParams | undefined;
+  Drafts: undefined;
+  Outbox: undefined;
+  Templates: undefined;
+  TemplateEditor: { templateId: string } | undefined;
   Search: { query?: string } | undefined;
 };
 

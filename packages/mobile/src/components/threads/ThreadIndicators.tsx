@@ -1,4 +1,4 @@
-import { type ColorName, Icon, type IconSource, Row, spacing, Text } from '@courlis/ui';
+import { type ColorName, Icon, type IconSource, Row, spacing, Text, tones } from '@courlis/ui';
 import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
@@ -6,8 +6,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ThreadListItem } from '../../data/api/generated';
+import { useThreadSendStatus } from '../../data/outbox';
 import { formatDayAndTime } from '../../i18n/formats';
 import { ScoreBadge } from '../ScoreBadge';
+import { SEND_STATUS_APPEARANCES } from '../sendStatusAppearances';
 import { getCurrentRole } from './undoableActions';
 import { VIEW_ICONS } from './viewIcons';
 
@@ -20,12 +22,18 @@ interface Indicator {
 }
 
 function useIndicators(thread: ThreadListItem): Indicator[] {
-  const { t } = useTranslation('inbox');
+  const { t } = useTranslation(['inbox', 'compose']);
+  const sendStatus = useThreadSendStatus(thread.id);
   const { openCount, clickCount, attachmentViewCount } = thread.trackingCounts;
   const role = getCurrentRole(thread);
   const isBackFromSnooze =
     thread.unread && !thread.snoozedUntil && (thread.snoozeEndedAt ?? '') > thread.lastMessageAt;
   const indicators: (Indicator | false)[] = [
+    sendStatus !== undefined && {
+      icon: SEND_STATUS_APPEARANCES[sendStatus].icon,
+      label: t(`compose:outbox.statuses.${sendStatus}`),
+      color: tones[SEND_STATUS_APPEARANCES[sendStatus].tone].foreground,
+    },
     openCount > 0 && { icon: Eye, label: t('row.opens', { count: openCount }), count: openCount },
     clickCount > 0 && {
       icon: MousePointerClick,

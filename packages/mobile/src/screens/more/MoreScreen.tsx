@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { MailboxesRow } from '../mailboxes/MailboxesRow';
+import { TemplatesRow } from '../templates/TemplatesRow';
 import { SignOutRow } from './SignOutRow';
 
 export function MoreScreen(): ReactNode {
@@ -13,6 +14,7 @@ export function MoreScreen(): ReactNode {
       <ScrollContent>
         <ListGroup>
           <MailboxesRow />
+          <TemplatesRow />
           <SignOutRow />
         </ListGroup>
       </ScrollContent>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import type { ThreadMessage } from '../../data/api/generated';
 import { useMessageContentQuery } from '../../data/threadMessages';
+import { SecureMessageBody } from '../secureMessages/SecureMessageBody';
 import { MessageBody } from './MessageBody';
 import { MessageHeader } from './MessageHeader';
 
@@ -29,6 +30,9 @@ function DeferredMessageBody({ messageId }: { messageId: string }): ReactNode {
 }
 
 function MessageContent({ message }: { message: ThreadMessage }): ReactNode {
+  if (message.encrypted) {
+    return <SecureMessageBody message={message} />;
+  }
   return message.presentation ? (
     <MessageBody message={message} presentation={message.presentation} />
   ) : (

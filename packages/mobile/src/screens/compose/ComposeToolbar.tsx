@@ -1,0 +1,79 @@
+import {
+  colors,
+  Icon,
+  IconButton,
+  MIN_TOUCH_SIZE,
+  radius,
+  SCREEN_MARGIN,
+  spacing,
+  Touchable,
+} from '@courlis/ui';
+import Bold from 'lucide-react-native/icons/bold';
+import Italic from 'lucide-react-native/icons/italic';
+import List from 'lucide-react-native/icons/list';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import type { ReactNode, RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { TextFormat } from './editor/editorPage';
+import { LinkButton } from './editor/LinkButton';
+import type { EditorHandle } from './editor/RichTextEditor';
+import { TemplateButton } from './TemplateButton';
+import { useAttachFiles } from './useAttachFiles';
+
+const FORMAT_BUTTONS = [
+  { format: 'bold', icon: Bold },
+  { format: 'italic', icon: Italic },
+  { format: 'list', icon: List },
+] as const;
+
+interface ComposeToolbarProps {
+  editorRef: RefObject<EditorHandle | null>;
+  activeFormats: TextFormat[];
+}
+
+export function ComposeToolbar({ editorRef, activeFormats }: ComposeToolbarProps): ReactNode {
+  const { t } = useTranslation('compose');
+  const { pickAttachments } = useAttachFiles();
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.buttons}
+    >
+      {FORMAT_BUTTONS.map(({ format, icon }) => {
+        const isActive = activeFormats.includes(format);
+        return (
+          <Touchable
+            key={format}
+            aria-label={t(`editor.${format}`)}
+            aria-selected={isActive}
+            onPress={() => editorRef.current?.toggleFormat(format)}
+            style={[styles.formatButton, isActive && styles.active]}
+          >
+            <Icon source={icon} size={22} color={isActive ? 'primary' : 'textSecondary'} />
+          </Touchable>
+        );
+      })}
+      <LinkButton onInsert={(url, label) => editorRef.current?.insertLink(url, label)} />
+      <IconButton icon={Paperclip} label={t('attachments.add')} onPress={pickAttachments} />
+      <TemplateButton onInsert={(text) => editorRef.current?.insertText(text)} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Cancels most of the footer's padding, to leave more room above the keyboard.
+  bar: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN, marginVertical: -spacing.sm },
+  buttons: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.sm },
+  formatButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+  active: { backgroundColor: colors.primaryFill },
+});
