@@ -12,6 +12,7 @@ import { syncAllMailboxes, useMailboxListQuery } from '../../data/mailboxes';
 import { type InboxScope, useThreadCountsQuery, useThreadList } from '../../data/threads';
 import { formatRelativeTime } from '../../i18n/formats';
 import type { TabScreenProps } from '../../navigation/routes';
+import { OutboxBanner } from '../outbox/OutboxBanner';
 import { FilterBar } from './FilterBar';
 import { InboxEmptyState } from './InboxEmptyState';
 import { InboxHeader } from './InboxHeader';
@@ -63,6 +64,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
     >
       <OfflineBanner message={offlineMessage} />
       <MailboxStatusBanners />
+      <OutboxBanner />
       <FilterBar scope={scope} counts={counts} onChangeScope={changeScope} />
       <ThreadListView
         key={JSON.stringify(scope)}

@@ -9,6 +9,7 @@ import { ActivityCard } from '../../components/tracking/ActivityCard';
 import type { ThreadDetail, ThreadMessage } from '../../data/api/generated';
 import { useThreadQuery } from '../../data/threads';
 import type { RootScreenProps } from '../../navigation/routes';
+import { ThreadOutbox } from '../outbox/ThreadOutbox';
 import { MessageList } from './MessageList';
 import { SubscriptionBanner } from './SubscriptionBanner';
 import { ThreadFooter } from './ThreadFooter';
@@ -41,6 +42,7 @@ function ThreadContent({ thread }: { thread: ThreadDetail }): ReactNode {
         />
       )}
       <MessageList messages={thread.messages} />
+      <ThreadOutbox threadId={thread.id} />
     </ScrollContent>
   );
 }
