@@ -3,6 +3,7 @@ from pathlib import Path
 from courlis.auth.models import User
 from courlis.core.database import db
 from dev.seed.mail import seed_mailbox
+from dev.seed.outbound_mail import seed_outbound_mail
 from dev.seed.tracking import seed_tracking
 from dev.settings import DevSettings
 
@@ -23,4 +24,5 @@ def seed_demo_account() -> None:
     db.session.commit()
     seed_mailbox(user)
     seed_tracking(user)
+    seed_outbound_mail(user)
     get_marker_path().touch()
