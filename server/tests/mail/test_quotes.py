@@ -15,6 +15,8 @@ from courlis.mail.sanitizing import parse_html, sanitize_document
         "Alex <alex@studio.example> 于2027年1月4日写道：\n\nOld",
         "-----Message d'origine-----\nOld",
         "________\nDe : Alex\nEnvoyé : lundi 4 janvier 2027 09:00\nÀ : Paul\n\nOld",
+        "---- On Mon, 4 Jan 2027 Alex wrote ----\n\nOld",
+        "From: Alex <alex@studio.example>\nSubject: Quote\n\nOld",
         "> Old\n> Older",
     ],
 )

@@ -4,6 +4,7 @@ import re
 from collections import Counter
 from html.parser import HTMLParser
 
+from courlis.mail.quotes import is_quoted, remove_quoted_text
 from courlis.mail.text_visibility import Element, build_element, list_hidden_selectors
 
 SNIPPET_LENGTH = 200
@@ -17,13 +18,7 @@ LINE_TAGS = {"div", "li", "tr", "table", "hr", "dd", "dt", "section", "header", 
 
 WHITESPACE_PATTERN = re.compile(r"\s+")
 ZERO_WIDTH_PATTERN = re.compile("[\u00ad\u034f\u200b\ufeff]|(?<!\\w)\u200c")
-QUOTE_HEADER_PATTERN = re.compile(
-    r"^(?:(?:On|Le|Am|El|Il|Op|Em) .{0,200}(?:\n.{0,200})?"
-    r"(?:wrote|écrit|schrieb|escribió|scritto|schreef|escreveu).{0,100}:\s*$"
-    r"|-- $|-{2,} ?(?:Original Message|Message d'origine)|_{20,}\s*\n(?:From|De|Von)"
-    r"|(?:From|De|Von)\s?: .+\n(?:Sent|Date|Envoyé|Gesendet)\s?:)",
-    re.MULTILINE,
-)
+SIGNATURE_SEPARATOR = "\n-- \n"
 
 
 class TextExtractor(HTMLParser):
@@ -104,8 +99,7 @@ def convert_html_to_text(html: str) -> str:
 
 def build_snippet(text: str) -> str:
     """Return the start of `text` on one line, without quoted history unless there is only that."""
-    lines = text.lstrip()[:SNIPPET_SOURCE_LENGTH].splitlines()
-    unquoted_text = "\n".join(line for line in lines if not line.startswith(">"))
-    new_text = QUOTE_HEADER_PATTERN.split(unquoted_text, maxsplit=1)
-    source = next(filter(str.strip, new_text), " ".join(lines))
+    reply_text = remove_quoted_text(text.lstrip()[:SNIPPET_SOURCE_LENGTH].replace("\r\n", "\n"))
+    lines = reply_text.partition(SIGNATURE_SEPARATOR)[0].splitlines()
+    source = " ".join(line for line in lines if not is_quoted(line)).strip() or reply_text
     return " ".join(ZERO_WIDTH_PATTERN.sub("", source).split())[:SNIPPET_LENGTH]

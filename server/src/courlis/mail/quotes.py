@@ -6,13 +6,14 @@ from collections.abc import Sequence
 MAX_ATTRIBUTION_LINE_COUNT = 3
 MAX_ATTRIBUTION_LENGTH = 300
 HEADER_BLOCK_LINE_COUNT = 8
-MIN_HEADER_COUNT = 3
+# A travel itinerary also has From, To and Date.
+ITINERARY_FIELD_COUNT = 3
 # A client that wraps a quoted line of this length may leave the remainder without its prefix.
 MIN_WRAPPED_LINE_LENGTH = 60
 
 WROTE_PATTERN = re.compile(
     r"\b(wrote|a écrit|schrieb|escribió|ha scritto|escreveu|schreef|geschreven|skrev|kirjoitti"
-    r"|napisał|pisze|napsal|napísal|a scris|írta|yazdı|έγραψε|написал\w?|пишет|пише|đã viết)\b"
+    r"|napisał|pisze|napsal|napísal|a scris|írta|yazdı|έγραψε|написа[лв]\w?|пишет|пише|đã viết)\b"
     r"|写道|寫道|작성|書きました|のメール|كتب",
     re.IGNORECASE,
 )
@@ -21,11 +22,12 @@ DATE_PATTERN = re.compile(r"(?<!\d)(19|20)\d\d(?!\d)|\d{1,2}[/.-]\d{1,2}[/.-]\d\
 TIME_PATTERN = re.compile(r"\d\u200e?[:.h]\u200e?\d\d")
 ADDRESS_END_PATTERN = re.compile(r"@[\w.-]+\s*[>)\]]*\s*[:：]$")
 SEPARATOR_PATTERN = re.compile(
-    r"[-_=]{2,}\s*(original message|reply message|message d['’]origine|(mail|message) original"
+    r"\*?[-_=]{2,}\s*(original message|reply message|message d['’]origine|(mail|message) original"
     r"|ursprüngliche nachricht|original-?nachricht|mensaje original|messaggio originale"
     r"|mensagem original|oorspronkelijk bericht|oprindelig meddelelse|ursprungligt meddelande"
     r"|opprinnelig melding|alkuperäinen viesti|wiadomość oryginalna|исходное сообщение"
-    r"|原始邮件|元のメッセージ|원본 메시지)\s*[-_=]{2,}",
+    r"|antwort nachricht|oprindelig besked|původní (e.mail|zpráva)"
+    rf"|原始邮件|元のメッセージ|원본 메시지|\w.*({WROTE_PATTERN.pattern}))\s*[-_=]{{2,}}\*?",
     re.IGNORECASE,
 )
 FORWARD_PATTERN = re.compile(
@@ -35,19 +37,21 @@ FORWARD_PATTERN = re.compile(
     re.IGNORECASE,
 )
 FROM_LABELS = "from|de|von|van|da|fra|från|od|lähettäjä|от|发件人|寄件者|差出人|보낸 사람"
-DATE_LABELS = (
-    "sent|date|envoyé|envoyé le|gesendet|datum|verzonden|enviad[oa]( el| em)?|fecha|inviato|data"
-    "|sendt|dato|skickat|wysłano|lähetetty|отправлено|дата|发送时间|日期|送信日時|보낸 날짜"
+SENT_LABELS = (
+    "sent|envoyé|envoyé le|gesendet|verzonden|enviad[oa]( el| em)?|inviato|sendt|skickat|wysłano"
+    "|lähetetty|отправлено|发送时间|送信日時|보낸 날짜"
 )
 OTHER_LABELS = (
     "to|cc|subject|à|pour|objet|sujet|an|betreff|aan|onderwerp|para|asunto|assunto|a|oggetto"
     "|till?|emne|ämne|do|temat|vastaanottaja|aihe|кому|тема|收件人|主题|宛先|件名|받는 사람|제목"
+    "|komu|předmět|date|datum|fecha|data|dato|дата|日期"
 )
 HEADER_PATTERN = re.compile(
-    rf"\*?(?:(?P<sender>{FROM_LABELS})|(?P<date>{DATE_LABELS})|{OTHER_LABELS})\s*\*?[:：]",
+    rf"\*?(?:(?P<sender>{FROM_LABELS})|(?P<sent>{SENT_LABELS})|{OTHER_LABELS})\s*\*?[:：]",
     re.IGNORECASE,
 )
-RULE_PATTERN = re.compile(r"([-_=]{5,})?")
+# A blank line or a horizontal rule, which may hold a title.
+RULE_PATTERN = re.compile(r"([-_=]{5,}+(\D{1,40}[-_=]{5})?)?")
 
 
 def is_quoted(line: str) -> bool:
@@ -87,13 +91,11 @@ def is_header_block(lines: Sequence[str], index: int) -> bool:
         return False
     block = lines[index : index + HEADER_BLOCK_LINE_COUNT]
     headers = [header for line in block if (header := HEADER_PATTERN.match(line))]
-    # An itinerary also has From, To and Date, but neither an address nor a fourth header.
-    has_mail_details = len(headers) > MIN_HEADER_COUNT or any(
-        "@" in header.string or (header["date"] and TIME_PATTERN.search(header.string))
-        for header in headers
+    if len(headers) == 1 or not any(header["sender"] for header in headers):
+        return False
+    return len(headers) > ITINERARY_FIELD_COUNT or any(
+        header["sent"] or "@" in header.string for header in headers
     )
-    has_sender = any(header["sender"] for header in headers)
-    return len(headers) >= MIN_HEADER_COUNT and has_sender and has_mail_details
 
 
 def list_prefixed_blocks(lines: Sequence[str]) -> list[range]:
