@@ -4,6 +4,7 @@ from courlis.auth.models import User
 from courlis.core.database import db
 from dev.seed.mail import seed_mailbox
 from dev.seed.outbound_mail import seed_outbound_mail
+from dev.seed.sorting import seed_sorting
 from dev.seed.tracking import seed_tracking
 from dev.settings import DevSettings
 
@@ -24,5 +25,6 @@ def seed_demo_account() -> None:
     db.session.commit()
     seed_mailbox(user)
     seed_tracking(user)
+    seed_sorting(user)
     seed_outbound_mail(user)
     get_marker_path().touch()
