@@ -1,4 +1,4 @@
-/** Bundles the production entry point for both platforms and fails on development-only modules. */
+/** Compiles the production entry point for both platforms and fails on development-only modules. */
 
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
@@ -6,6 +6,11 @@ import path from 'node:path';
 import { MOBILE_DIRECTORY, REPOSITORY_DIRECTORY } from '../dev/config';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.cache/bundles');
+const HERMES_COMPILER = path.join(
+  REPOSITORY_DIRECTORY,
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin/hermesc' : 'linux64-bin/hermesc',
+);
 const FORBIDDEN_MODULE_PATTERN =
   /packages\/mobile\/dev\/|node_modules\/(react-native-web|react-dom)\/|\.test\.tsx?$/;
 
@@ -31,5 +36,12 @@ for (const platform of ['android', 'ios']) {
       `The ${platform} bundle holds development modules:\n${forbiddenModules.join('\n')}`,
     );
   }
+  execFileSync(HERMES_COMPILER, [
+    '-w',
+    '-O0',
+    '-emit-binary',
+    `-out=${bundlePath}.hbc`,
+    bundlePath,
+  ]);
   console.log(`${platform}: ${sources.length} modules, none for development only`);
 }
