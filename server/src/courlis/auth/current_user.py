@@ -66,3 +66,11 @@ def get_owned_row(
 def lock_user(user: User) -> None:
     """Serialise this transaction with every other one that locks `user`."""
     db.session.execute(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
+
+
+def find_created_row(model: type[OwnedT], row_id: UUID, user: User) -> OwnedT | None:
+    """Return the row that an earlier request with this client-generated id created."""
+    row = db.session.get(model, row_id)
+    if row and row.user_id != user.id:
+        raise NotFoundError(model.__name__)
+    return row

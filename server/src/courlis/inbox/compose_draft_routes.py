@@ -4,7 +4,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 from sqlalchemy import select
 
-from courlis.auth.current_user import get_current_user, get_owned_row, lock_user
+from courlis.auth.current_user import find_created_row, get_current_user, get_owned_row, lock_user
 from courlis.core.database import db
 from courlis.core.errors import ConflictError
 from courlis.core.pagination import PageQuery, fetch_page
@@ -12,7 +12,6 @@ from courlis.core.route_access import API_PREFIX, allow_expired_plan
 from courlis.inbox.compose_requests import (
     build_outgoing_message,
     delete_used_uploads,
-    find_created_row,
 )
 from courlis.mail.models import Message
 from courlis.outbound_mail.drafts import discard_draft, save_draft

@@ -24,14 +24,6 @@ from courlis.outbound_mail.schemas import DraftCreate
 OwnedT = TypeVar("OwnedT", bound=UserOwnedEntity)
 
 
-def find_created_row(model: type[OwnedT], row_id: UUID, user: User) -> OwnedT | None:
-    """Return the row that an earlier request with this client-generated id created."""
-    row = db.session.get(model, row_id)
-    if row and row.user_id != user.id:
-        raise NotFoundError(model.__name__)
-    return row
-
-
 def get_source_message(user: User, message_id: UUID) -> Message:
     try:
         return get_owned_row(Message, message_id, user)

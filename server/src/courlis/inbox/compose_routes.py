@@ -5,7 +5,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from courlis.auth.current_user import get_current_user, lock_user
+from courlis.auth.current_user import find_created_row, get_current_user, lock_user
 from courlis.auth.models import User
 from courlis.billing.entitlements import require_feature
 from courlis.billing.rules import Feature
@@ -15,8 +15,8 @@ from courlis.core.uploads import limit_request_size
 from courlis.inbox.compose_requests import (
     build_outgoing_message,
     delete_used_uploads,
-    find_created_row,
 )
+from courlis.mail.correspondents import record_correspondents
 from courlis.mail.models import Message
 from courlis.outbound_mail.address_suggestions import suggest_addresses
 from courlis.outbound_mail.attachments import create_upload
@@ -70,6 +70,7 @@ def send_message(json_data: MessageCreate) -> QueuedMessageResponse:
     if message is None:
         require_feature(user, Feature.WRITE)
         message = queue_requested_message(user, json_data)
+        record_correspondents(message.thread.mailbox, [message])
     db.session.commit()
     return QueuedMessageResponse.model_validate(message)
 

@@ -7,9 +7,10 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from courlis.core.database import db
+from courlis.core.text import fold_text
 from courlis.inbox.thread_schemas import SearchMatch
 from courlis.mail.models import Message, Thread
-from courlis.mail.search import WORD_PATTERN, SearchQuery, fold_text, select_matching_message_id
+from courlis.mail.search import WORD_PATTERN, SearchQuery, select_matching_message_id
 
 MAX_SCANNED_LENGTH = 4000
 EXCERPT_LENGTH = 120

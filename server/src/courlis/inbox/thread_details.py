@@ -9,6 +9,7 @@ from courlis.inbox.message_bodies import build_presentation, render_body
 from courlis.inbox.thread_lists import get_thread_fields
 from courlis.inbox.thread_schemas import MessageAttachment, ThreadDetail, ThreadMessage
 from courlis.inbox.unsubscribing import find_subscription
+from courlis.mail.correspondents import find_thread_contact, find_thread_deal
 from courlis.mail.models import Message, Participant, Thread
 from courlis.tracking.timeline import get_score_breakdown, list_thread_events
 
@@ -79,9 +80,13 @@ def build_thread_detail(thread: Thread) -> ThreadDetail:
     )
     messages = db.session.scalars(statement).unique().all()
     loaded_ids = load_newest_bodies(thread)
+    contact = find_thread_contact(thread)
     return ThreadDetail(
         **get_thread_fields(thread),
         messages=[build_thread_message(message, message.id in loaded_ids) for message in messages],
+        contact_id=contact and contact.id,
+        contact=contact,
+        deal=find_thread_deal(thread, contact),
         tracking_events=list_thread_events(thread.id),
         score_breakdown=get_score_breakdown(thread.id),
         subscription=find_subscription(messages[-1]) if messages else None,

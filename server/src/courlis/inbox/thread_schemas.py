@@ -5,6 +5,7 @@ from pydantic import Field
 
 from courlis.core.pagination import Page, PageQuery
 from courlis.core.schemas import ApiModel, RequestModel, ShortText
+from courlis.crm.schemas import ContactSummary, DealResponse
 from courlis.inbox.views import ThreadFilter, ThreadView
 from courlis.mail.models import FolderRole, MessageKind, Participant, SendState, Sentiment
 from courlis.tracking.schemas import (
@@ -132,6 +133,9 @@ class ThreadDetail(ThreadFields):
     tracking_events: list[TrackingEventResponse]
     score_breakdown: list[ScoreComponentResponse]
     subscription: ThreadSubscription | None
+    contact_id: UUID | None
+    contact: ContactSummary | None
+    deal: DealResponse | None
 
 
 class UnsubscribeResult(ApiModel):

@@ -10,9 +10,9 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
+from courlis.core.bulk_statements import insert_rows, match_any
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
-from courlis.mail.bulk_statements import insert_rows, match_any
 from courlis.mail.models import Message, Thread, ThreadReference
 from courlis.mail.thread_merging import merge_threads
 from courlis.mailboxes.models import Mailbox

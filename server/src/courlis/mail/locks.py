@@ -4,20 +4,15 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import func, select
 
 from courlis.core.database import db
-
-
-def build_lock_key(name: str, mailbox_id: UUID) -> ColumnElement[int]:
-    return func.hashtextextended(f"{name}:{mailbox_id}", 0)
+from courlis.core.locks import acquire_transaction_lock, build_lock_key
 
 
 def lock_mail_storage(mailbox_id: UUID) -> None:
     """Serialise changes to the mailbox's folders, threads and flags until the next commit."""
-    lock_statement = select(func.pg_advisory_xact_lock(build_lock_key("storage", mailbox_id)))
-    # The connection bypasses autoflush, which would take row locks before this lock.
-    db.session.connection().execute(lock_statement)
+    acquire_transaction_lock("storage", mailbox_id)
 
 
 @contextmanager

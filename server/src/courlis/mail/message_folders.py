@@ -6,8 +6,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from courlis.core.bulk_statements import match_any
 from courlis.core.database import db
-from courlis.mail.bulk_statements import match_any
 from courlis.mail.folder_roles import get_default_folder_name
 from courlis.mail.models import Folder, FolderRole, MessageLocation, OperationKind, PendingOperation
 from courlis.mailboxes.models import Mailbox

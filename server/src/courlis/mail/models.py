@@ -99,6 +99,7 @@ class Thread(UserOwnedEntity):
     __table_args__ = (
         CheckConstraint("intent_score BETWEEN 0 AND 100", name="intent_score_range"),
         Index(None, "user_id", "listed_at", "id"),
+        Index(None, "user_id", "correspondent_address"),
     )
 
     mailbox_id: Mapped[UUID] = mapped_column(
@@ -111,6 +112,9 @@ class Thread(UserOwnedEntity):
     snippet: Mapped[str] = mapped_column(default="")
     # The people other than the user, the main correspondent first.
     participants: Mapped[list[Participant]] = mapped_column(JSONB, default=list)
+    correspondent_address: Mapped[str] = mapped_column(
+        Computed("left(coalesce(participants -> 0 ->> 'address', ''), 320)", persisted=True)
+    )
     message_count: Mapped[int] = mapped_column(default=0)
     unread: Mapped[bool] = mapped_column(default=False)
     starred: Mapped[bool] = mapped_column(default=False)
@@ -139,6 +143,7 @@ class Message(UserOwnedEntity):
     __table_args__ = (
         UniqueConstraint("mailbox_id", "provider_id"),
         Index(None, "thread_id", "sent_at"),
+        Index("ix_messages_sent_by_user", "user_id", "sent_at", postgresql_where="sent_by_user"),
         Index(None, "mailbox_id", "subject_key", "sent_at"),
         Index("ix_messages_sent", "mailbox_id", "sent_at", postgresql_where=text("sent_by_user")),
         Index(

@@ -5,7 +5,6 @@ highlighting share one definition of a word.
 """
 
 import re
-import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -16,6 +15,7 @@ from sqlalchemy import ColumnElement, Select, cast, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from courlis.core.pagination import PageQuery, fetch_page
+from courlis.core.text import fold_text
 from courlis.mail.models import Message, Thread
 
 # Keeps a vector below PostgreSQL's limit of 1 MB.
@@ -28,9 +28,6 @@ THREAD_SORT_COLUMNS = (Thread.listed_at, Thread.id)
 # Chinese and Japanese have no spaces, so each of their characters is a word.
 CJK_RANGES = r"\u3040-\u30ff\u3400-\u9fff"
 WORD_PATTERN = re.compile(rf"[^\W_{CJK_RANGES}]{{1,64}}|[{CJK_RANGES}]")
-DIACRITIC_PATTERN = re.compile(r"[\u0300-\u036f\u064b-\u0655\u3099\u309a]")
-# Unicode defines no decomposition for these letters.
-LETTER_REPLACEMENTS = {"œ": "oe", "æ": "ae", "ø": "o", "ł": "l", "đ": "d", "ı": "i"}
 POSITION_SUFFIXES = [f":{position}" for position in range(1, MAX_POSITION + 1)]
 
 TERM_PATTERN = re.compile(
@@ -51,16 +48,6 @@ class SearchQuery:
     # Keys of FLAG_COLUMNS.
     flags: list[str] = field(default_factory=list)
     words: list[str] = field(default_factory=list)
-
-
-def fold_text(text: str) -> str:
-    """Return `text` in lower case and without accents."""
-    if text.isascii():
-        return text.lower()
-    folded_text = DIACRITIC_PATTERN.sub("", unicodedata.normalize("NFKD", text).casefold())
-    for letter, replacement in LETTER_REPLACEMENTS.items():
-        folded_text = folded_text.replace(letter, replacement)
-    return folded_text
 
 
 def split_words(text: str) -> list[str]:

@@ -10,8 +10,8 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, false, or_, select
 
+from courlis.core.bulk_statements import match_any
 from courlis.core.database import db
-from courlis.mail.bulk_statements import match_any
 from courlis.mail.models import Message
 from courlis.mail.thread_merging import merge_threads
 from courlis.mail.thread_summaries import AUTOMATIC_RESPONSE_KINDS, list_correspondents

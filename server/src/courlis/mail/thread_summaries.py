@@ -6,9 +6,9 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from courlis.core.bulk_statements import match_any
 from courlis.core.database import db
 from courlis.core.realtime import emit_after_commit
-from courlis.mail.bulk_statements import match_any
 from courlis.mail.events import ThreadUpdatedEvent
 from courlis.mail.message_folders import load_folders, load_message_folder_ids
 from courlis.mail.models import (

@@ -2,8 +2,8 @@
 
 from sqlalchemy import delete, select
 
+from courlis.core.bulk_statements import insert_rows, match_any, split_into_batches
 from courlis.core.database import db
-from courlis.mail.bulk_statements import insert_rows, match_any, split_into_batches
 from courlis.mail.models import Folder, MessageLocation
 from courlis.mailboxes.models import Mailbox
 from courlis.service_interfaces.imap import FolderStatus, ImapSession, MessageFlags

@@ -7,8 +7,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import select, update
 from sqlalchemy.orm import selectinload
 
+from courlis.core.bulk_statements import insert_rows, match_any
 from courlis.core.database import db
-from courlis.mail.bulk_statements import insert_rows, match_any
+from courlis.mail.correspondents import record_correspondents
 from courlis.mail.header_threading import assign_threads
 from courlis.mail.locks import lock_mail_storage
 from courlis.mail.models import Attachment, Folder, Message, MessageLocation
@@ -26,6 +27,7 @@ from courlis.sync.message_identity import (
     find_stored_message_ids,
     load_outgoing_messages,
 )
+from courlis.tracking.scores import recompute_scores
 
 
 def get_ordered_sent_time(copy: MessageCopy, outgoing_messages: OutgoingMessages) -> datetime:
@@ -92,12 +94,16 @@ def end_snoozes(new_messages: Sequence[Message]) -> None:
             message.thread.snoozed_until = None
 
 
-def handle_new_messages(message_ids: Sequence[UUID]) -> None:
+def handle_new_messages(mailbox: Mailbox, message_ids: Sequence[UUID]) -> None:
     """Call the features that react to mail, once for each message, in chronological order."""
     statement = select(Message).where(match_any(Message.id, message_ids), ~Message.is_draft)
     statement = statement.options(selectinload(Message.thread)).order_by(Message.sent_at)
     new_messages = db.session.scalars(statement).all()
     end_snoozes(new_messages)
+    record_correspondents(mailbox, new_messages)
+    recompute_scores(
+        {message.thread_id for message in new_messages if message.thread.message_count > 1}
+    )
 
 
 def mark_sent_by_user(message_ids: Sequence[UUID]) -> None:
@@ -138,7 +144,7 @@ def ingest_messages(
     refresh_threads(changed_thread_ids)
     mark_sent_by_user([message_ids[copy.provider_id] for copy in known_copies if copy.is_in_sent])
     refresh_messages({message_ids[copy.provider_id] for copy in known_copies})
-    handle_new_messages(list(new_copies))
+    handle_new_messages(mailbox, list(new_copies))
 
 
 def ingest_uids(

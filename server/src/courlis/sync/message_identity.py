@@ -7,8 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from courlis.core.bulk_statements import match_any
 from courlis.core.database import db
-from courlis.mail.bulk_statements import match_any
 from courlis.mail.models import Folder, FolderRole, Message
 from courlis.mail.sent_copies import record_rewritten_message_id
 from courlis.mailboxes.models import Mailbox

@@ -13,8 +13,8 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from courlis.core.bulk_statements import match_any, split_into_batches
 from courlis.core.database import db
-from courlis.mail.bulk_statements import match_any, split_into_batches
 from courlis.mail.locks import lock_mail_storage
 from courlis.mail.message_folders import load_folders
 from courlis.mail.models import (

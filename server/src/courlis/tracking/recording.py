@@ -9,6 +9,7 @@ from courlis.auth.models import DeviceSession
 from courlis.core.database import db
 from courlis.core.realtime import emit_after_commit
 from courlis.mail.models import Message
+from courlis.mail.thread_summaries import lock_threads
 from courlis.tracking.consents import check_recipients, list_recipient_addresses
 from courlis.tracking.events import TrackingRecordedEvent
 from courlis.tracking.models import (
@@ -25,7 +26,7 @@ from courlis.tracking.rules import (
     find_burst_events,
     remove_repeats,
 )
-from courlis.tracking.scores import lock_threads, recompute_scores
+from courlis.tracking.scores import recompute_scores
 from courlis.tracking.timeline import describe_event
 
 

@@ -1,7 +1,7 @@
 """Reading the inputs of intent scores and storing the results."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
@@ -9,9 +9,9 @@ from sqlalchemy import select
 
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
-from courlis.core.realtime import emit_after_commit
-from courlis.mail.events import ThreadUpdatedEvent
 from courlis.mail.models import Message, MessageKind, SendState, Thread
+from courlis.mail.thread_summaries import emit_threads_updated, lock_threads
+from courlis.tracking.contact_scores import update_contact_scores
 from courlis.tracking.models import IS_COUNTED_EVENT, ThreadScore, TrackingEvent
 from courlis.tracking.score_rules import (
     FactorTimes,
@@ -24,11 +24,12 @@ from courlis.tracking.score_rules import (
     list_score_components,
 )
 
+IS_DELIVERED_MESSAGE = Message.send_state.is_(None) | (Message.send_state == SendState.SENT)
+
 
 def load_reply_times(thread_ids: Collection[UUID]) -> dict[UUID, datetime | None]:
-    is_delivered = Message.send_state.is_(None) | (Message.send_state == SendState.SENT)
     statement = select(Message.thread_id, Message.sent_at, Message.sent_by_user).where(
-        Message.thread_id.in_(thread_ids), Message.kind == MessageKind.HUMAN, is_delivered
+        Message.thread_id.in_(thread_ids), Message.kind == MessageKind.HUMAN, IS_DELIVERED_MESSAGE
     )
     messages_by_thread = defaultdict(list)
     for thread_id, sent_at, sent_by_user in db.session.execute(statement):
@@ -85,16 +86,6 @@ def load_score_components(thread_id: UUID) -> list[ScoreComponent]:
     return build_components(factor_times, load_thread_scores([thread_id]).get(thread_id))
 
 
-def lock_threads(thread_ids: Collection[UUID]) -> Sequence[Thread]:
-    return db.session.scalars(
-        select(Thread)
-        .where(Thread.id.in_(thread_ids))
-        .order_by(Thread.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    ).all()
-
-
 def recompute_scores(thread_ids: Collection[UUID]) -> None:
     """Store each thread's intent score, and emit `thread:updated` for those that changed."""
     if not thread_ids:
@@ -102,7 +93,7 @@ def recompute_scores(thread_ids: Collection[UUID]) -> None:
     threads = lock_threads(thread_ids)
     factor_times = load_factor_times(thread_ids)
     thread_scores = load_thread_scores(thread_ids)
-    changed_ids_by_user = defaultdict(list)
+    changed_threads = []
     for thread in threads:
         thread_score = thread_scores.get(thread.id)
         score = compute_intent_score(build_components(factor_times[thread.id], thread_score))
@@ -111,10 +102,12 @@ def recompute_scores(thread_ids: Collection[UUID]) -> None:
             (thread_score or create_thread_score(thread)).next_decay_at = next_decay_at
         if score != thread.intent_score:
             thread.intent_score = score
-            changed_ids_by_user[thread.user_id].append(thread.id)
+            changed_threads.append(thread)
     db.session.flush()
-    for user_id, changed_ids in changed_ids_by_user.items():
-        emit_after_commit(user_id, ThreadUpdatedEvent(thread_ids=changed_ids))
+    emit_threads_updated(changed_threads)
+    addresses = {thread.correspondent_address for thread in changed_threads}
+    for user_id in sorted({thread.user_id for thread in changed_threads}):
+        update_contact_scores(user_id, addresses)
 
 
 def set_score_adjustment(thread: Thread, adjustment: int, reason: str) -> None:

@@ -3,9 +3,11 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from courlis.auth.models import User
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.core.task_queue import celery, schedule_periodic_task
+from courlis.tracking.contact_scores import update_contact_scores
 from courlis.tracking.models import ThreadScore, TrackingRequest
 from courlis.tracking.recording import record_pending_requests
 from courlis.tracking.scores import recompute_scores
@@ -35,5 +37,19 @@ def decay_intent_scores() -> None:
         db.session.commit()
 
 
+@celery.task(name="default.refresh_contact_scores")
+def refresh_contact_scores(user_id: UUID) -> None:
+    update_contact_scores(user_id)
+    db.session.commit()
+
+
+@celery.task(name="default.enqueue_contact_score_refreshes")
+def enqueue_contact_score_refreshes() -> None:
+    """Cover the changes that trigger no refresh, such as a deleted thread."""
+    for user_id in db.session.scalars(select(User.id)):
+        refresh_contact_scores.delay(user_id)
+
+
+schedule_periodic_task("default.enqueue_contact_score_refreshes", timedelta(hours=12))
 schedule_periodic_task("default.enqueue_pending_tracking_requests", timedelta(seconds=5))
 schedule_periodic_task("default.decay_intent_scores", timedelta(minutes=10))

@@ -5,7 +5,7 @@ from alembic import op
 revision = "0001"
 down_revision = None
 
-EXTENSION_NAMES = ("btree_gin", "btree_gist")
+EXTENSION_NAMES = ("btree_gin", "btree_gist", "unaccent")
 
 
 def upgrade() -> None:

@@ -52,6 +52,65 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("emails", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("phones", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("company", sa.Text(), nullable=False),
+        sa.Column("job_title", sa.Text(), nullable=False),
+        sa.Column(
+            "created_from",
+            sa.Enum(
+                "email",
+                "call",
+                "booking",
+                "manual",
+                name="contactsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("intent_score", sa.Integer(), nullable=False),
+        sa.Column("do_not_contact", sa.Boolean(), nullable=False),
+        sa.Column("bounced_emails", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("sort_name", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("next_action", sa.Text(), nullable=False),
+        sa.Column("next_action_date", sa.Date(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_contacts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
+    )
+    op.create_index(
+        op.f("ix_contacts_emails"), "contacts", ["emails"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(
+        op.f("ix_contacts_phones"), "contacts", ["phones"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(op.f("ix_contacts_user_id"), "contacts", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_contacts_user_id_intent_score_id"),
+        "contacts",
+        ["user_id", "intent_score", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_contacts_user_id_sort_name_id"),
+        "contacts",
+        ["user_id", "sort_name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_contacts_user_id_updated_at"), "contacts", ["user_id", "updated_at"], unique=False
+    )
+    op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -169,6 +228,19 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_tracking_settings_user_id"), "tracking_settings", ["user_id"], unique=False
+    )
+    op.create_table(
+        "contact_scores",
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_contact_scores_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("contact_id", "day", name=op.f("pk_contact_scores")),
     )
     op.create_table(
         "mailboxes",
@@ -318,6 +390,12 @@ def upgrade() -> None:
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("snippet", sa.Text(), nullable=False),
         sa.Column("participants", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "correspondent_address",
+            sa.Text(),
+            sa.Computed("left(coalesce(participants -> 0 ->> 'address', ''), 320)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("message_count", sa.Integer(), nullable=False),
         sa.Column("unread", sa.Boolean(), nullable=False),
         sa.Column("starred", sa.Boolean(), nullable=False),
@@ -445,6 +523,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
     op.create_index(
+        op.f("ix_threads_user_id_correspondent_address"),
+        "threads",
+        ["user_id", "correspondent_address"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_threads_user_id_listed_at_id"),
         "threads",
         ["user_id", "listed_at", "id"],
@@ -504,6 +588,60 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_backfill_batches_mailbox_id"), "backfill_batches", ["mailbox_id"], unique=False
+    )
+    op.create_table(
+        "deals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("value", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "new",
+                "contacted",
+                "qualified",
+                "proposal",
+                "won",
+                "lost",
+                name="dealstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("next_action", sa.Text(), nullable=False),
+        sa.Column("next_action_date", sa.Date(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(stage IN ('won', 'lost')) = (closed_at IS NOT NULL)", name=op.f("ck_deals_closed_at")
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_deals_contact_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_deals_thread_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deals")),
+    )
+    op.create_index(op.f("ix_deals_contact_id"), "deals", ["contact_id"], unique=False)
+    op.create_index(op.f("ix_deals_thread_id"), "deals", ["thread_id"], unique=False)
+    op.create_index(op.f("ix_deals_user_id"), "deals", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_deals_user_id_stage_position"),
+        "deals",
+        ["user_id", "stage", "position"],
+        unique=False,
     )
     op.create_table(
         "messages",
@@ -613,6 +751,13 @@ def upgrade() -> None:
         ["mailbox_id", "sent_at"],
         unique=False,
         postgresql_where=sa.text("sent_by_user"),
+    )
+    op.create_index(
+        "ix_messages_sent_by_user",
+        "messages",
+        ["user_id", "sent_at"],
+        unique=False,
+        postgresql_where="sent_by_user",
     )
     op.create_index(
         op.f("ix_messages_thread_id_sent_at"), "messages", ["thread_id", "sent_at"], unique=False
@@ -1161,6 +1306,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_messages_thread_id_sent_at"), table_name="messages")
     op.drop_index(
+        "ix_messages_sent_by_user", table_name="messages", postgresql_where="sent_by_user"
+    )
+    op.drop_index(
         "ix_messages_sent", table_name="messages", postgresql_where=sa.text("sent_by_user")
     )
     op.drop_index(
@@ -1173,6 +1321,11 @@ def downgrade() -> None:
         "ix_messages_expunged", table_name="messages", postgresql_where=sa.text("is_expunged")
     )
     op.drop_table("messages")
+    op.drop_index(op.f("ix_deals_user_id_stage_position"), table_name="deals")
+    op.drop_index(op.f("ix_deals_user_id"), table_name="deals")
+    op.drop_index(op.f("ix_deals_thread_id"), table_name="deals")
+    op.drop_index(op.f("ix_deals_contact_id"), table_name="deals")
+    op.drop_table("deals")
     op.drop_index(op.f("ix_backfill_batches_mailbox_id"), table_name="backfill_batches")
     op.drop_index(op.f("ix_backfill_batches_folder_id"), table_name="backfill_batches")
     op.drop_table("backfill_batches")
@@ -1182,6 +1335,7 @@ def downgrade() -> None:
     )
     op.drop_table("unsubscriptions")
     op.drop_index(op.f("ix_threads_user_id_listed_at_id"), table_name="threads")
+    op.drop_index(op.f("ix_threads_user_id_correspondent_address"), table_name="threads")
     op.drop_index(op.f("ix_threads_user_id"), table_name="threads")
     op.drop_index("ix_threads_unread", table_name="threads", postgresql_where="unread")
     op.drop_index(
@@ -1253,6 +1407,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_mailboxes_oauth_grant_id"), table_name="mailboxes")
     op.drop_index(op.f("ix_mailboxes_next_sync_at"), table_name="mailboxes")
     op.drop_table("mailboxes")
+    op.drop_table("contact_scores")
     op.drop_index(op.f("ix_tracking_settings_user_id"), table_name="tracking_settings")
     op.drop_table("tracking_settings")
     op.drop_index(op.f("ix_tracking_consents_user_id"), table_name="tracking_consents")
@@ -1267,5 +1422,12 @@ def downgrade() -> None:
     op.drop_table("message_templates")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_contacts_user_id_updated_at"), table_name="contacts")
+    op.drop_index(op.f("ix_contacts_user_id_sort_name_id"), table_name="contacts")
+    op.drop_index(op.f("ix_contacts_user_id_intent_score_id"), table_name="contacts")
+    op.drop_index(op.f("ix_contacts_user_id"), table_name="contacts")
+    op.drop_index(op.f("ix_contacts_phones"), table_name="contacts", postgresql_using="gin")
+    op.drop_index(op.f("ix_contacts_emails"), table_name="contacts", postgresql_using="gin")
+    op.drop_table("contacts")
     op.drop_table("users")
     op.drop_table("email_codes")

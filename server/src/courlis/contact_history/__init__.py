@@ -1,0 +1,1 @@
+"""Everything that happened with one contact, across features."""

@@ -1,0 +1,40 @@
+"""One list, newest first, merged from each feature's rows for a contact."""
+
+from courlis.contact_history.schemas import HistoryEntry, HistoryEntryKind, HistoryPage
+from courlis.core.pagination import PageQuery, encode_cursor, fetch_page
+from courlis.crm.models import Contact
+from courlis.mail.correspondents import select_contact_threads
+from courlis.mail.models import Thread
+
+
+def list_thread_entries(contact: Contact, query: PageQuery) -> list[HistoryEntry]:
+    threads, _ = fetch_page(
+        select_contact_threads(contact), query, [Thread.last_message_at, Thread.id]
+    )
+    return [
+        HistoryEntry(
+            kind=HistoryEntryKind.THREAD,
+            id=thread.id,
+            at=thread.last_message_at,
+            title=thread.subject,
+            detail=thread.snippet,
+        )
+        for thread in threads
+    ]
+
+
+# Each source pages on (time, id), so that one cursor serves them all.
+ENTRY_SOURCES = (list_thread_entries,)
+
+
+def load_history_page(contact: Contact, query: PageQuery) -> HistoryPage:
+    source_query = query.model_copy(update={"limit": query.limit + 1})
+    entries = [
+        entry for list_entries in ENTRY_SOURCES for entry in list_entries(contact, source_query)
+    ]
+    entries.sort(key=lambda entry: (entry.at, entry.id), reverse=True)
+    items = entries[: query.limit]
+    has_more = len(entries) > query.limit
+    return HistoryPage(
+        items=items, next_cursor=encode_cursor([items[-1].at, items[-1].id]) if has_more else None
+    )
