@@ -5,6 +5,8 @@ from sqlalchemy.dialects.postgresql import insert
 from courlis.core.database import db
 from courlis.mail.folder_roles import find_role_path, get_default_folder_name
 from courlis.mail.models import FolderRole, Message, ThreadReference
+from courlis.mail.thread_merging import merge_threads
+from courlis.mail.thread_summaries import refresh_threads
 from courlis.mailboxes.credentials import get_imap_login
 from courlis.mailboxes.models import Mailbox, MailboxKind
 from courlis.service_interfaces.imap import ImapSession
@@ -47,3 +49,11 @@ def record_rewritten_message_id(message: Message, rewritten_message_id: str) -> 
         thread_id=message.thread_id,
     )
     db.session.execute(reference.on_conflict_do_nothing())
+    # A reply that was synced first has started a thread of its own.
+    cited_thread_id = db.session.get_one(
+        ThreadReference, (message.mailbox_id, rewritten_message_id)
+    ).thread_id
+    if cited_thread_id != message.thread_id:
+        thread_ids = {cited_thread_id, message.thread_id}
+        merge_threads(thread_ids)
+        refresh_threads(thread_ids)

@@ -10,7 +10,7 @@ from courlis.mail.locks import lock_mail_storage
 from courlis.mail.message_folders import ensure_role_folder, load_folders, load_message_folder_ids
 from courlis.mail.models import Folder, FolderRole, Message, OperationKind, PendingOperation, Thread
 from courlis.mail.thread_summaries import load_thread_messages, refresh_threads
-from courlis.mailboxes.models import Mailbox
+from courlis.mailboxes.models import Mailbox, MailboxStatus
 from courlis.mailboxes.sync_requests import request_sync
 
 OUTGOING_ROLES = (FolderRole.SENT, FolderRole.DRAFTS)
@@ -46,7 +46,9 @@ def record_operations(threads: Sequence[Thread], operations: list[dict[str, obje
             operations,
         )
         for mailbox in {thread.mailbox for thread in threads}:
-            request_sync(mailbox)
+            # Retrying a refused password at every action could lock the account.
+            if mailbox.status != MailboxStatus.AUTH_ERROR:
+                request_sync(mailbox)
     refresh_threads(thread.id for thread in threads)
 
 

@@ -4,7 +4,6 @@ from courlis.mailboxes.models import Mailbox, MailboxStatus
 
 
 def request_sync(mailbox: Mailbox) -> None:
-    """Sync `mailbox` after the commit. A refused password is not retried, to avoid a lockout."""
-    if mailbox.status != MailboxStatus.AUTH_ERROR:
-        mailbox.next_sync_at = get_current_time()
-        enqueue_after_commit("sync.sync_mailbox", mailbox.id)
+    """Sync `mailbox` after the commit. The due time makes the request survive a lost task."""
+    mailbox.next_sync_at = get_current_time()
+    enqueue_after_commit("sync.sync_mailbox", mailbox.id)

@@ -7,6 +7,7 @@ from uuid import UUID
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.mail.locks import hold_mailbox_lock
+from courlis.mail.models import FolderRole
 from courlis.mailboxes.credentials import get_imap_login
 from courlis.mailboxes.models import Mailbox
 from courlis.service_interfaces.imap import ImapCommandError, ImapSession
@@ -33,36 +34,41 @@ logger = logging.getLogger(__name__)
 
 def connect_to_mailbox(mailbox: Mailbox) -> AbstractContextManager[ImapSession]:
     login = get_imap_login(mailbox)
-    # A rotated refresh token must be kept even if the connection then fails.
+    # No row lock or database connection is held while the provider answers.
     db.session.commit()
     return get_services().imap_connector.connect(login)
 
 
-def read_folders(session: ImapSession, mailbox: Mailbox) -> bool:
+def read_folders(session: ImapSession, mailbox: Mailbox, *, includes_backfill: bool) -> bool:
     """Store the provider's changes and return whether every folder could be read."""
     is_complete = True
     folders = sync_folder_list(session, mailbox)
+    receiving_folder = folders[0] if folders else None
+    if mailbox.last_sync_at:
+        # The user's own message is then stored before a response to it.
+        folders = sorted(folders, key=lambda folder: folder.role != FolderRole.SENT)
     for folder in folders:
         try:
             sync_folder(session, lock_syncable_mailbox(mailbox.id), folder)
             db.session.commit()
         except ImapCommandError:
-            # The first folder receives new mail, so a sync without it has failed.
-            if folder is folders[0]:
+            if folder is receiving_folder:
                 raise
             db.session.rollback()
             logger.warning("The server refused to read folder %s", folder.id)
             is_complete = False
+    while includes_backfill and ingest_next_batch(session, mailbox.id, skip_locked=False):
+        pass
     return is_complete
 
 
-def exchange_changes(session: ImapSession, mailbox: Mailbox) -> None:
-    read_folders(session, mailbox)
+def exchange_changes(session: ImapSession, mailbox: Mailbox, *, includes_backfill: bool) -> None:
+    read_folders(session, mailbox, includes_backfill=includes_backfill)
     expunged_ids = load_expunged_message_ids(mailbox.id)
     operation_ids = write_operations(session, mailbox)
     if operation_ids or expunged_ids:
         # The second pass finds what was moved into a folder that the first had already read.
-        is_complete = read_folders(session, mailbox)
+        is_complete = read_folders(session, mailbox, includes_backfill=includes_backfill)
         complete_operations(mailbox, operation_ids)
         if is_complete and not count_backfill_messages(mailbox.id):
             delete_expunged_messages(mailbox.id, expunged_ids)
@@ -74,9 +80,7 @@ def attempt_sync(mailbox: Mailbox, *, includes_backfill: bool) -> bool:
     db.session.commit()
     try:
         with connect_to_mailbox(mailbox) as session:
-            exchange_changes(session, mailbox)
-            while includes_backfill and ingest_next_batch(session, mailbox.id, skip_locked=False):
-                pass
+            exchange_changes(session, mailbox, includes_backfill=includes_backfill)
     except MailConnectionError as error:
         db.session.rollback()
         logger.warning("The sync of mailbox %s failed at step %s", mailbox.id, error.step)
