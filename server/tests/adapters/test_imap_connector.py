@@ -36,6 +36,10 @@ def test_accepts_a_password_with_accents(services, login, mail_emulator):
     assert "INBOX" in list_paths(services, replace(login, secret="été"))
 
 
+def test_refused_access_token_fails_at_auth(services, login):
+    assert get_failed_step(services, replace(login, uses_oauth=True)) == ConnectionStep.AUTH
+
+
 def test_untrusted_certificate_fails_at_tls(services, login, monkeypatch):
     monkeypatch.setattr(services.network_policy, "tls_context", ssl.create_default_context())
 

@@ -16,6 +16,7 @@ from courlis.service_interfaces.imap import (
 FetchItems = dict[bytes, Any]
 
 MAX_STRUCTURE_DEPTH = 100
+LABEL_ALIASES = {b"\\Drafts": b"\\Draft"}
 
 
 def read_bytes(atom: object) -> bytes:
@@ -39,13 +40,13 @@ def parse_folder(attributes: Sequence[bytes], delimiter: bytes | None, path: str
 
 def parse_flags(items: FetchItems) -> MessageFlags:
     flags = {read_bytes(flag).lower() for flag in items.get(b"FLAGS") or ()}
-    labels = items.get(b"X-GM-LABELS") or ()
+    labels = map(read_bytes, items.get(b"X-GM-LABELS") or ())
     return MessageFlags(
         unread=b"\\seen" not in flags,
         starred=b"\\flagged" in flags,
         is_deleted=b"\\deleted" in flags,
         is_draft=b"\\draft" in flags,
-        labels=[imap_utf7.decode(read_bytes(label)) for label in labels],
+        labels=[imap_utf7.decode(LABEL_ALIASES.get(label, label)) for label in labels],
     )
 
 

@@ -4,9 +4,9 @@ import time
 from collections.abc import Iterator, Sequence
 from contextlib import suppress
 
-from imapclient import IMAPClient
 from imapclient.exceptions import IMAPClientError
 
+from courlis.adapters.imap_client import PinnedClient
 from courlis.adapters.imap_errors import convert_imap_errors
 from courlis.adapters.imap_responses import (
     parse_flags,
@@ -30,7 +30,7 @@ IDLE_RENEWAL_SECONDS = 240
 
 
 class ImapClientSession:
-    def __init__(self, client: IMAPClient) -> None:
+    def __init__(self, client: PinnedClient) -> None:
         self.client = client
         self.selected_message_count = 0
         self.is_idling = False
@@ -124,8 +124,12 @@ class ImapClientSession:
 
     @convert_imap_errors()
     def set_label(self, uids: Sequence[int], label: str, is_set: bool) -> None:
-        store_labels = self.client.add_gmail_labels if is_set else self.client.remove_gmail_labels
-        store_labels(uids, [label], silent=True)
+        if label.startswith("\\"):
+            self.client.store_system_label(uids, label, is_set)
+        elif is_set:
+            self.client.add_gmail_labels(uids, [label], silent=True)
+        else:
+            self.client.remove_gmail_labels(uids, [label], silent=True)
 
     @convert_imap_errors()
     def copy_messages(self, uids: Sequence[int], destination_path: str) -> None:

@@ -30,5 +30,7 @@ def find_codec_name(content: bytes, charset: str) -> str:
 
 def decode_text(content: bytes, charset: str = "") -> str:
     """Return text that PostgreSQL can store: no NUL and no lone surrogate."""
-    text = content.decode(find_codec_name(content, charset.lower().strip()), errors="replace")
-    return text.encode(errors="replace").decode("utf-8-sig").replace("\x00", "")
+    codec_name = find_codec_name(content, charset.lower().strip())
+    text = content.decode(codec_name, errors="replace").removeprefix("\ufeff").replace("\x00", "")
+    # Only the UTF-7 decoder lets a lone surrogate through.
+    return text.encode(errors="replace").decode() if codec_name == "utf_7" else text

@@ -97,9 +97,12 @@ def parse_delivery_report(
     for block in (status_text or explanation).split("\n\n"):
         for action in ACTION_PATTERN.findall(block):
             blocks_by_action.setdefault(action.lower(), []).append(block)
-    status_blocks = blocks_by_action.get("failed") or blocks_by_action.get("delayed") or []
+    failed_blocks = blocks_by_action.get("failed", [])
+    permanent_blocks = list(filter(is_permanent_cause, failed_blocks))
+    # Where recipients have different outcomes, the report stands for the most severe one.
+    status_blocks = permanent_blocks or failed_blocks or blocks_by_action.get("delayed", [])
     if status_blocks:
-        is_delay = "failed" not in blocks_by_action
+        is_delay = not failed_blocks
     elif blocks_by_action.keys() & {"delivered", "relayed", "expanded"}:
         return None
     elif describes_failure(headers, subject, explanation):

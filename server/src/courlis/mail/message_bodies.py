@@ -37,8 +37,11 @@ def join_flowed_lines(text: str, deletes_space: bool) -> str:
 
 def decode_part(part: BodyPart, contents: PartContents) -> str:
     content = b"".join(decode_chunks([contents.get(part.number, b"")], part.transfer_encoding))
-    text = decode_text(content, decode_parameter(part, "charset")).replace("\r\n", "\n")
-    if part.content_type == PLAIN_TYPE and part.parameters.get("format", b"").lower() == b"flowed":
+    text = decode_text(content, decode_parameter(part, "charset"))
+    if part.content_type == HTML_TYPE:
+        return text
+    text = text.replace("\r\n", "\n")
+    if part.parameters.get("format", b"").lower() == b"flowed":
         return join_flowed_lines(text, part.parameters.get("delsp", b"").lower() == b"yes")
     return text
 

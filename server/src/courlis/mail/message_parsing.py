@@ -109,7 +109,7 @@ def compute_digest(
 ) -> str:
     lines = [headers.get(name, "") for name in IDENTITY_HEADER_NAMES]
     lines += [f"{attachment['name']} {attachment['size']}" for attachment in attachments]
-    digest = hashlib.blake2b("\n".join(lines).encode(), digest_size=20)
+    digest = hashlib.sha256("\n".join(lines).encode())
     for part_number in sorted(contents):
         digest.update(contents[part_number])
     return digest.hexdigest()

@@ -8,7 +8,7 @@ from courlis.mail.quotes import is_quoted, remove_quoted_text
 from courlis.mail.text_visibility import Element, build_element, list_hidden_selectors
 
 SNIPPET_LENGTH = 200
-SNIPPET_SOURCE_LENGTH = 1500
+SNIPPET_SOURCE_LENGTH = 600
 
 VOID_TAGS = {"area", "base", "br", "col", "embed", "hr", "img", "input", "link", "meta", "wbr"}
 # A start tag of one of these ends an open element of the same name.
@@ -17,7 +17,8 @@ PARAGRAPH_TAGS = {"p", "blockquote", "h1", "h2", "h3", "h4", "h5", "h6", "pre", 
 LINE_TAGS = {"div", "li", "tr", "table", "hr", "dd", "dt", "section", "header", "footer", "center"}
 
 WHITESPACE_PATTERN = re.compile(r"\s+")
-ZERO_WIDTH_PATTERN = re.compile("[\u00ad\u034f\u200b\ufeff]|(?<!\\w)\u200c")
+# A zero-width non-joiner after a letter is part of Persian spelling.
+ZERO_WIDTH_PATTERN = re.compile(r"[\u00ad\u034f\u200b\u200c\ufeff](?<!\w\u200c)")
 SIGNATURE_SEPARATOR = "\n-- \n"
 
 

@@ -1,6 +1,6 @@
 from courlis.core.clock import get_current_time
 from courlis.core.task_queue import enqueue_after_commit
-from courlis.mailboxes.models import Mailbox, MailboxStatus
+from courlis.mailboxes.models import Mailbox
 
 
 def request_sync(mailbox: Mailbox) -> None:
