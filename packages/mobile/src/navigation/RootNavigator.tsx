@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useSessionStore } from '../runtime/sessionStore';
 import { authScreens } from './authScreens';
 import { composeScreens } from './composeScreens';
+import { crmScreens } from './crmScreens';
 import { inboxScreens } from './inboxScreens';
 import { mailboxScreens } from './mailboxScreens';
 import { SignedInEffects } from './SignedInEffects';
@@ -11,6 +12,7 @@ import { TabNavigator } from './TabNavigator';
 const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    {crmScreens}
     {mailboxScreens}
     {inboxScreens}
     {composeScreens}

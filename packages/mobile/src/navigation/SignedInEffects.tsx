@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useCrmEvents } from '../data/crmCache';
 import { useSyncProgressUpdates } from '../data/mailboxes';
 import { useOutboxUpdates } from '../data/outbox';
 import { useRealtimeConnection } from '../data/realtimeConnection';
@@ -17,6 +18,7 @@ export function SignedInEffects(): ReactNode {
   useThreadEvents();
   useOutboxUpdates();
   useSyncProgressUpdates();
+  useCrmEvents();
   useOnboardingRedirect();
   return null;
 }

@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { PipelineScreen } from '../screens/pipeline/PipelineScreen';
 import type { TabParamList } from './routes';
 import { buildTabOptions, TabBar } from './TabBar';
 
@@ -21,6 +23,11 @@ export function TabNavigator(): ReactNode {
         name="Inbox"
         component={InboxScreen}
         options={buildTabOptions(t('tabs.inbox'), Inbox)}
+      />
+      <Tabs.Screen
+        name="Pipeline"
+        component={PipelineScreen}
+        options={buildTabOptions(t('tabs.pipeline'), SquareKanban)}
       />
       <Tabs.Screen
         name="More"

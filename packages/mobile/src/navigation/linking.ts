@@ -6,12 +6,15 @@ export const linking: LinkingOptions<RootStackParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
+      Deal: 'deals/:dealId',
+      Contact: 'contacts/:contactId',
       ConnectMailbox: 'connect',
       MailboxOAuth: 'oauth/mailbox',
       Mailboxes: 'mailboxes',
       Tabs: {
         screens: {
           Inbox: 'inbox',
+          Pipeline: 'pipeline',
           More: 'more',
         },
       },

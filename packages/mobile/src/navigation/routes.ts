@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ContactResponse, ContactSummary, DealResponse } from '../data/api/generated';
 import type { OAuthLinkParams } from '../data/oauth';
 import type { AttachmentReference } from '../data/threadMessages';
 import type { InboxScope } from '../data/threads';
@@ -8,12 +9,20 @@ import type { ComposeParams } from '../screens/compose/initialContent';
 
 export type TabParamList = {
   Inbox: InboxScope | undefined;
+  Pipeline: { section: 'deals' | 'contacts' | 'insights' } | undefined;
   More: undefined;
 };
 
 export type RootStackParamList = {
   Welcome: undefined;
   SignInCode: { email: string };
+  Deal: { dealId: string };
+  NewDeal: { title?: string; contact?: ContactSummary | null; threadId?: string } | undefined;
+  EditDeal: { deal: DealResponse };
+  Contact: { contactId: string };
+  NewContact: undefined;
+  EditContact: { contact: ContactResponse };
+  ContactImport: undefined;
   ConnectMailbox: undefined;
   ImapConnection: { mailboxId: string } | undefined;
   MailboxOAuth: OAuthLinkParams | undefined;

@@ -8,7 +8,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { TrackingEventResponse } from '../../data/api/generated';
 
-const ICONS = {
+export const EVENT_ICONS = {
   open: Eye,
   click: MousePointerClick,
   attachment_view: FileText,
@@ -17,7 +17,7 @@ const ICONS = {
   dismissed: UserRound,
 };
 
-type EventCategory = keyof typeof ICONS;
+type EventCategory = keyof typeof EVENT_ICONS;
 
 export function getEventCategory(event: TrackingEventResponse): EventCategory {
   if (event.isDismissed) {
@@ -31,7 +31,7 @@ export function isCountedEvent(event: TrackingEventResponse): boolean {
 }
 
 export function getEventIcon(event: TrackingEventResponse): IconSource {
-  return ICONS[getEventCategory(event)];
+  return EVENT_ICONS[getEventCategory(event)];
 }
 
 /** "Camille clicked “portfolio”", or "One of 3 recipients opened your email". */

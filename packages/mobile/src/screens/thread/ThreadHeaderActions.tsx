@@ -1,16 +1,27 @@
 import type { SheetAction } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThreadToolbar } from '../../components/threads/ThreadToolbar';
 import type { ThreadDetail } from '../../data/api/generated';
 
 export function ThreadHeaderActions({ thread }: { thread: ThreadDetail }): ReactNode {
-  const { t } = useTranslation(['thread', 'inbox']);
+  const { t } = useTranslation(['thread', 'inbox', 'pipeline']);
   const navigation = useNavigation();
   const [correspondent] = thread.participants;
   const menuActions: (SheetAction | undefined)[] = [
+    {
+      label: t('pipeline:addToPipeline'),
+      icon: SquareKanban,
+      onPress: () =>
+        navigation.navigate('NewDeal', {
+          title: thread.subject,
+          contact: thread.contact,
+          threadId: thread.id,
+        }),
+    },
     correspondent && {
       label: t('searchCorrespondent', { name: correspondent.name || correspondent.address }),
       icon: Search,

@@ -8,6 +8,7 @@ import { getCurrentRole } from '../../components/threads/undoableActions';
 import { VIEW_ICONS } from '../../components/threads/viewIcons';
 import type { ThreadDetail } from '../../data/api/generated';
 import { formatDayAndTime } from '../../i18n/formats';
+import { CrmTags } from './CrmTags';
 
 export function ThreadTags({ thread }: { thread: ThreadDetail }): ReactNode {
   const { t } = useTranslation('inbox');
@@ -23,6 +24,7 @@ export function ThreadTags({ thread }: { thread: ThreadDetail }): ReactNode {
           </Text>
         </Row>
       )}
+      <CrmTags thread={thread} />
       {thread.starred && <Tag icon={VIEW_ICONS.starred} label={t('row.starred')} />}
       {thread.snoozedUntil && (
         <Tag

@@ -1,0 +1,51 @@
+import { Button, Screen, ScrollContent } from '@courlis/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { MutationStatus } from '@tanstack/react-query';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DiscardChangesGuard } from './DiscardChangesGuard';
+import { OfflineBanner } from './OfflineBanner';
+import { StackHeader } from './StackHeader';
+
+interface FormScreenProps {
+  title: string;
+  isDirty: boolean;
+  saveStatus: MutationStatus;
+  onSave: () => void;
+  children: ReactNode;
+}
+
+/** A modal form that closes once it is saved, and asks before closing with unsaved changes. */
+export function FormScreen({
+  title,
+  isDirty,
+  saveStatus,
+  onSave,
+  children,
+}: FormScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSaved = saveStatus === 'success';
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+  return (
+    <Screen
+      header={<StackHeader isModal title={title} />}
+      footer={
+        <Button
+          label={t('save')}
+          variant="primary"
+          loading={saveStatus === 'pending'}
+          onPress={onSave}
+        />
+      }
+    >
+      <OfflineBanner />
+      <ScrollContent>{children}</ScrollContent>
+      <DiscardChangesGuard enabled={isDirty && !isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { Chip, IconButton, Row } from '@courlis/ui';
+import { addDays, formatISO, parseISO } from 'date-fns';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ContactUpdate } from '../../data/api/generated';
+import { formatDate } from '../../i18n/formats';
+import { getServices } from '../../runtime/services';
+import { FormTextField } from '../FormTextField';
+
+/** The fields that the contact and deal forms share. It needs a `FormProvider`. */
+export function RecordNotesFields(): ReactNode {
+  const { t } = useTranslation('contacts');
+  const { DateTimePicker } = getServices();
+  const { control } =
+    useFormContext<Pick<ContactUpdate, 'notes' | 'nextAction' | 'nextActionDate'>>();
+  const { field: dateField } = useController({ control, name: 'nextActionDate' });
+  const [isPickingDate, setIsPickingDate] = useState(false);
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="nextAction"
+        label={t('record.nextAction')}
+        placeholder={t('record.nextActionPlaceholder')}
+        returnKeyType="done"
+      />
+      <Row>
+        <Chip
+          icon={CalendarDays}
+          label={dateField.value ? formatDate(dateField.value) : t('record.setDate')}
+          selected={Boolean(dateField.value)}
+          onPress={() => setIsPickingDate(true)}
+        />
+        {dateField.value ? (
+          <IconButton
+            icon={X}
+            size="small"
+            label={t('record.clearDate')}
+            onPress={() => dateField.onChange(null)}
+          />
+        ) : null}
+      </Row>
+      <FormTextField control={control} name="notes" label={t('fields.notes')} multiline />
+      {isPickingDate && (
+        <DateTimePicker
+          title={t('record.nextAction')}
+          mode="date"
+          value={dateField.value ? parseISO(dateField.value) : addDays(new Date(), 1)}
+          onConfirm={(date) => {
+            setIsPickingDate(false);
+            dateField.onChange(formatISO(date, { representation: 'date' }));
+          }}
+          onCancel={() => setIsPickingDate(false)}
+        />
+      )}
+    </>
+  );
+}

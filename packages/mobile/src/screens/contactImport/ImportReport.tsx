@@ -1,0 +1,57 @@
+import { Button, Card, Column, ListGroup, ListRow, Row, Section, Text } from '@courlis/ui';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ContactImportReport } from '../../data/api/generated';
+import { formatNumber } from '../../i18n/formats';
+
+const SKIPPED_ROW_PAGE_SIZE = 25;
+
+export function ImportCounts({ report }: { report: ContactImportReport }): ReactNode {
+  const { t } = useTranslation('contacts');
+  const figures = [
+    { label: t('import.counts.created'), count: report.createdCount },
+    { label: t('import.counts.updated'), count: report.updatedCount },
+    { label: t('import.counts.skipped'), count: report.skippedRows.length },
+  ];
+  return (
+    <Card>
+      <Row gap="sm" align="flex-start">
+        {figures.map(({ label, count }) => (
+          <Column key={label} accessible flex>
+            <Text variant="title">{formatNumber(count)}</Text>
+            <Text variant="label">{label}</Text>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+export function SkippedRows({ report }: { report: ContactImportReport }): ReactNode {
+  const { t } = useTranslation('contacts');
+  const [shownCount, setShownCount] = useState(SKIPPED_ROW_PAGE_SIZE);
+  const { skippedRows } = report;
+  return (
+    skippedRows.length > 0 && (
+      <Section title={t('import.skippedRows')}>
+        <ListGroup>
+          {skippedRows.slice(0, shownCount).map(({ lineNumber, reason, excerpt }) => (
+            <ListRow
+              key={lineNumber}
+              label={t(`import.reasons.${reason}`)}
+              description={excerpt}
+              detail={t('import.line', { line: lineNumber })}
+            />
+          ))}
+        </ListGroup>
+        {shownCount < skippedRows.length && (
+          <Button
+            label={t('import.showMore')}
+            variant="text"
+            onPress={() => setShownCount(shownCount * 2)}
+          />
+        )}
+      </Section>
+    )
+  );
+}
