@@ -51,7 +51,10 @@ def test_text_without_a_declared_charset_keeps_its_accents(account, encoding):
 
 
 def test_html_around_an_inline_file_is_kept_with_the_file(account):
-    pdf_part = "Content-Type: application/pdf\nContent-Disposition: inline; filename*=utf-8''devis%20sign%C3%A9.pdf\n\n%PDF"
+    pdf_part = (
+        "Content-Type: application/pdf\n"
+        "Content-Disposition: inline; filename*=utf-8''devis%20sign%C3%A9.pdf\n\n%PDF"
+    )
     html_parts = [f"Content-Type: text/html\n\n{text}" for text in ("Bonjour", "Cordialement")]
     mixed_part = build_multipart("mixed", html_parts[0], pdf_part, html_parts[1])
 

@@ -90,7 +90,10 @@ def test_deleting_the_sent_copy_keeps_the_message_out_of_sent(account, message):
 
 
 def test_bounce_joins_the_thread_of_the_returned_message(account, message):
-    text = f"<{SENDER_ADDRESS}>: 550 5.1.1 User unknown\n\nFrom: {account.address}\nMessage-ID: <{message.message_id_header}>\n"
+    text = (
+        f"<{SENDER_ADDRESS}>: 550 5.1.1 User unknown\n\n"
+        f"From: {account.address}\nMessage-ID: <{message.message_id_header}>\n"
+    )
 
     account.receive_mail(build_mail("failure notice", text, "MAILER-DAEMON@client.example"))
 

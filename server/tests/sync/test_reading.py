@@ -4,6 +4,7 @@ from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.mail.models import Folder, FolderRole, Message
 from courlis.mail.thread_actions import move_threads
+from courlis.sync.mailbox_sync import sync_mailbox_now
 from tests.support.provider_account import SENDER_ADDRESS, build_mail
 from tests.support.queries import count_rows, get_only_row
 
@@ -136,6 +137,21 @@ def test_message_that_the_server_refuses_does_not_stop_the_sync(account):
     )
 
     assert {thread.subject for thread in account.sync_threads()} == {"First", "Last"}
+
+
+def test_refused_text_is_fetched_by_the_next_sync(account):
+    account.add_fault(command="UID FETCH", match=r"PEEK\[1\]", times=1, send="$TAG NO Error\r\n")
+    account.receive_mail(build_mail(text="Bonjour"))
+
+    assert [thread.snippet for thread in account.sync_threads()] == ["Bonjour"]
+
+
+def test_empty_folder_list_deletes_nothing(account, mailbox):
+    account.receive_mail(build_mail())
+    account.add_fault(command="LIST", send="$TAG OK Done\r\n")
+
+    assert not sync_mailbox_now(mailbox.id)
+    assert count_rows(Message) == 1
 
 
 def test_message_without_a_readable_structure_is_stored_as_text(account):

@@ -68,11 +68,12 @@ def parse_single_part(fields: Sequence[Any], number: str) -> BodyPart:
     return BodyPart(
         number=number,
         content_type=content_type,
-        parameters=parse_parameters(get_field(2)) | parse_parameters(disposition_parameters),
+        parameters=parse_parameters(get_field(2)),
         content_id=read_text(get_field(3)).strip("<> "),
         transfer_encoding=read_text(get_field(5)).lower().strip(),
         size=size if isinstance(size, int) else 0,
         disposition=read_text(disposition).lower(),
+        disposition_parameters=parse_parameters(disposition_parameters),
     )
 
 
@@ -84,7 +85,6 @@ def parse_structure(fields: Sequence[Any], indexes: tuple[int, ...] = ()) -> Bod
     return BodyPart(
         number=number,
         content_type=f"multipart/{read_text(fields[1]).lower()}",
-        parameters=parse_parameters(fields[2] if len(fields) > 2 else None),
         children=[
             parse_structure(child, (*indexes, index)) for index, child in enumerate(children, 1)
         ],

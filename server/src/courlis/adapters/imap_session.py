@@ -4,6 +4,7 @@ import time
 from collections.abc import Iterator, Sequence
 from contextlib import suppress
 
+from imapclient import imap_utf7
 from imapclient.exceptions import IMAPClientError
 
 from courlis.adapters.imap_client import PinnedClient
@@ -81,6 +82,9 @@ class ImapClientSession:
             first_number = max(last_number - SEARCH_WINDOW_SIZE + 1, 1)
             uids.update(self.client.search([f"{first_number}:{last_number}", *criteria]))
         return uids
+
+    def search_label(self, label: str) -> set[int]:
+        return self.search_uids("X-GM-LABELS", imap_utf7.encode(label).decode())
 
     @convert_imap_errors()
     def fetch_flags(self, uids: Sequence[int]) -> dict[int, MessageFlags]:

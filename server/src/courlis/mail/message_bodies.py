@@ -37,7 +37,7 @@ def join_flowed_lines(text: str, deletes_space: bool) -> str:
 
 def decode_part(part: BodyPart, contents: PartContents) -> str:
     content = b"".join(decode_chunks([contents.get(part.number, b"")], part.transfer_encoding))
-    text = decode_text(content, decode_parameter(part, "charset"))
+    text = decode_text(content, decode_parameter(part.parameters, "charset"))
     if part.content_type == HTML_TYPE:
         return text
     text = text.replace("\r\n", "\n")

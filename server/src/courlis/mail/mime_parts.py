@@ -1,7 +1,7 @@
 """Which parts of a MIME structure are the body, a report or an attachment."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from urllib.parse import unquote_to_bytes
 
 from courlis.mail.charsets import decode_text
@@ -26,25 +26,30 @@ MAX_FILE_NAME_LENGTH = 255
 CHARSET_PREFIX_PATTERN = re.compile(rb"([\w.:-]*)'[\w-]*'")
 
 
-def decode_parameter(part: BodyPart, name: str) -> str:
+def decode_parameter(parameters: Mapping[str, bytes], name: str) -> str:
     """Return a parameter that may be split or encoded as in RFC 2231 or RFC 2047."""
-    keys = [key for key in part.parameters if key.startswith(f"{name}*")]
+    plain_value = parameters.get(name, b"")
+    keys = [key for key in parameters if key.startswith(f"{name}*")]
+    # RFC 2231 sections supersede an ASCII approximation, but not an encoded value.
+    if not keys or b"=?" in plain_value:
+        return decode_encoded_words(decode_text(plain_value)) if plain_value else ""
     # Shorter section numbers come first, so that section 10 follows section 9.
     keys.sort(key=lambda key: (len(key.rstrip("*")), key))
     charset, content = "", b""
     for key in keys:
-        value = part.parameters[key]
+        value = parameters[key]
         if key.endswith("*"):
             if key == keys[0] and (prefix := CHARSET_PREFIX_PATTERN.match(value)):
                 charset, value = prefix[1].decode(), value[prefix.end() :]
             value = unquote_to_bytes(value)
         content += value
-    content = content or part.parameters.get(name, b"")
-    return decode_encoded_words(decode_text(content, charset)) if content else ""
+    return decode_encoded_words(decode_text(content, charset))
 
 
 def get_file_name(part: BodyPart) -> str:
-    path = decode_parameter(part, "filename") or decode_parameter(part, "name")
+    path = decode_parameter(part.disposition_parameters, "filename") or decode_parameter(
+        part.parameters, "name"
+    )
     return path.rpartition("\\")[2].replace("/", "_")[-MAX_FILE_NAME_LENGTH:]
 
 

@@ -90,7 +90,7 @@ class Folder(UserOwnedEntity):
     uid_next: Mapped[int | None] = mapped_column(BigInteger)
     highest_modseq: Mapped[int | None] = mapped_column(BigInteger)
     message_count: Mapped[int] = mapped_column(default=0)
-    # Set when a change may have concerned a message that was still being downloaded.
+    # Set when a message was refused by the server, or may have changed during its download.
     needs_full_scan: Mapped[bool] = mapped_column(default=False)
 
 

@@ -66,6 +66,7 @@ class BodyPart:
     transfer_encoding: str = ""
     size: int = 0
     disposition: str = ""
+    disposition_parameters: Mapping[str, bytes] = field(default_factory=dict)
 
 
 @dataclass(frozen=True)
@@ -96,6 +97,8 @@ class ImapSession(Protocol):
     def select_folder(self, path: str, *, writable: bool = False) -> FolderStatus: ...
 
     def search_uids(self, *criteria: str) -> set[int]: ...
+
+    def search_label(self, label: str) -> set[int]: ...
 
     def fetch_flags(self, uids: Sequence[int]) -> dict[int, MessageFlags]: ...
 

@@ -6,10 +6,22 @@ from sqlalchemy import select
 
 from courlis.core.database import db
 from courlis.mail.models import Folder
-from courlis.service_interfaces.imap import ImapSession
+from courlis.mailboxes.models import Mailbox
+from courlis.service_interfaces.imap import ImapCommandError, ImapSession
 from courlis.sync.ingestion import ingest_uids
 from courlis.sync.mailbox_state import lock_syncable_mailbox, update_progress
 from courlis.sync.models import BackfillBatch
+
+
+def ingest_batch(
+    session: ImapSession, mailbox: Mailbox, folder: Folder, batch: BackfillBatch
+) -> bool:
+    """Return whether every message of `batch` was stored."""
+    try:
+        uid_validity = session.select_folder(folder.path).uid_validity
+    except ImapCommandError:
+        return False
+    return uid_validity == folder.uid_validity and ingest_uids(session, mailbox, folder, batch.uids)
 
 
 def ingest_next_batch(session: ImapSession, mailbox_id: UUID, *, skip_locked: bool) -> bool:
@@ -29,9 +41,8 @@ def ingest_next_batch(session: ImapSession, mailbox_id: UUID, *, skip_locked: bo
         db.session.commit()
         return False
     folder = db.session.get_one(Folder, batch.folder_id, populate_existing=True)
-    # After a UIDVALIDITY change, the next sync schedules the whole folder again.
-    if session.select_folder(folder.path).uid_validity == folder.uid_validity:
-        ingest_uids(session, mailbox, folder, batch.uids)
+    if not ingest_batch(session, mailbox, folder, batch):
+        folder.needs_full_scan = True
     db.session.delete(batch)
     db.session.commit()
     update_progress(mailbox)

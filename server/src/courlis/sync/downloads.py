@@ -106,7 +106,10 @@ def download_chunk(
             for uid, parts in results.items():
                 contents[uid].update(parts)
     return [
-        download.parse_contents(contents.pop(download.overview.uid, {})) for download in downloads
+        download.parse_contents(contents.pop(download.overview.uid, {}))
+        for download in downloads
+        # Storing a message without the text that the server refused would prevent a retry.
+        if download.overview.uid in contents or not download.part_lengths
     ]
 
 

@@ -13,7 +13,7 @@ from courlis.sync.models import BackfillBatch
 
 # Enough for the first page of 50 threads.
 FIRST_BATCH_SIZE = 120
-BACKFILL_BATCH_SIZE = 200
+BACKFILL_BATCH_SIZE = 150
 FLAG_BATCH_SIZE = 500
 FLAG_SEARCH_COLUMNS = {
     "UNSEEN": MessageLocation.unread,
@@ -52,6 +52,17 @@ def find_uid_changes(
     return remote_uids - stored_uids - backfill_uids, stored_uids - remote_uids
 
 
+def fetch_stored_flags(
+    session: ImapSession, folder: Folder, changed_uids: set[int]
+) -> dict[int, MessageFlags]:
+    """Fetch the flags and labels of those of `changed_uids` that have a location."""
+    stored_uids = load_uids(folder, match_any(MessageLocation.uid, changed_uids))
+    flags_by_uid: dict[int, MessageFlags] = {}
+    for uids in split_into_batches(sorted(stored_uids), FLAG_BATCH_SIZE):
+        flags_by_uid |= session.fetch_flags(uids)
+    return flags_by_uid
+
+
 def fetch_flag_changes(
     session: ImapSession, folder: Folder, status: FolderStatus
 ) -> dict[int, MessageFlags]:
@@ -66,11 +77,7 @@ def fetch_flag_changes(
     changed_uids: set[int] = set()
     for criterion, column in FLAG_SEARCH_COLUMNS.items():
         changed_uids |= session.search_uids(criterion) ^ load_uids(folder, column.is_(True))
-    stored_uids = load_uids(folder, match_any(MessageLocation.uid, changed_uids))
-    flags_by_uid: dict[int, MessageFlags] = {}
-    for uids in split_into_batches(sorted(stored_uids), FLAG_BATCH_SIZE):
-        flags_by_uid |= session.fetch_flags(uids)
-    return flags_by_uid
+    return fetch_stored_flags(session, folder, changed_uids)
 
 
 def schedule_backfill(folder: Folder, uids: list[int]) -> None:
@@ -90,7 +97,7 @@ def sync_folder(session: ImapSession, mailbox: Mailbox, folder: Folder) -> None:
     added_uids, removed_uids = find_uid_changes(session, folder, status, backfill_uids)
     flags_by_uid = fetch_flag_changes(session, folder, status)
     newest_uids = sorted(added_uids, reverse=True)
-    ingest_uids(session, mailbox, folder, newest_uids[:FIRST_BATCH_SIZE])
+    is_complete = ingest_uids(session, mailbox, folder, newest_uids[:FIRST_BATCH_SIZE])
     schedule_backfill(folder, newest_uids[FIRST_BATCH_SIZE:])
     update_locations(folder, flags_by_uid)
     delete_locations(folder, removed_uids)
@@ -98,7 +105,7 @@ def sync_folder(session: ImapSession, mailbox: Mailbox, folder: Folder) -> None:
     folder.uid_validity = status.uid_validity
     folder.uid_next = status.uid_next
     folder.message_count = status.message_count
+    folder.needs_full_scan = bool(backfill_uids) or not is_complete
     # A running batch can store an older state than this one, so the changes are read again later.
-    folder.needs_full_scan = bool(backfill_uids)
     if not backfill_uids:
         folder.highest_modseq = status.highest_modseq

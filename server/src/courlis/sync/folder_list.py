@@ -15,7 +15,7 @@ from courlis.mail.locks import lock_mail_storage
 from courlis.mail.message_folders import load_folders
 from courlis.mail.models import Folder, FolderRole
 from courlis.mailboxes.models import Mailbox
-from courlis.service_interfaces.imap import ImapCommandError, ImapSession
+from courlis.service_interfaces.imap import INBOX_PATH, ImapCommandError, ImapSession
 from courlis.sync.folder_changes import reset_folder
 
 # These folders are views of messages that other folders hold.
@@ -38,6 +38,9 @@ class FolderDescription(NamedTuple):
 def describe_folders(session: ImapSession) -> dict[str, FolderDescription]:
     """Return the provider's folders by path. Gmail's All Mail is the archive."""
     remote_folders = session.list_folders()
+    if all(folder.path != INBOX_PATH for folder in remote_folders):
+        # Trusting a truncated list would delete the stored mail.
+        raise ImapCommandError("LIST did not return INBOX")
     role_paths = {role: find_role_path(remote_folders, role) for role in FolderRole}
     all_mail_path = find_path_by_attribute(remote_folders, ALL_MAIL_ATTRIBUTE)
     # A Gmail user can hide All Mail from IMAP. Labels are then synced as ordinary folders.

@@ -149,7 +149,10 @@ def ingest_messages(
 
 def ingest_uids(
     session: ImapSession, mailbox: Mailbox, folder: Folder, uids: Sequence[int]
-) -> None:
-    """Download and store `uids` of `folder`, which `session` has selected."""
+) -> bool:
+    """Store `uids` of the selected `folder`, and return whether the server delivered them all."""
+    stored_count = 0
     for messages in download_messages(session, uids):
         ingest_messages(mailbox, folder, messages)
+        stored_count += len(messages)
+    return stored_count == len(uids)

@@ -46,7 +46,9 @@ def update_progress(mailbox: Mailbox) -> None:
     """Count the downloaded messages. A mailbox that is failing keeps its status."""
     lock_mailbox_status(mailbox)
     remaining_count = count_backfill_messages(mailbox.id)
-    total_count = select(func.sum(Folder.message_count)).where(Folder.mailbox_id == mailbox.id)
+    total_count = select(func.sum(Folder.message_count)).where(
+        Folder.mailbox_id == mailbox.id, Folder.label.is_(None)
+    )
     mailbox.total_message_count = db.session.scalar(total_count) or 0
     mailbox.synced_message_count = max(mailbox.total_message_count - remaining_count, 0)
     if not mailbox.failing_since and (remaining_count or mailbox.status != MailboxStatus.OK):

@@ -16,6 +16,7 @@ from courlis.service_interfaces.services import get_services
 from courlis.sync.backfill import ingest_next_batch
 from courlis.sync.folder_changes import sync_folder
 from courlis.sync.folder_list import sync_folder_list
+from courlis.sync.label_changes import sync_labels
 from courlis.sync.locations import delete_expunged_messages, load_expunged_message_ids
 from courlis.sync.mailbox_state import (
     SyncCancelledError,
@@ -43,13 +44,15 @@ def read_folders(session: ImapSession, mailbox: Mailbox, *, includes_backfill: b
     """Store the provider's changes and return whether every folder could be read."""
     is_complete = True
     folders = sync_folder_list(session, mailbox)
-    receiving_folder = folders[0] if folders else None
+    receiving_folder = folders[0]
     if mailbox.last_sync_at:
         # The user's own message is then stored before a response to it.
         folders = sorted(folders, key=lambda folder: folder.role != FolderRole.SENT)
     for folder in folders:
         try:
             sync_folder(session, lock_syncable_mailbox(mailbox.id), folder)
+            db.session.commit()
+            sync_labels(session, folder)
             db.session.commit()
         except ImapCommandError:
             if folder is receiving_folder:

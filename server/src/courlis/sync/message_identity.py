@@ -33,7 +33,7 @@ def describe_copy(
 ) -> MessageCopy:
     parsed = message.parsed
     roles = {folder.role for folder in folders}
-    is_draft = FolderRole.DRAFTS in roles or message.flags.is_draft and FolderRole.TRASH in roles
+    is_draft = FolderRole.DRAFTS in roles or (message.flags.is_draft and FolderRole.TRASH in roles)
     is_in_sent = FolderRole.SENT in roles
     is_from_user = parsed.columns["from_address"] == mailbox.address
     if is_draft:

@@ -25,7 +25,7 @@ from courlis.sync.rules import POLL_INTERVAL
 # With the sync and IDLE connections this makes five, the lowest limit among major providers.
 BACKFILL_CONNECTION_COUNT = 3
 # A task then goes to the back of the queue, so that other mailboxes are served meanwhile.
-BATCHES_PER_TASK = 5
+BATCHES_PER_TASK = 6
 
 logger = logging.getLogger(__name__)
 

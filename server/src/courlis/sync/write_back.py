@@ -168,7 +168,7 @@ def write_operations(session: ImapSession, mailbox: Mailbox) -> list[UUID]:
             try:
                 run_command(session, folders[folder_id], command, batch)
             except ImapCommandError:
-                # The operation is completed all the same, so the message shows the provider's state.
+                # The operation still completes, so the message shows the provider's state.
                 logger.warning("The server refused %s in folder %s", command.action.name, folder_id)
     return [operation.id for operation in ready_operations]
 
