@@ -30,7 +30,7 @@ def test_hidden_text_is_left_out(hidden_html):
     [
         '<td style="font-size:0"><div style="font-size:14px">Visible</div></td>',
         '<td bgcolor="#000"><a style="color:#fff">Visible</a></td>',
-        '<style>@media (max-width:1px) { .a { color:red } .b { display:none } }</style><p class="b">Visible',
+        '<style>@media print { .a { color:red } .b { display:none } }</style><p class="b">Visible',
         '<p style="opacity:0.9;font-size:0.8em">Visible',
         "<![unknown]>Visible",
     ],

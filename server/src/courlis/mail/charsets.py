@@ -31,6 +31,10 @@ def find_codec_name(content: bytes, charset: str) -> str:
 def decode_text(content: bytes, charset: str = "") -> str:
     """Return text that PostgreSQL can store: no NUL and no lone surrogate."""
     codec_name = find_codec_name(content, charset.lower().strip())
+    if codec_name == "iso2022_jp":
+        # Mail uses NEC characters such as № and ①, which Python has only in JIS X 0213.
+        content = content.replace(b"\x1b$B", b"\x1b$(Q").replace(b"\x1b(J", b"\x1b(B")
+        codec_name = "iso2022_jp_2004"
     text = content.decode(codec_name, errors="replace").removeprefix("\ufeff").replace("\x00", "")
     # Only the UTF-7 decoder lets a lone surrogate through.
     return text.encode(errors="replace").decode() if codec_name == "utf_7" else text

@@ -18,6 +18,9 @@ MAX_HEADER_LENGTH = 50_000
 REPEATABLE_HEADER_NAMES = ("to", "cc", "bcc")
 ENCODED_WORD = r"=\?[!->@-~]+\?[bBqQ]\?[ ->@-~]*\?="
 ENCODED_WORDS_PATTERN = re.compile(rf"{ENCODED_WORD}(?:[ \t]*{ENCODED_WORD})*")
+# A Q-encoded word in which the sender left non-ASCII characters unencoded.
+PARTLY_ENCODED_WORD_PATTERN = re.compile(r"(=\?[!->@-~]+\?[qQ]\?)([^?]*)\?=")
+ASCII_RUN_PATTERN = re.compile(r"[ -~]+")
 MESSAGE_ID_PATTERN = re.compile(r"<([^<>\s]{1,500})>")
 BARE_MESSAGE_ID_PATTERN = re.compile(r"^[^<>\s]{1,250}@[^<>\s]{1,250}$")
 # Where Python has strict parsing, it discards a whole header for one malformed address.
@@ -45,8 +48,14 @@ def decode_adjacent_words(words: re.Match[str]) -> str:
     )
 
 
+def split_partly_encoded_word(word: re.Match[str]) -> str:
+    return ASCII_RUN_PATTERN.sub(lambda run: f"{word[1]}{run[0]}?=", word[2])
+
+
 def decode_encoded_words(value: str) -> str:
     """Decode the RFC 2047 words of `value`, and return it on one line."""
+    if not value.isascii():
+        value = PARTLY_ENCODED_WORD_PATTERN.sub(split_partly_encoded_word, value)
     return " ".join(ENCODED_WORDS_PATTERN.sub(decode_adjacent_words, value).splitlines()).strip()
 
 

@@ -7,6 +7,11 @@ from typing import TypedDict
 
 from courlis.core.clock import get_current_time
 from courlis.mail import mime_parts
+from courlis.mail.attachment_parsing import (
+    AttachmentColumns,
+    list_attachments,
+    list_required_mime_headers,
+)
 from courlis.mail.delivery_reports import (
     MAX_REPORT_LENGTH,
     DeliveryReport,
@@ -27,7 +32,6 @@ from courlis.mail.models import MessageKind, Participant
 from courlis.mail.plain_text import build_snippet
 from courlis.mail.search import build_search_vector
 from courlis.mail.sent_copies import COURLIS_ID_HEADER
-from courlis.mail.transfer_encodings import estimate_decoded_size
 from courlis.service_interfaces.imap import BodyPart
 
 HEADER_NAMES = (
@@ -64,17 +68,6 @@ class MessageColumns(TypedDict):
     list_unsubscribe_post: str | None
     failed_recipients: list[str]
     is_permanent_failure: bool
-
-
-class AttachmentColumns(TypedDict):
-    position: int
-    name: str
-    content_type: str
-    size: int
-    content_id: str | None
-    is_inline: bool
-    part_number: str
-    transfer_encoding: str
 
 
 @dataclass(frozen=True)
@@ -126,23 +119,7 @@ def list_required_parts(headers: Headers, structure: BodyPart) -> dict[str, int]
     if status_part or is_from_mail_system(headers):
         returned_part = mime_parts.find_part(structure, mime_parts.RETURNED_MESSAGE_TYPES)
         lengths |= {part.number: MAX_REPORT_LENGTH for part in (status_part, returned_part) if part}
-    return lengths
-
-
-def list_attachments(structure: BodyPart, body_html: str) -> list[AttachmentColumns]:
-    return [
-        AttachmentColumns(
-            position=position,
-            name=mime_parts.get_file_name(part),
-            content_type=part.content_type,
-            size=estimate_decoded_size(part.size, part.transfer_encoding),
-            content_id=part.content_id or None,
-            is_inline=bool(part.content_id) and f"cid:{part.content_id}" in body_html,
-            part_number=part.number,
-            transfer_encoding=part.transfer_encoding,
-        )
-        for position, part in enumerate(mime_parts.list_attachment_parts(structure))
-    ]
+    return lengths | list_required_mime_headers(structure)
 
 
 def read_delivery_report(
@@ -205,7 +182,7 @@ def parse_message(
         failed_recipients=report.recipients if report else [],
         is_permanent_failure=bool(report and report.is_permanent),
     )
-    attachments = list_attachments(structure, body.html)
+    attachments = list_attachments(structure, contents, body.html)
     return ParsedMessage(
         columns=columns,
         attachments=attachments,
