@@ -3,15 +3,16 @@ from datetime import timedelta
 import pytest
 
 from courlis.core.clock import get_current_time
+from courlis.core.file_store import delete_path
 from courlis.core.task_queue import celery
-from courlis.mail.models import Message, SendState
+from courlis.mail.models import Attachment, Message, SendState
 from courlis.outbound_mail.models import Delivery
 from courlis.outbound_mail.rules import MAX_ATTEMPT_COUNT
 from courlis.outbound_mail.send_states import set_sending
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import generate_address
 from tests.support.queries import get_only_row
-from tests.support.sending import post_message, run_delivery_sweep, send_message
+from tests.support.sending import post_message, run_delivery_sweep, send_message, upload_file
 
 
 def get_outbox_item(client):
@@ -153,3 +154,27 @@ def test_message_id_rewritten_by_microsoft_is_recorded(client, mailbox, smtp_ser
     send_message(client, mailbox)
 
     assert get_only_row(Message).rewritten_message_id == "AB12@eurprd01.prod.outlook.com"
+
+
+def test_message_whose_file_is_lost_fails_visibly(client, mailbox, smtp_server):
+    post_message(client, mailbox, attachments=[upload_file(client)])
+    delete_path(get_only_row(Attachment).file_ref)
+
+    run_delivery_sweep()
+
+    assert get_outcome(client) == ("failed", "internal_error")
+    assert smtp_server.envelopes == []
+
+
+def test_simultaneous_withdrawal_and_delivery_have_one_outcome(client, mailbox, smtp_server):
+    message_id = post_message(client, mailbox).json["id"]
+    delivery_id = get_only_row(Delivery).id
+
+    response, _ = run_concurrently(
+        [
+            lambda: client.post(f"/api/v1/outbox/{message_id}/withdrawal"),
+            lambda: celery.tasks["send.deliver_message"](delivery_id),
+        ]
+    )
+
+    assert (response.status_code, len(smtp_server.envelopes)) in [(200, 0), (409, 1)]

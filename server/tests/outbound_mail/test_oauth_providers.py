@@ -27,7 +27,8 @@ class DisabledSmtpConnector:
 
 def connect_mailbox(client, mail_emulator, provider):
     result = authorize_account(client, mail_emulator, generate_address(), provider)
-    client.post("/api/v1/oauth-mailboxes", json=result)
+    response = client.post("/api/v1/oauth-mailboxes", json=result)
+    assert response.status_code == 201, response.json
     return get_only_row(Mailbox)
 
 

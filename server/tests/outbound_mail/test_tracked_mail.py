@@ -1,9 +1,16 @@
 from datetime import timedelta
 
+from courlis.tracking.consents import record_consent
 from courlis.tracking.instrumentation import ATTACHMENT_PATH, LINK_PATH, PIXEL_PATH
 from tests.support.factories import MessageFactory, generate_address
 from tests.support.mail_emulator import list_delivered_mail
-from tests.support.sending import get_html_body, run_delivery_sweep, send_message, upload_file
+from tests.support.sending import (
+    get_html_body,
+    post_message,
+    run_delivery_sweep,
+    send_message,
+    upload_file,
+)
 
 
 def test_message_is_tracked_by_default(client, mailbox, recipient):
@@ -55,3 +62,12 @@ def test_untracked_message_attaches_a_linked_file(client, mailbox, recipient, se
     [mail] = list_delivered_mail(recipient)
     assert settings.public_url not in get_html_body(mail)
     assert [part.get_filename() for part in mail.iter_attachments()] == ["Quote.pdf"]
+
+
+def test_refusal_after_queueing_sends_the_message_untracked(client, user, mailbox, recipient):
+    post_message(client, mailbox, to=[recipient])
+    record_consent(user.id, recipient, is_allowed=False, wording="Refuse tracking")
+
+    run_delivery_sweep()
+
+    assert PIXEL_PATH not in get_html_body(list_delivered_mail(recipient)[0])

@@ -4,9 +4,8 @@ from html import escape
 
 from courlis.mail.models import Attachment, Message
 from courlis.outbound_mail.attachments import read_attachment
-from courlis.outbound_mail.mime import build_raw_message
+from courlis.outbound_mail.mime import add_bcc_header, build_raw_message
 from courlis.outbound_mail.models import Delivery
-from courlis.outbound_mail.outgoing_message import OutgoingAttachment
 from courlis.tracking.instrumentation import add_tracking, create_attachment_link
 
 
@@ -20,11 +19,13 @@ def build_link_html(attachment: Attachment) -> str:
     return f'<p><a href="{escape(url)}">{escape(attachment.name)}</a></p>'
 
 
-def build_delivered_content(delivery: Delivery) -> tuple[str, list[OutgoingAttachment]]:
-    """Return the HTML and the files that recipients get. Untracked mail has no linked files."""
+def build_untracked_copy(delivery: Delivery) -> bytes:
+    files = list(map(read_attachment, delivery.message.attachments))
+    return build_raw_message(delivery, delivery.message.body_html, files)
+
+
+def build_tracked_copy(delivery: Delivery) -> bytes:
     message = delivery.message
-    if not message.tracked:
-        return message.body_html, list(map(read_attachment, message.attachments))
     links_html = ""
     files = []
     for attachment in message.attachments:
@@ -34,10 +35,8 @@ def build_delivered_content(delivery: Delivery) -> tuple[str, list[OutgoingAttac
             files.append(read_attachment(attachment))
     quote_offset = delivery.authored_html_length
     html = message.body_html[:quote_offset] + links_html + message.body_html[quote_offset:]
-    return add_tracking(message, html), files
+    return build_raw_message(delivery, add_tracking(message, html), files)
 
 
 def build_sent_copy(delivery: Delivery) -> bytes:
-    message = delivery.message
-    files = list(map(read_attachment, message.attachments))
-    return build_raw_message(delivery, message.body_html, files, includes_bcc=True)
+    return add_bcc_header(build_untracked_copy(delivery), delivery.message.bcc)

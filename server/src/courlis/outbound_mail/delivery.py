@@ -13,10 +13,13 @@ from courlis.core.database import db
 from courlis.mail.sent_copies import record_rewritten_message_id
 from courlis.mailboxes.credentials import get_graph_access_token, get_smtp_login
 from courlis.mailboxes.models import MailboxKind
-from courlis.outbound_mail.copies import build_delivered_content, list_recipient_addresses
-from courlis.outbound_mail.mime import build_raw_message, collapse_whitespace
+from courlis.outbound_mail.copies import (
+    build_tracked_copy,
+    build_untracked_copy,
+    list_recipient_addresses,
+)
+from courlis.outbound_mail.mime import add_bcc_header, collapse_whitespace
 from courlis.outbound_mail.models import Delivery, FailureReason
-from courlis.outbound_mail.outgoing_message import OutgoingAttachment
 from courlis.outbound_mail.rules import get_retry_delay
 from courlis.outbound_mail.send_states import (
     clear_failure,
@@ -42,13 +45,10 @@ MAX_PROVIDER_REPLY_LENGTH = 300
 logger = logging.getLogger(__name__)
 
 
-def submit_message(
-    delivery: Delivery, html: str, files: list[OutgoingAttachment]
-) -> SubmissionResult:
+def submit_message(delivery: Delivery, raw_message: bytes) -> SubmissionResult:
     mailbox = delivery.message.thread.mailbox
     services = get_services()
     recipients = list_recipient_addresses(delivery.message)
-    raw_message = build_raw_message(delivery, html, files, includes_bcc=False)
     try:
         with services.smtp_connector.connect(get_smtp_login(mailbox)) as session:
             return session.send_message(mailbox.address, recipients, raw_message)
@@ -56,7 +56,7 @@ def submit_message(
         if mailbox.kind != MailboxKind.MICROSOFT:
             raise
     # Graph has no envelope: it reads the Bcc header and removes it.
-    raw_message = build_raw_message(delivery, html, files, includes_bcc=True)
+    raw_message = add_bcc_header(raw_message, delivery.message.bcc)
     api_url = services.oauth_providers[OAuthProviderName.MICROSOFT].endpoints.api_url
     return services.graph_mailer.send_message(api_url, get_graph_access_token(mailbox), raw_message)
 
@@ -86,20 +86,21 @@ def record_success(delivery: Delivery, result: SubmissionResult) -> None:
     set_sent(delivery)
 
 
-def prepare_content(delivery: Delivery) -> tuple[str, list[OutgoingAttachment]]:
+def prepare_raw_message(delivery: Delivery) -> bytes:
     message = delivery.message
+    message.sent_at = get_current_time()
     if message.encrypted:
         secure_message = get_owned_secure_message(message.user_id, message.id)
-        secure_message.expires_at = compute_expiry_time(get_current_time())
+        secure_message.expires_at = compute_expiry_time(message.sent_at)
     # A recipient can refuse tracking while the message waits.
     user = message.thread.mailbox.user
     message.tracked &= can_track_recipients(user, list_recipient_addresses(message))
-    return build_delivered_content(delivery)
+    return build_tracked_copy(delivery) if message.tracked else build_untracked_copy(delivery)
 
 
-def attempt_submission(delivery: Delivery, html: str, files: list[OutgoingAttachment]) -> None:
+def attempt_submission(delivery: Delivery, raw_message: bytes) -> None:
     try:
-        result = submit_message(delivery, html, files)
+        result = submit_message(delivery, raw_message)
     except MailConnectionError as error:
         if error.step in (ConnectionStep.AUTH, ConnectionStep.SMTP):
             set_failed(delivery, FailureReason.AUTH_FAILED)
@@ -124,7 +125,7 @@ def attempt_delivery(delivery: Delivery) -> None:
         return
     try:
         with db.session.begin_nested():
-            html, files = prepare_content(delivery)
+            raw_message = prepare_raw_message(delivery)
     except Exception:
         # Left queued, the message would fail at every sweep without the user knowing.
         logger.exception("The content of delivery %s could not be built", delivery.id)
@@ -133,4 +134,4 @@ def attempt_delivery(delivery: Delivery) -> None:
     clear_failure(delivery)
     set_sending(delivery)
     db.session.commit()
-    attempt_submission(delivery, html, files)
+    attempt_submission(delivery, raw_message)

@@ -97,7 +97,7 @@ def build_body(
     return wrap_with_files(wrap_with_files(body, "related", inline_images), "mixed", files)
 
 
-def build_headers(delivery: Delivery, includes_bcc: bool) -> dict[str, str]:
+def build_headers(delivery: Delivery) -> dict[str, str]:
     message = delivery.message
     references = [
         f"<{reference_id}>"
@@ -108,7 +108,6 @@ def build_headers(delivery: Delivery, includes_bcc: bool) -> dict[str, str]:
         "From": format_participant({"name": message.from_name, "address": message.from_address}),
         "To": format_participants(message.to),
         "Cc": format_participants(message.cc),
-        "Bcc": format_participants(message.bcc) if includes_bcc else "",
         "Subject": build_subject_header(message.subject).encode(),
         "Date": format_datetime(message.sent_at),
         "Message-ID": f"<{message.message_id_header}>",
@@ -121,9 +120,14 @@ def build_headers(delivery: Delivery, includes_bcc: bool) -> dict[str, str]:
 
 
 def build_raw_message(
-    delivery: Delivery, html: str, attachments: Sequence[OutgoingAttachment], includes_bcc: bool
+    delivery: Delivery, html: str, attachments: Sequence[OutgoingAttachment]
 ) -> bytes:
     mime_message = build_body(delivery, html, attachments)
-    for name, value in build_headers(delivery, includes_bcc).items():
+    for name, value in build_headers(delivery).items():
         mime_message[name] = value
     return mime_message.as_bytes(policy=SMTP_POLICY)
+
+
+def add_bcc_header(raw_message: bytes, bcc: Sequence[Participant]) -> bytes:
+    header = SMTP_POLICY.fold_binary("Bcc", format_participants(bcc)) if bcc else b""
+    return header + raw_message

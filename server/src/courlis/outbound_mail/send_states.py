@@ -33,7 +33,6 @@ def set_queued(delivery: Delivery, due_at: datetime) -> None:
 
 def set_sending(delivery: Delivery) -> None:
     delivery.attempt_count += 1
-    delivery.message.sent_at = get_current_time()
     set_send_state(delivery, SendState.SENDING, get_current_time() + SEND_LEASE_DURATION)
 
 
