@@ -53,8 +53,8 @@ def format_participants(participants: Sequence[Participant]) -> str:
     return ", ".join(map(format_participant, participants))
 
 
-def build_text_part(text: str, subtype: str, **parameters: str) -> MIMEBase:
-    part = MIMEBase("text", subtype, **parameters)
+def build_text_part(text: str, subtype: str) -> MIMEBase:
+    part = MIMEBase("text", subtype)
     part.set_payload(text, TEXT_CHARSET)
     return part
 
@@ -88,9 +88,9 @@ def build_body(
         build_text_part(html, "html"),
     ]
     if delivery.calendar_method and delivery.calendar_content:
-        alternatives.append(
-            build_text_part(delivery.calendar_content, "calendar", method=delivery.calendar_method)
-        )
+        calendar_part = build_text_part(delivery.calendar_content, "calendar")
+        calendar_part.set_param("method", delivery.calendar_method)
+        alternatives.append(calendar_part)
     body = MIMEMultipart("alternative", _subparts=alternatives)
     inline_images = [attachment for attachment in attachments if attachment.content_id]
     files = [attachment for attachment in attachments if not attachment.content_id]

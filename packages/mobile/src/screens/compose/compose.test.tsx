@@ -176,3 +176,36 @@ it('says why a message goes untracked', async () => {
 
   expect(await screen.findByText('camille@a.example has refused tracking.')).toBeOnTheScreen();
 });
+
+it('sends from the chosen mailbox with its signature', async () => {
+  const otherMailbox = buildMailbox({
+    id: 'mailbox-2',
+    address: 'hello@studio.example',
+    isPrimary: false,
+    signature: 'The studio',
+  });
+  services.server.on('GET /mailboxes', () => ({
+    items: [buildMailbox(), otherMailbox],
+    nextCursor: null,
+  }));
+  await renderScreen(services, 'Compose', PARAMS);
+
+  await pressButton(buildMailbox().address);
+  await fireEventAsync.press(screen.getByRole('radio', { name: otherMailbox.address }));
+  await pressButton('Send');
+
+  await waitFor(() => expect(listSendRequests()[0]?.mailboxId).toBe('mailbox-2'));
+  expect(listSendRequests()[0]?.bodyHtml).toContain('The studio');
+});
+
+it('asks the server before undoing a send whose response was lost', async () => {
+  await renderScreen(services, 'Compose', PARAMS);
+  await pressButton('Send');
+  await waitFor(() => expect(listSendRequests()).not.toEqual([]));
+  const route = `POST /outbox/${listSendRequests()[0]?.id}/withdrawal`;
+  services.server.on(route, () => new ErrorReply(409, 'already_sent'));
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText(/already gone out/)).toBeOnTheScreen();
+});

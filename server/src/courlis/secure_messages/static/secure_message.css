@@ -36,6 +36,13 @@
   text-align: center;
 }
 
+#pin:focus-visible {
+  outline-offset: -1px;
+}
+#pin[aria-invalid='true'] {
+  outline-color: var(--error);
+}
+
 .message-page {
   max-width: 680px;
 }

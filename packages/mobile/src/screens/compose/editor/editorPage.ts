@@ -21,7 +21,7 @@ export type EditorEvent =
   | { type: 'resize'; height: number }
   | { type: 'cursor'; offset: number; formats: TextFormat[] };
 
-export const MIN_EDITOR_HEIGHT = 96;
+export const MIN_EDITOR_HEIGHT = 48;
 
 const EDITOR_CSS = `
   html { overflow: hidden; }

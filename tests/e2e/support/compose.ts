@@ -1,0 +1,45 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { ParsedMail } from 'mailparser';
+import { callApi, listDeliveredMail } from './api';
+import type { ConnectedAccount } from './mailbox';
+
+/** Covers the undo window and one sweep of the server's due deliveries. */
+const DELIVERY_TIMEOUT_MS = 40_000;
+
+export function getEditor(page: Page): Locator {
+  return page
+    .locator('iframe:visible')
+    .last()
+    .contentFrame()
+    .getByRole('textbox', { name: 'Message' });
+}
+
+export async function attachPdf(attachButton: Locator, name: string) {
+  const chooser = attachButton.page().waitForEvent('filechooser');
+  await attachButton.click();
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.alloc(186_000) });
+}
+
+/** Waits for mail to `address` and asserts that exactly one message arrived. */
+export async function waitForOnlyMail(address: string): Promise<ParsedMail> {
+  await expect
+    .poll(() => listDeliveredMail(address), { timeout: DELIVERY_TIMEOUT_MS })
+    .toHaveLength(1);
+  return (await listDeliveredMail(address))[0]!;
+}
+
+export function postMessage(account: ConnectedAccount, fields: Record<string, unknown>) {
+  return callApi<{ threadId: string }>(account, 'POST /messages', {
+    id: crypto.randomUUID(),
+    mailboxId: account.mailboxId,
+    subject: 'Your quote',
+    bodyHtml: '<p>Here is the quote that we discussed.</p>',
+    ...fields,
+  });
+}
+
+export function getFirstLink(mail: ParsedMail): string {
+  return /href="([^"]+)"/.exec(String(mail.html))![1]!;
+}
