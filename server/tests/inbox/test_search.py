@@ -70,8 +70,14 @@ def test_result_has_the_matching_passage_and_words(client, quote_thread):
     }
 
 
+def test_excerpt_is_the_file_name_when_only_that_matches(client, quote_thread):
+    [item] = fetch_thread_page(client, q="annexe")["items"]
+
+    assert item["searchMatch"]["excerpt"] == "annexe_technique.pdf"
+
+
 def test_pages_continue_from_recent_threads_into_the_index(client, mailbox, monkeypatch):
-    monkeypatch.setattr(search, "RECENT_THREAD_COUNT", 3)
+    monkeypatch.setattr(search, "SCANNED_THREAD_COUNTS", (1, 4))
     for index in range(6):
         create_indexed_thread(mailbox, subject=f"Devis {index}")
 

@@ -1,7 +1,7 @@
 """Rows and requests for the tests of thread lists."""
 
 from courlis.core.database import db
-from courlis.mail.models import Folder
+from courlis.mail.models import Attachment, Folder
 from courlis.mail.search import build_search_vector
 from tests.support.factories import MessageFactory, ThreadFactory
 
@@ -18,7 +18,11 @@ def create_indexed_thread(
 ):
     thread = ThreadFactory(mailbox=mailbox, subject=subject, **thread_fields)
     search_vector = build_search_vector(subject, sender, [recipient], body_text, [file_name])
-    MessageFactory(thread=thread, body_text=body_text, search_vector=search_vector)
+    message = MessageFactory(thread=thread, body_text=body_text, search_vector=search_vector)
+    if file_name:
+        message.attachments.append(
+            Attachment(user_id=thread.user_id, name=file_name, content_type="text/plain", size=1)
+        )
     return thread
 
 

@@ -14,7 +14,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, cast, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
-from courlis.core.pagination import PageQuery, fetch_page
+from courlis.core.pagination import PageQuery, decode_cursor, fetch_page
 from courlis.core.text import fold_text
 from courlis.mail.models import Message, Thread
 
@@ -22,7 +22,9 @@ from courlis.mail.models import Message, Thread
 MAX_INDEXED_CHARACTERS = 150_000
 MAX_FIELD_WORD_COUNT = 300
 MAX_POSITION = 16_383
-RECENT_THREAD_COUNT = 300
+SCANNED_THREAD_COUNTS = (80, 1200)
+# Below this share of matching threads, the GIN index is faster than a longer scan.
+MIN_SCAN_MATCH_RATE = 0.1
 THREAD_SORT_COLUMNS = (Thread.listed_at, Thread.id)
 
 # Chinese and Japanese have no spaces, so each of their characters is a word.
@@ -126,13 +128,15 @@ def search_threads(
     if not query.clauses:
         return fetch_page(statement, page, THREAD_SORT_COLUMNS) if query.flags else ([], None)
 
-    recent_statement = statement.where(
-        Thread.listed_at >= select_recent_boundary(user_id).scalar_subquery(),
-        select_matching_message_id(query).scalar_subquery().is_not(None),
-    )
-    threads, next_cursor = fetch_page(recent_statement, page, THREAD_SORT_COLUMNS)
-    if next_cursor:
-        return threads, next_cursor
+    has_match = select_matching_message_id(query).scalar_subquery().is_not(None)
+    for thread_count in SCANNED_THREAD_COUNTS:
+        boundary = select_scan_boundary(user_id, page, thread_count).scalar_subquery()
+        scan_statement = statement.where(Thread.listed_at >= boundary, has_match)
+        threads, next_cursor = fetch_page(scan_statement, page, THREAD_SORT_COLUMNS)
+        if next_cursor:
+            return threads, next_cursor
+        if len(threads) < thread_count * MIN_SCAN_MATCH_RATE:
+            break
 
     matches = (
         select(Message.thread_id)
@@ -144,13 +148,10 @@ def search_threads(
     return fetch_page(indexed_statement, page, THREAD_SORT_COLUMNS)
 
 
-def select_recent_boundary(user_id: UUID) -> Select[datetime]:
-    """Select the time at which the user's recent threads end. A small account has no such row."""
-    return (
-        select(Thread.listed_at)
-        .where(Thread.user_id == user_id)
-        .order_by(Thread.listed_at.desc())
-        .offset(RECENT_THREAD_COUNT)
-        .limit(1)
-        .correlate(None)
-    )
+def select_scan_boundary(user_id: UUID, page: PageQuery, thread_count: int) -> Select[datetime]:
+    """Select the sort time `thread_count` threads after the cursor, if there are that many."""
+    statement = select(Thread.listed_at).where(Thread.user_id == user_id)
+    if page.cursor:
+        cursor_time, _thread_id = decode_cursor(page.cursor, THREAD_SORT_COLUMNS)
+        statement = statement.where(Thread.listed_at <= cursor_time)
+    return statement.order_by(Thread.listed_at.desc()).offset(thread_count).limit(1).correlate(None)
