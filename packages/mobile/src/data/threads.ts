@@ -1,4 +1,11 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  onlineManager,
+  type QueryKey,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import {
   getThread,
@@ -10,9 +17,11 @@ import {
   type ThreadDetail,
   type ThreadFilter,
   type ThreadListItem,
+  type ThreadPage,
   type ThreadView,
 } from './api/generated';
 import { type PagedQuery, usePagedQuery } from './pagination';
+import { queryClient } from './queryClient';
 import { useRealtimeEvent } from './realtimeEvents';
 import { applyQueuedActions, isStillListed, threadActionHandler } from './threadActions';
 import {
@@ -35,6 +44,23 @@ export interface ThreadList {
   query: PagedQuery<ThreadListItem>;
   /** The query's threads with the queued actions applied. */
   threads: ThreadListItem[];
+  /** Call it when the list is at its top. */
+  dropDistantPages: () => void;
+}
+
+const RETAINED_PAGE_COUNT = 2;
+const SEARCH_PAGE_SIZE = 25;
+
+/** A refetch requests every loaded page, so a long scroll would slow each later update. */
+function dropDistantPages(queryKey: QueryKey): void {
+  const data = queryClient.getQueryData<InfiniteData<ThreadPage>>(queryKey);
+  if (onlineManager.isOnline() && data && data.pages.length > RETAINED_PAGE_COUNT) {
+    queryClient.setQueryData(queryKey, {
+      pages: data.pages.slice(0, RETAINED_PAGE_COUNT),
+      pageParams: data.pageParams.slice(0, RETAINED_PAGE_COUNT),
+    });
+    void queryClient.invalidateQueries({ queryKey, exact: true });
+  }
 }
 
 export function useThreadList(
@@ -43,11 +69,8 @@ export function useThreadList(
 ): ThreadList {
   const { view, folderId } = params;
   const writes = useQueuedWrites(threadActionHandler);
-  const query = usePagedQuery(
-    [...THREAD_LIST_QUERY_KEY, params],
-    (cursor) => listThreads({ ...params, cursor }),
-    options,
-  );
+  const queryKey = [...THREAD_LIST_QUERY_KEY, params];
+  const query = usePagedQuery(queryKey, (cursor) => listThreads({ ...params, cursor }), options);
   const threads = useMemo(
     () =>
       (query.data ?? [])
@@ -55,13 +78,13 @@ export function useThreadList(
         .filter((thread) => isStillListed(thread, { view, folderId })),
     [query.data, writes, view, folderId],
   );
-  return { query, threads };
+  return { query, threads, dropDistantPages: () => dropDistantPages(queryKey) };
 }
 
 /** Keeps the previous results on screen while the next ones load. */
 export function useThreadSearch(searchText: string): ThreadList {
   return useThreadList(
-    { q: searchText },
+    { q: searchText, limit: SEARCH_PAGE_SIZE },
     { enabled: searchText !== '', meta: { isEphemeral: true }, placeholderData: keepPreviousData },
   );
 }

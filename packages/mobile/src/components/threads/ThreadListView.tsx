@@ -36,7 +36,7 @@ interface ThreadListViewProps {
 }
 
 export function ThreadListView({
-  list: { query, threads },
+  list: { query, threads, dropDistantPages },
   selection,
   onOpenThread,
   header,
@@ -70,6 +70,7 @@ export function ThreadListView({
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onStartReached={dropDistantPages}
             onEndReached={() => loadNextPage(query)}
             onEndReachedThreshold={1}
           />

@@ -52,7 +52,7 @@ export function MessageHeader({ message, isExpanded, onToggle }: MessageHeaderPr
         ) : (
           <Text variant="caption" color="textTertiary" numberOfLines={1} flex>
             {sender}
-            {`  ${message.snippet}`}
+            &ensp;{message.snippet}
           </Text>
         )}
         {hasFiles && !isExpanded && <Icon source={Paperclip} size={13} color="textTertiary" />}

@@ -6,12 +6,21 @@ import { StyleSheet, View } from 'react-native';
 import type { ThreadMessage } from '../../data/api/generated';
 import { MessageItem } from './MessageItem';
 
-const RECENT_MESSAGE_COUNT = 4;
+const MAX_EXPANDED_COUNT = 4;
 const MIN_HIDDEN_COUNT = 2;
 const REVEAL_STEP = 25;
 
+/** Returns the last message and the recent unread ones. */
+function listExpandedMessages(messages: ThreadMessage[]): ThreadMessage[] {
+  return messages
+    .slice(-MAX_EXPANDED_COUNT)
+    .filter((message) => message.unread || message === messages.at(-1));
+}
+
+/** The first message stays visible, and so does the one before the first expanded message. */
 function getInitialHiddenCount(messages: ThreadMessage[]): number {
-  const hiddenCount = messages.length - 1 - RECENT_MESSAGE_COUNT;
+  const [firstExpanded] = listExpandedMessages(messages);
+  const hiddenCount = messages.findIndex((message) => message === firstExpanded) - 2;
   return hiddenCount >= MIN_HIDDEN_COUNT ? hiddenCount : 0;
 }
 
@@ -19,11 +28,10 @@ function getInitialHiddenCount(messages: ThreadMessage[]): number {
 export function MessageList({ messages }: { messages: ThreadMessage[] }): ReactNode {
   const { t } = useTranslation('thread');
   const [hiddenCount, setHiddenCount] = useState(() => getInitialHiddenCount(messages));
-  const recentMessages = messages.slice(-RECENT_MESSAGE_COUNT);
+  const expandedMessages = listExpandedMessages(messages);
 
   function renderMessage(message: ThreadMessage): ReactNode {
-    const isExpanded =
-      message === messages.at(-1) || (message.unread && recentMessages.includes(message));
+    const isExpanded = expandedMessages.includes(message);
     return <MessageItem key={message.id} message={message} isInitiallyExpanded={isExpanded} />;
   }
 
