@@ -33,6 +33,7 @@ def test_hidden_text_is_left_out(hidden_html):
         '<style>@media print { .a { color:red } .b { display:none } }</style><p class="b">Visible',
         '<p style="opacity:0.9;font-size:0.8em">Visible',
         "<![unknown]>Visible",
+        pytest.param(f"&#{'9' * 5000};Visible", id="overlong character reference"),
     ],
 )
 def test_visible_text_is_kept(html):

@@ -73,6 +73,14 @@ def test_nul_characters_are_removed(account):
     assert (message.subject, message.body_text) == ("ab", "cd")
 
 
+def test_message_with_an_oversized_sender_is_stored(account):
+    local_part = random.Random(1).randbytes(5000).hex()
+
+    message = receive_raw_message(account, f"From: {local_part}@client.example\n\nBonjour")
+
+    assert (message.from_address, message.body_text) == ("", "Bonjour")
+
+
 def test_future_date_is_replaced_by_the_time_of_arrival(account):
     message = receive_raw_message(account, "Date: Fri, 31 Dec 2099 23:59:59 +0000\n\nx")
 

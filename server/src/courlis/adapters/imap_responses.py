@@ -27,7 +27,7 @@ def read_bytes(atom: object) -> bytes:
 
 
 def read_text(atom: object) -> str:
-    return read_bytes(atom).decode(errors="replace")
+    return read_bytes(atom).decode(errors="replace").replace("\x00", "")
 
 
 def parse_folder(attributes: Sequence[bytes], delimiter: bytes | None, path: str) -> RemoteFolder:

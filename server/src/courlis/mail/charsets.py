@@ -13,14 +13,17 @@ MAIL_ONLY_CODECS = {
     "cp932": "cp932",
     "cp949": "cp949",
 }
+# WHATWG encodings that have no Python codec.
+PSEUDO_ENCODINGS = ("replacement", "x-user-defined")
 UNDECLARED_CODECS = ["utf_8", "cp1252"]
 
 
 def find_codec_name(content: bytes, charset: str) -> str:
     if charset in MAIL_ONLY_CODECS:
         return MAIL_ONLY_CODECS[charset]
+    encoding = webencodings.lookup(charset)
     # IMAP servers report us-ascii for a part that declares no charset.
-    if charset != "us-ascii" and (encoding := webencodings.lookup(charset)):
+    if charset != "us-ascii" and encoding and encoding.name not in PSEUDO_ENCODINGS:
         return str(encoding.codec_info.name)
     if content.isascii():
         return "ascii"

@@ -15,6 +15,9 @@ from courlis.mail.models import Participant
 Headers = Mapping[str, str]
 
 MAX_HEADER_LENGTH = 50_000
+# Addresses and names are indexed, and PostgreSQL refuses an oversized index entry.
+MAX_ADDRESS_LENGTH = 320
+MAX_NAME_LENGTH = 200
 REPEATABLE_HEADER_NAMES = ("to", "cc", "bcc")
 ENCODED_WORD = r"=\?[!->@-~]+\?[bBqQ]\?[ ->@-~]*\?="
 ENCODED_WORDS_PATTERN = re.compile(rf"{ENCODED_WORD}(?:[ \t]*{ENCODED_WORD})*")
@@ -59,20 +62,24 @@ def decode_encoded_words(value: str) -> str:
     return " ".join(ENCODED_WORDS_PATTERN.sub(decode_adjacent_words, value).splitlines()).strip()
 
 
+def decode_display_name(value: str) -> str:
+    return decode_encoded_words(value).strip("'\" ")[:MAX_NAME_LENGTH]
+
+
 def parse_participants(value: str | None) -> list[Participant]:
     if not value:
         return []
     return [
-        Participant(name=decode_encoded_words(name).strip("'\" "), address=address.lower())
+        Participant(name=decode_display_name(name), address=address.lower())
         for name, address in email.utils.getaddresses([value], **ADDRESS_OPTIONS)
-        if "@" in address
+        if "@" in address and len(address) <= MAX_ADDRESS_LENGTH
     ]
 
 
 def parse_sender(value: str) -> Participant:
     """Return the first address of a From header. A header without one becomes the name."""
     senders = parse_participants(value)
-    return senders[0] if senders else Participant(name=decode_encoded_words(value), address="")
+    return senders[0] if senders else Participant(name=decode_display_name(value), address="")
 
 
 def parse_message_ids(value: str) -> list[str]:

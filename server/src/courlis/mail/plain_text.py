@@ -16,6 +16,8 @@ SELF_ENDING_TAGS = {"p", "li", "td", "th", "tr", "dd", "dt"}
 PARAGRAPH_TAGS = {"p", "blockquote", "h1", "h2", "h3", "h4", "h5", "h6", "pre", "ul", "ol"}
 LINE_TAGS = {"div", "li", "tr", "table", "hr", "dd", "dt", "section", "header", "footer", "center"}
 
+# No character has such a number, and `int` raises on several thousand digits.
+OVERLONG_REFERENCE_PATTERN = re.compile(r"&#\d{20,};?")
 WHITESPACE_PATTERN = re.compile(r"\s+")
 # A zero-width non-joiner after a letter is part of Persian spelling.
 ZERO_WIDTH_PATTERN = re.compile(r"[\u00ad\u034f\u200b\u200c\ufeff](?<!\w\u200c)")
@@ -90,7 +92,7 @@ def convert_html_to_text(html: str) -> str:
     """Return the text that a reader of `html` sees. Quoted lines start with "> "."""
     extractor = TextExtractor()
     # HTML5 reads "<![" as a comment, where HTMLParser raises on an unknown section keyword.
-    extractor.feed(html.replace("<![", "<! ["))
+    extractor.feed(OVERLONG_REFERENCE_PATTERN.sub("", html).replace("<![", "<! ["))
     # This flushes the last text. `close()` would too, but is quadratic on unterminated tags.
     extractor.feed("\n")
     lines = ZERO_WIDTH_PATTERN.sub("", "".join(extractor.fragments)).splitlines()
