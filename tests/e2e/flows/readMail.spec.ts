@@ -47,6 +47,21 @@ test('a remote image is requested only after the user allows it', async ({ app }
   await expect.poll(() => requestedPaths).toEqual(['/pixel.gif']);
 });
 
+test('the page runs no script even if the server returns one', async ({ app, page }) => {
+  const replaceText = "document.querySelector('p').textContent='Changed'";
+  await page.route(/api\/v1\/threads\/[\w-]+$/, async (route) => {
+    const response = await route.fetch();
+    const thread = await response.json();
+    thread.messages[0].bodyHtml = `<p>Intact</p><script>${replaceText}</script><img src="data:," onerror="${replaceText}">`;
+    await route.fulfill({ response, json: thread });
+  });
+
+  await openMail(app, '<p>Hello</p>');
+
+  await expect(getMessagePage(app).locator('img')).toHaveJSProperty('complete', true);
+  await expect(getMessagePage(app).locator('p')).toHaveText('Intact');
+});
+
 test('mail wider than the screen is scaled to fit', async ({ app }) => {
   await openMail(
     app,

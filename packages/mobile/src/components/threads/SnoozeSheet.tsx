@@ -1,5 +1,4 @@
 import { ListRow, Sheet } from '@courlis/ui';
-import { format } from 'date-fns';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,7 +6,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTime } from '../../i18n/formats';
+import { formatDayAndTime, formatTime } from '../../i18n/formats';
 import { getServices } from '../../runtime/services';
 import { getNextMorning, listSnoozePresets } from './snoozeTimes';
 
@@ -48,7 +47,7 @@ export function SnoozeSheet({ onSelect, onClose }: SnoozeSheetProps): ReactNode 
           key={name}
           icon={PRESET_ICONS[name]}
           label={t(`snooze.${name}`)}
-          detail={`${format(time, 'EEE')} ${formatTime(time)}`}
+          detail={name === 'nextWeek' ? formatDayAndTime(time) : formatTime(time)}
           chevron={false}
           onPress={() => onSelect(time)}
         />

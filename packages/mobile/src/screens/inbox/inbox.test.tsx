@@ -2,6 +2,7 @@ import { act, cleanupAsync, fireEventAsync, screen, waitFor } from '@testing-lib
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
 import { buildMailbox } from '../../../dev/testing/fixtures/mailbox';
 import { buildThreadListItem } from '../../../dev/testing/fixtures/threads';
+import { NO_RESPONSE } from '../../../dev/testing/inMemoryServer';
 import { pressButton, renderSignedInApp } from '../../../dev/testing/renderApp';
 import type {
   MailboxResponse,
@@ -115,6 +116,23 @@ it('loads the next page when the end of the list is visible', async () => {
   await renderSignedInApp(services);
 
   expect(await screen.findByText('Invoice')).toBeOnTheScreen();
+});
+
+it('drops the distant pages when the list returns to its top', async () => {
+  services.server.on<ThreadPage>('GET /threads', ({ query }) => {
+    const pageNumber = Number(query.cursor ?? 1);
+    return {
+      items: [buildThreadListItem({ id: `${pageNumber}`, subject: `Page ${pageNumber}` })],
+      nextCursor: pageNumber < 3 ? `${pageNumber + 1}` : null,
+    };
+  });
+  await renderSignedInApp(services);
+  const lastRow = await screen.findByText('Page 3');
+  services.server.on('GET /threads', () => NO_RESPONSE);
+
+  await fireEventAsync(lastRow, 'startReached');
+
+  await waitFor(() => expect(screen.getAllByText(/^Page/)).toHaveLength(2));
 });
 
 it('renders only the changed row again when an event moves it to the top', async () => {
