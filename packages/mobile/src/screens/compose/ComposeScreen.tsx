@@ -1,4 +1,4 @@
-import { EmptyState, RowListSkeleton, Screen } from '@courlis/ui';
+import { EmptyState, Screen } from '@courlis/ui';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

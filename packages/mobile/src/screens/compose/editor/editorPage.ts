@@ -63,7 +63,8 @@ const EDITOR_SCRIPT = `
       const node = range.endContainer;
       const line = node instanceof Element ? node : (node.parentElement ?? root);
       const { bottom } = range.getClientRects()[0] ?? line.getBoundingClientRect();
-      post({ type: 'cursor', offset: bottom, formats });
+      // The page scrolls by itself until the view has grown to its new height.
+      post({ type: 'cursor', offset: bottom + window.scrollY, formats });
     }
   }
 
