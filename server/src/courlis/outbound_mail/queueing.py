@@ -19,6 +19,7 @@ from courlis.outbound_mail.models import Delivery
 from courlis.outbound_mail.outgoing_message import OutgoingMessage
 from courlis.outbound_mail.rules import check_attachment_size, check_recipient_count
 from courlis.outbound_mail.send_states import set_queued
+from courlis.outbound_mail.stored_files import ATTACHMENT_FILE_CATEGORY
 from courlis.secure_messages.content import create_secure_message
 from courlis.secure_messages.notice import build_notice_html
 
@@ -81,7 +82,7 @@ def build_attachments(outgoing: OutgoingMessage) -> list[Attachment]:
             size=len(attachment.content),
             content_id=attachment.content_id,
             is_inline=attachment.content_id is not None,
-            file_ref=save_file(user_id, "attachments", BytesIO(attachment.content)),
+            file_ref=save_file(user_id, ATTACHMENT_FILE_CATEGORY, BytesIO(attachment.content)),
         )
         for position, attachment in enumerate(outgoing.attachments)
     ]

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.orm import InstrumentedAttribute
 
+from courlis.auth.models import User
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.core.task_queue import celery, enqueue_after_commit, schedule_periodic_task
@@ -14,6 +15,7 @@ from courlis.outbound_mail.copies import build_sent_copy
 from courlis.outbound_mail.delivery import attempt_delivery
 from courlis.outbound_mail.models import Delivery, FailureReason, Upload
 from courlis.outbound_mail.send_states import set_failed, set_sent
+from courlis.outbound_mail.stored_files import delete_orphaned_files
 from courlis.service_interfaces.mail_server import MailConnectionError
 
 MIN_SENT_COPY_RETRY_DELAY = timedelta(minutes=5)
@@ -101,5 +103,18 @@ def purge_uploads() -> None:
     db.session.commit()
 
 
+@celery.task(name="default.purge_orphaned_files")
+def purge_orphaned_files(user_id: UUID) -> None:
+    delete_orphaned_files(user_id)
+
+
+@celery.task(name="default.sweep_orphaned_files")
+def sweep_orphaned_files() -> None:
+    for user_id in db.session.scalars(select(User.id)):
+        enqueue_after_commit("default.purge_orphaned_files", user_id)
+    db.session.commit()
+
+
+schedule_periodic_task("default.sweep_orphaned_files", timedelta(days=1))
 schedule_periodic_task("send.sweep_deliveries", timedelta(seconds=10))
 schedule_periodic_task("default.purge_uploads", timedelta(hours=6))

@@ -8,6 +8,7 @@ from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 
 from courlis.core.file_store import read_file, save_file
 
+ENCRYPTED_FILE_CATEGORY = "encrypted-mail"
 NONCE_BYTES = 12
 
 
@@ -18,7 +19,7 @@ def generate_content_key() -> str:
 def save_encrypted_file(user_id: UUID, content_key: str, content: bytes) -> str:
     nonce = secrets.token_bytes(NONCE_BYTES)
     ciphertext = AESGCM(bytes.fromhex(content_key)).encrypt(nonce, content, None)
-    return save_file(user_id, "encrypted", BytesIO(nonce + ciphertext))
+    return save_file(user_id, ENCRYPTED_FILE_CATEGORY, BytesIO(nonce + ciphertext))
 
 
 def read_encrypted_file(file_ref: str, content_key: str) -> bytes:
