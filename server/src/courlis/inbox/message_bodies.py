@@ -80,7 +80,7 @@ def find_inline_images(message: Message, body: RenderedBody) -> dict[str, Attach
         for attachment in message.attachments
         if attachment.content_type in RASTER_IMAGE_TYPES
     }
-    images = {}
+    images: dict[str, Attachment] = {}
     remaining_bytes = MAX_INLINE_IMAGE_BYTES
     for source, content_id in dict(CONTENT_ID_PATTERN.findall(body.html)).items():
         image = images_by_content_id.get(unquote(unescape(content_id)))
