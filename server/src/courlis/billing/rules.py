@@ -1,6 +1,7 @@
 """What each plan includes."""
 
 from dataclasses import dataclass
+from datetime import UTC, date, datetime
 from enum import StrEnum
 
 from courlis.auth.models import Plan
@@ -10,6 +11,12 @@ class Feature(StrEnum):
     # Any change or AI use that an expired, read-only account is denied.
     WRITE = "write"
     RECEPTIONIST = "receptionist"
+
+
+class AllowanceKind(StrEnum):
+    LETTERS = "letters"
+    SMS = "sms"
+    CALL_MINUTES = "call_minutes"
 
 
 @dataclass(frozen=True)
@@ -27,3 +34,7 @@ PLAN_LIMITS = {
     Plan.BUSINESS: PlanLimits(mailbox_count=10, features=frozenset(Feature)),
     Plan.EXPIRED: PlanLimits(mailbox_count=0, features=frozenset()),
 }
+
+
+def get_usage_month(time: datetime) -> date:
+    return time.astimezone(UTC).date().replace(day=1)

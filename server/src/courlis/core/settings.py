@@ -3,7 +3,7 @@
 from typing import Annotated
 
 from flask import current_app
-from pydantic import AfterValidator, BeforeValidator, Field, SecretStr
+from pydantic import AfterValidator, BaseModel, BeforeValidator, Field, NonNegativeInt, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -17,6 +17,16 @@ def split_comma_separated(value: object) -> object:
 
 CommaSeparated = BeforeValidator(split_comma_separated)
 BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+CertificateFingerprint = Annotated[str, Field(pattern=r"^[0-9A-F]{2}(:[0-9A-F]{2}){31}$")]
+
+
+class PlanAllowances(BaseModel):
+    """One monthly allowance for each plan. Its environment variable holds a JSON object."""
+
+    trial: NonNegativeInt
+    solo: NonNegativeInt
+    pro: NonNegativeInt
+    business: NonNegativeInt
 
 
 class EnvironmentSettings(BaseSettings):
@@ -37,6 +47,21 @@ class Settings(EnvironmentSettings):
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
     # Fernet keys. The first encrypts; all of them decrypt.
     encryption_keys: Annotated[list[SecretStr], NoDecode, CommaSeparated] = Field(min_length=1)
+
+    # Where the operator hosts PostgreSQL, Redis and the file store, as an ISO 3166-1 code.
+    data_region: str | None = Field(default=None, pattern=r"^[A-Z]{2}$")
+
+    # The iOS bundle identifier and the Android package name.
+    app_id: str = "com.courlis.app"
+    apple_team_id: str | None = None
+    # SHA-256 fingerprints of the Android signing certificates, as keytool prints them.
+    android_certificate_fingerprints: Annotated[
+        list[CertificateFingerprint], NoDecode, CommaSeparated
+    ] = []
+
+    monthly_letters: PlanAllowances = PlanAllowances(trial=1, solo=1, pro=3, business=10)
+    monthly_sms: PlanAllowances = PlanAllowances(trial=20, solo=50, pro=200, business=600)
+    monthly_call_minutes: PlanAllowances = PlanAllowances(trial=30, solo=0, pro=200, business=600)
 
     system_mail_sender: str
     system_mail_host: str

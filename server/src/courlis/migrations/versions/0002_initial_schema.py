@@ -52,6 +52,31 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "allowance_usages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "letters", "sms", "call_minutes", name="allowancekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_allowance_usages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_allowance_usages")),
+        sa.UniqueConstraint(
+            "user_id", "kind", "month", name=op.f("uq_allowance_usages_user_id_kind_month")
+        ),
+    )
+    op.create_index(
+        op.f("ix_allowance_usages_user_id"), "allowance_usages", ["user_id"], unique=False
+    )
+    op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1429,5 +1454,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_contacts_phones"), table_name="contacts", postgresql_using="gin")
     op.drop_index(op.f("ix_contacts_emails"), table_name="contacts", postgresql_using="gin")
     op.drop_table("contacts")
+    op.drop_index(op.f("ix_allowance_usages_user_id"), table_name="allowance_usages")
+    op.drop_table("allowance_usages")
     op.drop_table("users")
     op.drop_table("email_codes")
