@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from courlis.core.clock import get_current_time
@@ -98,3 +98,27 @@ class SocketConnection(Base):
     session_id: Mapped[UUID] = mapped_column(
         ForeignKey("device_sessions.id", ondelete="CASCADE"), index=True
     )
+
+
+class Passkey(UserOwnedEntity):
+    __tablename__ = "passkeys"
+
+    credential_id: Mapped[bytes] = mapped_column(unique=True)
+    public_key: Mapped[bytes]
+    sign_count: Mapped[int] = mapped_column(BigInteger)
+    # The device on which it was created.
+    device_name: Mapped[str]
+    last_used_at: Mapped[datetime | None]
+
+    user: Mapped[User] = relationship()
+
+
+class PasskeyChallenge(Entity):
+    __tablename__ = "passkey_challenges"
+
+    # None for a sign-in, where the passkey identifies the user.
+    user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+    value: Mapped[bytes]
+    expires_at: Mapped[datetime]

@@ -1,13 +1,19 @@
 from hashlib import sha256
 from http import HTTPStatus
+from uuid import UUID
 
 from apiflask import APIBlueprint
 from sqlalchemy import select
 
-from courlis.auth.current_user import get_current_session, get_current_user
+from courlis.auth.current_user import get_current_session, get_current_user, get_owned_row
 from courlis.auth.email_codes import consume_email_code, issue_email_code
-from courlis.auth.models import User
+from courlis.auth.models import DeviceSession, User
+from courlis.auth.regional_options import list_countries, list_timezones
 from courlis.auth.schemas import (
+    DeviceSessionList,
+    DeviceSessionResponse,
+    RegionalOptions,
+    RegionalOptionsQuery,
     SignInCodeRequest,
     SignInRequest,
     SignInResponse,
@@ -15,7 +21,7 @@ from courlis.auth.schemas import (
     UserUpdate,
     get_timezone_names,
 )
-from courlis.auth.sessions import create_session_token, revoke_session
+from courlis.auth.sessions import create_session_token, list_active_sessions, revoke_session
 from courlis.core.database import db
 from courlis.core.errors import ApiError
 from courlis.core.i18n import gettext, use_locale
@@ -80,6 +86,31 @@ def delete_current_session() -> str:
     return ""
 
 
+@blueprint.get("/auth/sessions")
+@blueprint.output(DeviceSessionList)
+def list_device_sessions() -> DeviceSessionList:
+    """List the signed-in devices, the requesting one first."""
+    items = [
+        DeviceSessionResponse(
+            id=session.id,
+            device_name=session.device_name,
+            last_used_at=session.last_used_at,
+            is_current=session is get_current_session(),
+        )
+        for session in list_active_sessions(get_current_user())
+    ]
+    return DeviceSessionList(items=sorted(items, key=lambda item: not item.is_current))
+
+
+@blueprint.delete("/auth/sessions/<uuid:session_id>")
+@allow_expired_plan
+@blueprint.output({}, HTTPStatus.NO_CONTENT)
+def delete_device_session(session_id: UUID) -> str:
+    revoke_session(get_owned_row(DeviceSession, session_id, get_current_user()))
+    db.session.commit()
+    return ""
+
+
 @blueprint.get("/user")
 @blueprint.output(UserResponse)
 def get_user() -> UserResponse:
@@ -95,3 +126,13 @@ def update_user(json_data: UserUpdate) -> UserResponse:
     json_data.apply_to(user)
     db.session.commit()
     return UserResponse.model_validate(user)
+
+
+@blueprint.get("/regional-options")
+@blueprint.input(RegionalOptionsQuery, location="query")
+@blueprint.output(RegionalOptions)
+def get_regional_options(query_data: RegionalOptionsQuery) -> RegionalOptions:
+    """List the values of a user's `country` and `timezone`, with their names in `locale`."""
+    return RegionalOptions(
+        countries=list_countries(query_data.locale), timezones=list_timezones(query_data.locale)
+    )

@@ -1,6 +1,6 @@
 from datetime import datetime
 from functools import cache
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 from zoneinfo import available_timezones
 
@@ -80,3 +80,50 @@ class SignInResponse(ApiModel):
     token: str
     user: UserResponse
     is_new_user: bool
+
+
+class DeviceSessionResponse(ApiModel):
+    id: UUID
+    device_name: str
+    last_used_at: datetime
+    is_current: bool
+
+
+class DeviceSessionList(ApiModel):
+    items: list[DeviceSessionResponse]
+
+
+class PasskeyChallengeResponse(ApiModel):
+    challenge_id: UUID
+    options: dict[str, Any] = Field(description="WebAuthn options in their JSON form")
+
+
+class PasskeyAnswer(DeviceDescription):
+    challenge_id: UUID
+    credential: dict[str, Any] = Field(description="A WebAuthn credential in its JSON form")
+
+
+class PasskeyResponse(ApiModel):
+    id: UUID
+    device_name: str
+    created_at: datetime
+    last_used_at: datetime | None
+
+
+class PasskeyList(ApiModel):
+    items: list[PasskeyResponse]
+
+
+class RegionalOptionsQuery(RequestModel):
+    locale: Locale
+
+
+class RegionalOption(ApiModel):
+    value: str
+    label: str
+    description: str
+
+
+class RegionalOptions(ApiModel):
+    countries: list[RegionalOption]
+    timezones: list[RegionalOption]

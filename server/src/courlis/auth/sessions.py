@@ -1,5 +1,6 @@
 """Bearer tokens. A token names a DeviceSession row, which decides its expiry and revocation."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from functools import partial
 from uuid import UUID
@@ -7,7 +8,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from courlis.auth.models import DeviceSession, SocketConnection, User
 from courlis.auth.schemas import DeviceDescription
@@ -38,6 +39,15 @@ def find_active_session(token: str) -> DeviceSession | None:
     if get_current_time() - session.last_used_at > SESSION_IDLE_TIMEOUT:
         return None
     return session
+
+
+def list_active_sessions(user: User) -> Sequence[DeviceSession]:
+    statement = select(DeviceSession).where(
+        DeviceSession.user_id == user.id,
+        DeviceSession.revoked_at.is_(None),
+        DeviceSession.last_used_at >= get_current_time() - SESSION_IDLE_TIMEOUT,
+    )
+    return db.session.scalars(statement.order_by(DeviceSession.last_used_at.desc())).all()
 
 
 def revoke_session(session: DeviceSession) -> None:

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from courlis.auth.email_codes import delete_expired_codes
+from courlis.auth.passkeys import delete_expired_challenges
 from courlis.core.database import db
 from courlis.core.task_queue import celery, schedule_periodic_task
 
@@ -11,4 +12,11 @@ def purge_email_codes() -> None:
     db.session.commit()
 
 
+@celery.task(name="default.purge_passkey_challenges")
+def purge_passkey_challenges() -> None:
+    delete_expired_challenges()
+    db.session.commit()
+
+
+schedule_periodic_task("default.purge_passkey_challenges", timedelta(hours=1))
 schedule_periodic_task("default.purge_email_codes", timedelta(hours=1))
