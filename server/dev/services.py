@@ -1,7 +1,9 @@
 from courlis.core.settings import Settings
 from courlis.production.services import build_services
 from courlis.service_interfaces.services import Services
+from courlis.service_interfaces.stores import StoreName
 from dev.certificates import ensure_certificates
+from dev.fakes.app_store import build_app_store_adapter
 from dev.fakes.lookups import FakeAutoconfigClient, FakeDnsResolver
 from dev.fakes.network_policy import DevNetworkPolicy
 from dev.mail_emulator import MailEmulator
@@ -15,6 +17,7 @@ def build_dev_services(
     """Return the real services, with a fake for each one that needs an outside account."""
     certificates = ensure_certificates(dev_settings.data_directory)
     services = build_services(settings, DevNetworkPolicy(certificates.authority_path))
+    services.stores = {StoreName.APP_STORE: build_app_store_adapter(settings)}
     services.dns_resolver = FakeDnsResolver()
     services.autoconfig_client = FakeAutoconfigClient(mail_emulator.ports)
     services.oauth_providers = build_emulator_oauth_providers(mail_emulator.ports)

@@ -35,6 +35,11 @@ PLAN_LIMITS = {
     Plan.EXPIRED: PlanLimits(mailbox_count=0, features=frozenset()),
 }
 
+# From the lowest tier to the highest.
+PAID_PLANS = (Plan.SOLO, Plan.PRO, Plan.BUSINESS)
+# Both stores use these product ids.
+PLANS_BY_PRODUCT_ID = {f"courlis.{plan}.monthly": plan for plan in PAID_PLANS}
+
 
 def get_usage_month(time: datetime) -> date:
     return time.astimezone(UTC).date().replace(day=1)

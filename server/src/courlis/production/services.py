@@ -5,6 +5,7 @@ from courlis.adapters.graph_mailer import HttpGraphMailer
 from courlis.adapters.imap_connector import ImapClientConnector
 from courlis.adapters.oauth import build_oauth_providers
 from courlis.adapters.smtp import SmtplibConnector
+from courlis.adapters.stores import build_stores
 from courlis.adapters.system_mailer import SmtpSystemMailer
 from courlis.core.settings import Settings
 from courlis.service_interfaces.network_policy import NetworkPolicy
@@ -16,6 +17,7 @@ def build_services(settings: Settings, network_policy: NetworkPolicy) -> Service
     return Services(
         network_policy=network_policy,
         oauth_providers=build_oauth_providers(),
+        stores=build_stores(settings.app_id),
         dns_resolver=SystemDnsResolver(),
         autoconfig_client=HttpAutoconfigClient(network_policy),
         country_lookup=build_country_lookup(),

@@ -7,6 +7,7 @@ from courlis.service_interfaces.lookups import AutoconfigClient, CountryLookup, 
 from courlis.service_interfaces.mail_submission import GraphMailer, SmtpConnector
 from courlis.service_interfaces.network_policy import NetworkPolicy
 from courlis.service_interfaces.oauth import OAuthProvider, OAuthProviderName
+from courlis.service_interfaces.stores import Store, StoreName
 from courlis.service_interfaces.system_mailer import SystemMailer
 
 
@@ -20,6 +21,7 @@ class Services:
     network_policy: NetworkPolicy
     system_mailer: SystemMailer
     oauth_providers: dict[OAuthProviderName, OAuthProvider]
+    stores: dict[StoreName, Store]
     dns_resolver: DnsResolver
     autoconfig_client: AutoconfigClient
     country_lookup: CountryLookup | None
