@@ -27,6 +27,7 @@ from courlis.sync.message_identity import (
     find_stored_message_ids,
     load_outgoing_messages,
 )
+from courlis.sync.new_mail_alerts import send_new_mail_alerts
 from courlis.tracking.scores import recompute_scores
 
 
@@ -100,6 +101,7 @@ def handle_new_messages(mailbox: Mailbox, message_ids: Sequence[UUID]) -> None:
     statement = statement.options(selectinload(Message.thread)).order_by(Message.sent_at)
     new_messages = db.session.scalars(statement).all()
     end_snoozes(new_messages)
+    send_new_mail_alerts(mailbox, new_messages)
     record_correspondents(mailbox, new_messages)
     recompute_scores(
         {message.thread_id for message in new_messages if message.thread.message_count > 1}

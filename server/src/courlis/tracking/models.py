@@ -84,7 +84,11 @@ class TrackingRequest(Base):
 
 class TrackingEvent(UserOwnedEntity):
     __tablename__ = "tracking_events"
-    __table_args__ = (Index(None, "message_id", "at"), Index(None, "user_id", "at", "id"))
+    __table_args__ = (
+        Index(None, "message_id", "at"),
+        Index(None, "user_id", "at", "id"),
+        Index("ix_tracking_events_pending_alerts", "at", postgresql_where="is_alert_pending"),
+    )
 
     message_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id", ondelete="CASCADE"))
     link_id: Mapped[UUID] = mapped_column(
@@ -97,6 +101,7 @@ class TrackingEvent(UserOwnedEntity):
     ip_country: Mapped[str]
     # Set by "That was me".
     is_dismissed: Mapped[bool] = mapped_column(default=False)
+    is_alert_pending: Mapped[bool] = mapped_column(default=True)
 
     message: Mapped[Message] = relationship()
     link: Mapped[TrackedLink] = relationship()
@@ -130,12 +135,19 @@ class ThreadScore(UserOwnedEntity):
     """The inputs of `Thread.intent_score` that events and messages do not hold."""
 
     __tablename__ = "thread_scores"
-    __table_args__ = (CheckConstraint("adjustment BETWEEN -20 AND 20", name="adjustment_range"),)
+    __table_args__ = (
+        CheckConstraint("adjustment BETWEEN -20 AND 20", name="adjustment_range"),
+        Index(
+            "ix_thread_scores_pending_alerts", "thread_id", postgresql_where="is_hot_alert_pending"
+        ),
+    )
 
     thread_id: Mapped[UUID] = mapped_column(
         ForeignKey("threads.id", ondelete="CASCADE"), unique=True
     )
     adjustment: Mapped[int] = mapped_column(default=0)
     adjustment_reason: Mapped[str] = mapped_column(default="")
+    # Set when the thread becomes hot, until the `notifications` package has handled it.
+    is_hot_alert_pending: Mapped[bool] = mapped_column(default=False)
     # When the next event or reply passes 30 days.
     next_decay_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -14,6 +14,7 @@ from courlis.mail.thread_summaries import emit_threads_updated, lock_threads
 from courlis.tracking.contact_scores import update_contact_scores
 from courlis.tracking.models import IS_COUNTED_EVENT, ThreadScore, TrackingEvent
 from courlis.tracking.score_rules import (
+    HOT_SCORE_THRESHOLD,
     FactorTimes,
     ScoreComponent,
     ScoreFactor,
@@ -98,8 +99,12 @@ def recompute_scores(thread_ids: Collection[UUID]) -> None:
         thread_score = thread_scores.get(thread.id)
         score = compute_intent_score(build_components(factor_times[thread.id], thread_score))
         next_decay_at = get_next_decay_time(factor_times[thread.id], get_current_time())
-        if thread_score or next_decay_at:
-            (thread_score or create_thread_score(thread)).next_decay_at = next_decay_at
+        has_become_hot = thread.intent_score < HOT_SCORE_THRESHOLD <= score
+        if thread_score or next_decay_at or has_become_hot:
+            thread_score = thread_score or create_thread_score(thread)
+            thread_score.next_decay_at = next_decay_at
+            if has_become_hot:
+                thread_score.is_hot_alert_pending = True
         if score != thread.intent_score:
             thread.intent_score = score
             changed_threads.append(thread)
