@@ -2,11 +2,11 @@
 
 from courlis.adapters.network_policy import PublicNetworkPolicy
 from courlis.application.factory import create_app
-from courlis.core.settings import Settings
 from courlis.core.task_queue import celery
 from courlis.production.services import build_services
+from courlis.production.settings import ProductionSettings
 
 __all__ = ["app", "celery"]
 
-settings = Settings()
+settings = ProductionSettings()
 app = create_app(settings, build_services(settings, PublicNetworkPolicy()))

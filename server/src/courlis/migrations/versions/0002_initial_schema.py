@@ -136,6 +136,29 @@ def upgrade() -> None:
         op.f("ix_contacts_user_id_updated_at"), "contacts", ["user_id", "updated_at"], unique=False
     )
     op.create_table(
+        "data_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "building", "ready", "failed", name="dataexportstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("file_ref", sa.Text(), nullable=True),
+        sa.Column("size", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_data_exports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_data_exports")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_data_exports_user_id")),
+    )
+    op.create_index(op.f("ix_data_exports_user_id"), "data_exports", ["user_id"], unique=False)
+    op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -167,6 +190,27 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_message_templates_user_id"), "message_templates", ["user_id"], unique=False
+    )
+    op.create_table(
+        "notification_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("muted_categories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("has_quiet_hours", sa.Boolean(), nullable=False),
+        sa.Column("quiet_start", sa.Text(), nullable=False),
+        sa.Column("quiet_end", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_settings_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_settings")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_notification_settings_user_id")),
+    )
+    op.create_index(
+        op.f("ix_notification_settings_user_id"), "notification_settings", ["user_id"], unique=False
     )
     op.create_table(
         "oauth_flows",
@@ -219,6 +263,78 @@ def upgrade() -> None:
         op.f("ix_oauth_grants_released_at"), "oauth_grants", ["released_at"], unique=False
     )
     op.create_index(op.f("ix_oauth_grants_user_id"), "oauth_grants", ["user_id"], unique=False)
+    op.create_table(
+        "passkey_challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("value", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_passkey_challenges_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkey_challenges")),
+    )
+    op.create_index(
+        op.f("ix_passkey_challenges_user_id"), "passkey_challenges", ["user_id"], unique=False
+    )
+    op.create_table(
+        "passkeys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("credential_id", sa.LargeBinary(), nullable=False),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("sign_count", sa.BigInteger(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_passkeys_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkeys")),
+        sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
+    )
+    op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
+    op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "play_store", name="storename", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "plan",
+            sa.Enum(
+                "trial",
+                "solo",
+                "pro",
+                "business",
+                "expired",
+                name="plan",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("grace_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
     op.create_table(
         "tracking_consents",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -833,6 +949,7 @@ def upgrade() -> None:
         sa.Column("thread_id", sa.Uuid(), nullable=False),
         sa.Column("adjustment", sa.Integer(), nullable=False),
         sa.Column("adjustment_reason", sa.Text(), nullable=False),
+        sa.Column("is_hot_alert_pending", sa.Boolean(), nullable=False),
         sa.Column("next_decay_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -852,6 +969,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_thread_scores_next_decay_at"), "thread_scores", ["next_decay_at"], unique=False
+    )
+    op.create_index(
+        "ix_thread_scores_pending_alerts",
+        "thread_scores",
+        ["thread_id"],
+        unique=False,
+        postgresql_where="is_hot_alert_pending",
     )
     op.create_index(op.f("ix_thread_scores_user_id"), "thread_scores", ["user_id"], unique=False)
     op.create_table(
@@ -1208,6 +1332,7 @@ def upgrade() -> None:
         sa.Column("user_agent", sa.Text(), nullable=False),
         sa.Column("ip_country", sa.Text(), nullable=False),
         sa.Column("is_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("is_alert_pending", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["link_id"],
@@ -1234,6 +1359,13 @@ def upgrade() -> None:
         "tracking_events",
         ["message_id", "at"],
         unique=False,
+    )
+    op.create_index(
+        "ix_tracking_events_pending_alerts",
+        "tracking_events",
+        ["at"],
+        unique=False,
+        postgresql_where="is_alert_pending",
     )
     op.create_index(
         op.f("ix_tracking_events_user_id"), "tracking_events", ["user_id"], unique=False
@@ -1282,6 +1414,11 @@ def downgrade() -> None:
     op.drop_table("tracking_requests")
     op.drop_index(op.f("ix_tracking_events_user_id_at_id"), table_name="tracking_events")
     op.drop_index(op.f("ix_tracking_events_user_id"), table_name="tracking_events")
+    op.drop_index(
+        "ix_tracking_events_pending_alerts",
+        table_name="tracking_events",
+        postgresql_where="is_alert_pending",
+    )
     op.drop_index(op.f("ix_tracking_events_message_id_at"), table_name="tracking_events")
     op.drop_index(op.f("ix_tracking_events_link_id"), table_name="tracking_events")
     op.drop_table("tracking_events")
@@ -1318,6 +1455,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_table("attachments")
     op.drop_index(op.f("ix_thread_scores_user_id"), table_name="thread_scores")
+    op.drop_index(
+        "ix_thread_scores_pending_alerts",
+        table_name="thread_scores",
+        postgresql_where="is_hot_alert_pending",
+    )
     op.drop_index(op.f("ix_thread_scores_next_decay_at"), table_name="thread_scores")
     op.drop_table("thread_scores")
     op.drop_index(op.f("ix_thread_references_thread_id"), table_name="thread_references")
@@ -1437,16 +1579,26 @@ def downgrade() -> None:
     op.drop_table("tracking_settings")
     op.drop_index(op.f("ix_tracking_consents_user_id"), table_name="tracking_consents")
     op.drop_table("tracking_consents")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
+    op.drop_table("passkeys")
+    op.drop_index(op.f("ix_passkey_challenges_user_id"), table_name="passkey_challenges")
+    op.drop_table("passkey_challenges")
     op.drop_index(op.f("ix_oauth_grants_user_id"), table_name="oauth_grants")
     op.drop_index(op.f("ix_oauth_grants_released_at"), table_name="oauth_grants")
     op.drop_index(op.f("ix_oauth_grants_account_address"), table_name="oauth_grants")
     op.drop_table("oauth_grants")
     op.drop_index(op.f("ix_oauth_flows_user_id"), table_name="oauth_flows")
     op.drop_table("oauth_flows")
+    op.drop_index(op.f("ix_notification_settings_user_id"), table_name="notification_settings")
+    op.drop_table("notification_settings")
     op.drop_index(op.f("ix_message_templates_user_id"), table_name="message_templates")
     op.drop_table("message_templates")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_data_exports_user_id"), table_name="data_exports")
+    op.drop_table("data_exports")
     op.drop_index(op.f("ix_contacts_user_id_updated_at"), table_name="contacts")
     op.drop_index(op.f("ix_contacts_user_id_sort_name_id"), table_name="contacts")
     op.drop_index(op.f("ix_contacts_user_id_intent_score_id"), table_name="contacts")
