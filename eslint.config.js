@@ -59,6 +59,7 @@ export default defineConfig(
     '**/android',
     '**/ios',
     '**/generated',
+    '**/vendor',
     'packages/mobile/src/data/api',
     'test-results',
   ]),

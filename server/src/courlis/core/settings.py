@@ -63,6 +63,9 @@ class Settings(EnvironmentSettings):
     monthly_sms: PlanAllowances = PlanAllowances(trial=20, solo=50, pro=200, business=600)
     monthly_call_minutes: PlanAllowances = PlanAllowances(trial=30, solo=0, pro=200, business=600)
 
+    turn_urls: Annotated[list[str], NoDecode, CommaSeparated] = []
+    turn_secret: SecretStr | None = None
+
     system_mail_sender: str
     system_mail_host: str
     system_mail_port: int = 587

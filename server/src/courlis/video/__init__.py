@@ -1,0 +1,1 @@
+"""Peer-to-peer video rooms. The server relays only their signalling."""
