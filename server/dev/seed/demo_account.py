@@ -3,6 +3,7 @@ from pathlib import Path
 from courlis.auth.models import User
 from courlis.core.database import db
 from dev.seed.crm import seed_crm
+from dev.seed.follow_ups import seed_follow_ups
 from dev.seed.mail import seed_mailbox
 from dev.seed.outbound_mail import seed_outbound_mail
 from dev.seed.sorting import seed_sorting
@@ -27,6 +28,7 @@ def seed_demo_account() -> None:
     seed_mailbox(user)
     seed_tracking(user)
     seed_crm(user)
+    seed_follow_ups(user)
     seed_sorting(user)
     seed_outbound_mail(user)
     get_marker_path().touch()

@@ -85,6 +85,8 @@ def apply_contact_changes(user: User, contact: Contact, changes: ContactUpdate) 
     contact.bounced_emails = [email for email in contact.bounced_emails if email in emails]
     for field_name, value in values.items():
         setattr(contact, field_name, value)
+    if contact.do_not_contact:
+        enqueue_after_commit("default.apply_follow_up_stop_rules", user.id)
     if not contact.display_name:
         raise InvalidInputError("contact_empty", "A contact needs a name, an email or a phone")
     mark_contact_changed(contact)

@@ -29,8 +29,14 @@ HEADER_PATTERNS = {
         f"{QUALIFIERS}(n(umer)?o?(de)?)?(phones?|tel(ephone)?|mobile|portable|cell|gsm)+"
         f"(number)?{QUALIFIERS}"
     ),
-    ContactField.COMPANY: r"(company|organi[sz]ation\d?|account)(name)?|(nomdela?)?(societe|entreprise)|raisonsociale",
-    ContactField.JOB_TITLE: r"(job|organi[sz]ation\d?)title|position|role|fonction|poste|profession|intituleduposte",
+    ContactField.COMPANY: (
+        r"(company|organi[sz]ation\d?|account)(name)?|"
+        "(nomdela?)?(societe|entreprise)|raisonsociale"
+    ),
+    ContactField.JOB_TITLE: (
+        r"(job|organi[sz]ation\d?)title|position|role|"
+        "fonction|poste|profession|intituleduposte"
+    ),
     ContactField.NOTES: "(note|comment|commentaire|remarque)s?",
 }
 

@@ -9,6 +9,7 @@ from courlis.auth.models import User
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.core.locks import acquire_transaction_lock
+from courlis.core.task_queue import enqueue_after_commit
 from courlis.crm.models import CLOSED_STAGES, Contact, Deal, DealStage
 from courlis.crm.schemas import DealCreate, DealUpdate
 
@@ -33,7 +34,7 @@ def shift_following_deals(deal: Deal, offset: int) -> None:
 
 
 def move_deal(deal: Deal, stage: DealStage, position: int = 0) -> None:
-    """Move a deal from `get_deal_for_update`. A `position` past the end of the column is its end."""
+    """Move a deal from `get_deal_for_update`. A `position` past the column's end is its end."""
     shift_following_deals(deal, -1)
     other_deal_count = db.session.execute(
         select(func.count()).where(
@@ -44,6 +45,8 @@ def move_deal(deal: Deal, stage: DealStage, position: int = 0) -> None:
         deal.stage = stage
         deal.updated_at = get_current_time()
         deal.closed_at = deal.updated_at if stage in CLOSED_STAGES else None
+        if deal.closed_at:
+            enqueue_after_commit("default.apply_follow_up_stop_rules", deal.user_id)
     deal.position = min(position, other_deal_count)
     shift_following_deals(deal, 1)
 

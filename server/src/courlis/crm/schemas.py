@@ -32,6 +32,7 @@ Amount = Annotated[
     BeforeValidator(lambda value: parse_amount(str(value))),
     WithJsonSchema({"type": "string", "examples": ["1200.50", "1 200,50"]}),
 ]
+DecimalString = Annotated[Decimal, WithJsonSchema({"type": "string"})]
 CurrencyCode = Annotated[str, Field(pattern=r"^[A-Z]{3}$"), AfterValidator(validate_currency)]
 
 
@@ -125,7 +126,7 @@ class DealListQuery(PageQuery):
 class DealResponse(CrmRecordResponse):
     id: UUID
     title: str
-    value: Decimal
+    value: DecimalString
     currency: str
     stage: DealStage
     position: int

@@ -57,6 +57,7 @@ def build_outgoing_message(user: User, request: DraftCreate) -> OutgoingMessage:
         is_forward=request.is_forward,
         includes_quote=request.includes_quote,
         tracked=request.tracked,
+        schedule_follow_up=request.schedule_follow_up,
     )
 
 

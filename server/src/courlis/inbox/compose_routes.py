@@ -12,6 +12,8 @@ from courlis.billing.rules import Feature
 from courlis.core.database import db
 from courlis.core.route_access import API_PREFIX, allow_expired_plan
 from courlis.core.uploads import limit_request_size
+from courlis.follow_ups.scheduling import schedule_follow_up
+from courlis.follow_ups.stop_rules import apply_stop_rules_for_mail
 from courlis.inbox.compose_requests import (
     build_outgoing_message,
     delete_used_uploads,
@@ -71,6 +73,9 @@ def send_message(json_data: MessageCreate) -> QueuedMessageResponse:
         require_feature(user, Feature.WRITE)
         message = queue_requested_message(user, json_data)
         record_correspondents(message.thread.mailbox, [message])
+        apply_stop_rules_for_mail(user.id, [message])
+        if json_data.schedule_follow_up:
+            schedule_follow_up(message)
     db.session.commit()
     return QueuedMessageResponse.model_validate(message)
 

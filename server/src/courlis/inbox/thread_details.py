@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload, undefer_group
 
 from courlis.core.database import db
+from courlis.follow_ups.scheduling import load_open_follow_ups
 from courlis.inbox.message_bodies import build_presentation, render_body
 from courlis.inbox.thread_lists import get_thread_fields
 from courlis.inbox.thread_schemas import MessageAttachment, ThreadDetail, ThreadMessage
@@ -86,6 +87,7 @@ def build_thread_detail(thread: Thread) -> ThreadDetail:
         messages=[build_thread_message(message, message.id in loaded_ids) for message in messages],
         contact_id=contact and contact.id,
         contact=contact,
+        follow_up=load_open_follow_ups([thread.id]).get(thread.id),
         deal=find_thread_deal(thread, contact),
         tracking_events=list_thread_events(thread.id),
         score_breakdown=get_score_breakdown(thread.id),

@@ -7,6 +7,7 @@ from courlis.auth.current_user import get_owned_row
 from courlis.auth.models import User
 from courlis.core.database import db
 from courlis.core.pagination import fetch_page
+from courlis.follow_ups.scheduling import load_open_follow_ups
 from courlis.inbox.search_matches import build_search_matches
 from courlis.inbox.thread_schemas import (
     SearchMatch,
@@ -61,11 +62,13 @@ def build_thread_page(user: User, query: ThreadListQuery) -> ThreadPage:
         threads, next_cursor = fetch_page(statement, query, THREAD_SORT_COLUMNS)
 
     tracking_counts = count_events_by_thread([thread.id for thread in threads])
+    follow_ups = load_open_follow_ups([thread.id for thread in threads])
     items = [
         ThreadListItem(
             **get_thread_fields(thread),
             tracking_counts=tracking_counts[thread.id],
             search_match=search_matches.get(thread.id),
+            follow_up_due_at=follow_ups[thread.id].due_at if thread.id in follow_ups else None,
         )
         for thread in threads
     ]

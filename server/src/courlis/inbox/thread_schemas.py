@@ -6,6 +6,7 @@ from pydantic import Field
 from courlis.core.pagination import Page, PageQuery
 from courlis.core.schemas import ApiModel, RequestModel, ShortText
 from courlis.crm.schemas import ContactSummary, DealResponse
+from courlis.follow_ups.schemas import FollowUpResponse
 from courlis.inbox.views import ThreadFilter, ThreadView
 from courlis.mail.models import FolderRole, MessageKind, Participant, SendState, Sentiment
 from courlis.tracking.schemas import (
@@ -61,6 +62,7 @@ class SearchMatch(ApiModel):
 class ThreadListItem(ThreadFields):
     tracking_counts: TrackingCountsResponse
     search_match: SearchMatch | None
+    follow_up_due_at: datetime | None
 
 
 class ThreadPage(Page[ThreadListItem]):
@@ -136,6 +138,7 @@ class ThreadDetail(ThreadFields):
     contact_id: UUID | None
     contact: ContactSummary | None
     deal: DealResponse | None
+    follow_up: FollowUpResponse | None
 
 
 class UnsubscribeResult(ApiModel):

@@ -1,11 +1,10 @@
 from datetime import date, datetime
-from decimal import Decimal
 
 from pydantic import Field
 
 from courlis.core.schemas import ApiModel, RequestModel, ShortText
 from courlis.crm.models import DealStage
-from courlis.crm.schemas import DealResponse
+from courlis.crm.schemas import DealResponse, DecimalString
 from courlis.tracking.models import TrackingEventKind
 
 
@@ -16,7 +15,7 @@ class PipelineQuery(RequestModel):
 
 class MoneyTotal(ApiModel):
     currency: str
-    value: Decimal
+    value: DecimalString
 
 
 class StageSummary(ApiModel):

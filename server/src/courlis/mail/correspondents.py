@@ -48,11 +48,15 @@ def is_personal_address(address: str) -> bool:
     )
 
 
+def is_after_connection(message: Message, mailbox: Mailbox) -> bool:
+    # A Date header has no fraction of a second.
+    return message.sent_at >= mailbox.created_at.replace(microsecond=0)
+
+
 def creates_contacts(message: Message, mailbox: Mailbox) -> bool:
     if message.kind != MessageKind.HUMAN or FolderRole.SPAM in message.thread.folder_roles:
         return False
-    # A Date header has no fraction of a second.
-    return message.sent_by_user or message.sent_at >= mailbox.created_at.replace(microsecond=0)
+    return message.sent_by_user or is_after_connection(message, mailbox)
 
 
 def record_correspondents(mailbox: Mailbox, messages: Sequence[Message]) -> None:
@@ -76,3 +80,26 @@ def record_correspondents(mailbox: Mailbox, messages: Sequence[Message]) -> None
         if is_personal_address(person["address"]) and person["address"] not in own_addresses
     ]
     store_contact_records(mailbox.user_id, records, ContactSource.EMAIL)
+
+
+def update_bounced_addresses(mailbox: Mailbox, messages: Sequence[Message]) -> None:
+    """Flag an address after a permanent bounce, until a person writes from it again."""
+    is_bounced_by_address = {}
+    for message in messages:
+        if not is_after_connection(message, mailbox):
+            continue
+        if message.kind == MessageKind.BOUNCE and message.is_permanent_failure:
+            is_bounced_by_address.update(dict.fromkeys(message.failed_recipients, True))
+        elif message.kind == MessageKind.HUMAN:
+            is_bounced_by_address[message.from_address] = False
+    if not is_bounced_by_address:
+        return
+    statement = select(Contact).where(
+        Contact.user_id == mailbox.user_id, Contact.emails.overlap(list(is_bounced_by_address))
+    )
+    for contact in db.session.scalars(statement):
+        contact.bounced_emails = [
+            email
+            for email in contact.emails
+            if is_bounced_by_address.get(email, email in contact.bounced_emails)
+        ]

@@ -25,6 +25,7 @@ def save_draft(outgoing: OutgoingMessage, encrypted: bool = False) -> Draft:
         subject=collapse_whitespace(outgoing.subject),
         body_html=sanitize_body_html(outgoing.body_html),
         tracked=outgoing.tracked,
+        schedule_follow_up=outgoing.schedule_follow_up,
         encrypted=encrypted,
         # Inline images belong to the forwarded message, from which they are read again.
         attachments=[

@@ -58,6 +58,7 @@ class Delivery(UserOwnedEntity):
     # The inputs from which an unsent message becomes a draft again.
     source_message_id: Mapped[UUID | None]
     is_forward: Mapped[bool]
+    schedule_follow_up: Mapped[bool]
     # The length of the body's HTML before the quoted history.
     authored_html_length: Mapped[int]
 
@@ -84,6 +85,7 @@ class Draft(UserOwnedEntity):
     # Encrypted, because it can be the content of a secure message.
     body_html: Mapped[str] = mapped_column(EncryptedText)
     tracked: Mapped[bool]
+    schedule_follow_up: Mapped[bool]
     encrypted: Mapped[bool]
 
     source: Mapped[Message | None] = relationship(lazy="selectin")

@@ -77,6 +77,7 @@ def restore_outgoing_message(delivery: Delivery) -> OutgoingMessage:
         is_forward=delivery.is_forward,
         includes_quote=len(html) > delivery.authored_html_length,
         tracked=message.tracked,
+        schedule_follow_up=delivery.schedule_follow_up,
         is_ai_written=delivery.is_ai_written,
     )
 

@@ -43,6 +43,8 @@ class OutgoingMessage:
     is_forward: bool = False
     includes_quote: bool = True
     tracked: bool = False
+    # Only stored, so that a withdrawn message's draft keeps the choice.
+    schedule_follow_up: bool = False
     pin: str | None = None
     is_ai_written: bool = False
     send_at: datetime | None = None

@@ -123,6 +123,7 @@ def create_delivery(message: Message, outgoing: OutgoingMessage) -> Delivery:
         user_id=message.user_id,
         message=message,
         is_scheduled=outgoing.send_at is not None,
+        schedule_follow_up=outgoing.schedule_follow_up,
         linked_attachment_ids=[
             attachment.id
             for attachment in message.attachments

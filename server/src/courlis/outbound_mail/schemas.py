@@ -62,6 +62,7 @@ class DraftCreate(RequestModel):
     is_forward: bool = False
     includes_quote: bool = True
     tracked: bool = True
+    schedule_follow_up: bool = False
 
 
 class MessageCreate(DraftCreate):
@@ -116,6 +117,7 @@ class DraftResponse(ApiModel):
     body_html: str
     body_text: str
     attachments: list[UploadResponse]
+    schedule_follow_up: bool
     tracked: bool
     encrypted: bool
     created_at: datetime

@@ -9,7 +9,8 @@ from sqlalchemy.orm import selectinload
 
 from courlis.core.bulk_statements import insert_rows, match_any
 from courlis.core.database import db
-from courlis.mail.correspondents import record_correspondents
+from courlis.follow_ups.stop_rules import apply_stop_rules_for_mail
+from courlis.mail.correspondents import record_correspondents, update_bounced_addresses
 from courlis.mail.header_threading import assign_threads
 from courlis.mail.locks import lock_mail_storage
 from courlis.mail.models import Attachment, Folder, Message, MessageLocation
@@ -103,6 +104,8 @@ def handle_new_messages(mailbox: Mailbox, message_ids: Sequence[UUID]) -> None:
     end_snoozes(new_messages)
     send_new_mail_alerts(mailbox, new_messages)
     record_correspondents(mailbox, new_messages)
+    update_bounced_addresses(mailbox, new_messages)
+    apply_stop_rules_for_mail(mailbox.user_id, new_messages)
     recompute_scores(
         {message.thread_id for message in new_messages if message.thread.message_count > 1}
     )

@@ -24,7 +24,7 @@ def load_address_scores(user_id: UUID, addresses: Collection[str]) -> dict[str, 
         )
         .group_by(Thread.correspondent_address)
     )
-    return {address: score for address, score in db.session.execute(statement)}
+    return dict(db.session.execute(statement).all())
 
 
 def can_have_score(user_id: UUID) -> ColumnElement[bool]:

@@ -176,6 +176,24 @@ def upgrade() -> None:
         op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
     )
     op.create_table(
+        "follow_up_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auto_send", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_follow_up_settings_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_follow_up_settings")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_follow_up_settings_user_id")),
+    )
+    op.create_index(
+        op.f("ix_follow_up_settings_user_id"), "follow_up_settings", ["user_id"], unique=False
+    )
+    op.create_table(
         "message_templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -371,6 +389,20 @@ def upgrade() -> None:
         op.f("ix_tracking_settings_user_id"), "tracking_settings", ["user_id"], unique=False
     )
     op.create_table(
+        "video_rooms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_video_rooms_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_video_rooms")),
+        sa.UniqueConstraint("token", name=op.f("uq_video_rooms_token")),
+    )
+    op.create_index(op.f("ix_video_rooms_user_id"), "video_rooms", ["user_id"], unique=False)
+    op.create_table(
         "contact_scores",
         sa.Column("contact_id", sa.Uuid(), nullable=False),
         sa.Column("day", sa.Date(), nullable=False),
@@ -481,6 +513,23 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
+    )
+    op.create_table(
+        "video_participants",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["room_id"],
+            ["video_rooms.id"],
+            name=op.f("fk_video_participants_room_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_video_participants")),
+    )
+    op.create_index(
+        op.f("ix_video_participants_room_id"), "video_participants", ["room_id"], unique=False
     )
     op.create_table(
         "folders",
@@ -1041,6 +1090,7 @@ def upgrade() -> None:
         sa.Column("calendar_content", sa.Text(), nullable=True),
         sa.Column("source_message_id", sa.Uuid(), nullable=True),
         sa.Column("is_forward", sa.Boolean(), nullable=False),
+        sa.Column("schedule_follow_up", sa.Boolean(), nullable=False),
         sa.Column("authored_html_length", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1081,6 +1131,7 @@ def upgrade() -> None:
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("body_html", sa.Text(), nullable=False),
         sa.Column("tracked", sa.Boolean(), nullable=False),
+        sa.Column("schedule_follow_up", sa.Boolean(), nullable=False),
         sa.Column("encrypted", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1102,6 +1153,86 @@ def upgrade() -> None:
         op.f("ix_drafts_source_message_id"), "drafts", ["source_message_id"], unique=False
     )
     op.create_index(op.f("ix_drafts_user_id"), "drafts", ["user_id"], unique=False)
+    op.create_table(
+        "follow_ups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_addresses", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("attempt", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "approved",
+                "sent",
+                "cancelled",
+                "skipped_reply",
+                name="followupstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "cancel_reason",
+            sa.Enum(
+                "user",
+                "bounce",
+                "meeting_booked",
+                "deal_closed",
+                "do_not_contact",
+                name="cancelreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("delay_days", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("draft_body", sa.Text(), nullable=False),
+        sa.Column(
+            "draft_author",
+            sa.Enum("template", "ai", "user", name="draftauthor", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("announced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("attempt BETWEEN 1 AND 3", name=op.f("ck_follow_ups_attempt_range")),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_follow_ups_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_follow_ups_thread_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_follow_ups_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_follow_ups")),
+    )
+    op.create_index(
+        "ix_follow_ups_due",
+        "follow_ups",
+        ["due_at"],
+        unique=False,
+        postgresql_where="state IN ('pending', 'approved')",
+    )
+    op.create_index(op.f("ix_follow_ups_message_id"), "follow_ups", ["message_id"], unique=False)
+    op.create_index(op.f("ix_follow_ups_thread_id"), "follow_ups", ["thread_id"], unique=False)
+    op.create_index(op.f("ix_follow_ups_user_id"), "follow_ups", ["user_id"], unique=False)
+    op.create_index(
+        "uq_follow_ups_open",
+        "follow_ups",
+        ["thread_id"],
+        unique=True,
+        postgresql_where="state IN ('pending', 'approved')",
+    )
     op.create_table(
         "message_locations",
         sa.Column("folder_id", sa.Uuid(), nullable=False),
@@ -1438,6 +1569,20 @@ def downgrade() -> None:
     op.drop_table("pending_operations")
     op.drop_index(op.f("ix_message_locations_message_id"), table_name="message_locations")
     op.drop_table("message_locations")
+    op.drop_index(
+        "uq_follow_ups_open",
+        table_name="follow_ups",
+        postgresql_where="state IN ('pending', 'approved')",
+    )
+    op.drop_index(op.f("ix_follow_ups_user_id"), table_name="follow_ups")
+    op.drop_index(op.f("ix_follow_ups_thread_id"), table_name="follow_ups")
+    op.drop_index(op.f("ix_follow_ups_message_id"), table_name="follow_ups")
+    op.drop_index(
+        "ix_follow_ups_due",
+        table_name="follow_ups",
+        postgresql_where="state IN ('pending', 'approved')",
+    )
+    op.drop_table("follow_ups")
     op.drop_index(op.f("ix_drafts_user_id"), table_name="drafts")
     op.drop_index(op.f("ix_drafts_source_message_id"), table_name="drafts")
     op.drop_index(op.f("ix_drafts_mailbox_id"), table_name="drafts")
@@ -1567,6 +1712,8 @@ def downgrade() -> None:
     op.drop_table("threads")
     op.drop_index(op.f("ix_folders_user_id"), table_name="folders")
     op.drop_table("folders")
+    op.drop_index(op.f("ix_video_participants_room_id"), table_name="video_participants")
+    op.drop_table("video_participants")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_table("oauth_access_tokens")
@@ -1575,6 +1722,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_mailboxes_next_sync_at"), table_name="mailboxes")
     op.drop_table("mailboxes")
     op.drop_table("contact_scores")
+    op.drop_index(op.f("ix_video_rooms_user_id"), table_name="video_rooms")
+    op.drop_table("video_rooms")
     op.drop_index(op.f("ix_tracking_settings_user_id"), table_name="tracking_settings")
     op.drop_table("tracking_settings")
     op.drop_index(op.f("ix_tracking_consents_user_id"), table_name="tracking_consents")
@@ -1595,6 +1744,8 @@ def downgrade() -> None:
     op.drop_table("notification_settings")
     op.drop_index(op.f("ix_message_templates_user_id"), table_name="message_templates")
     op.drop_table("message_templates")
+    op.drop_index(op.f("ix_follow_up_settings_user_id"), table_name="follow_up_settings")
+    op.drop_table("follow_up_settings")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
     op.drop_index(op.f("ix_data_exports_user_id"), table_name="data_exports")
