@@ -3,6 +3,7 @@ import type { ConnectivityService, KeyValueStorage, Services } from '../../src/r
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
 import { BrowserPdfView } from './BrowserPdfView';
+import { browserPermissions } from './browserPermissions';
 import { BrowserWebView } from './BrowserWebView';
 
 function createBrowserStorage(prefix: string): KeyValueStorage {
@@ -47,6 +48,7 @@ export function createBrowserServices(apiUrl: string): Services {
     copyText: (text) => void navigator.clipboard.writeText(text),
     shareText: (text) => navigator.clipboard.writeText(text),
     files: browserFiles,
+    mediaPermissions: browserPermissions,
     WebView: BrowserWebView,
     PdfView: BrowserPdfView,
     DateTimePicker: BrowserDateTimePicker,

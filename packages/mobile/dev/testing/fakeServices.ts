@@ -73,6 +73,7 @@ export function createFakeServices(): FakeServices {
     copyText: jest.fn(),
     shareText: jest.fn(async () => undefined),
     files: createFakeFiles(),
+    mediaPermissions: { request: async () => true, openSettings: jest.fn(async () => undefined) },
     WebView: FakeWebView,
     PdfView: FakePdfView,
     DateTimePicker: FakeDateTimePicker,

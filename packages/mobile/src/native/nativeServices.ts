@@ -6,6 +6,7 @@ import { trigger } from 'react-native-haptic-feedback';
 import Share from 'react-native-share';
 import type { Services } from '../runtime/services';
 import { files } from './files';
+import { mediaPermissions } from './mediaPermissions';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePdfView } from './NativePdfView';
 import { NativeWebView } from './NativeWebView';
@@ -46,6 +47,7 @@ export function createNativeServices({ apiUrl }: BuildConfig): Services {
       await Share.open({ message, failOnCancel: false });
     },
     files,
+    mediaPermissions,
     WebView: NativeWebView,
     PdfView: NativePdfView,
     DateTimePicker: NativeDateTimePicker,

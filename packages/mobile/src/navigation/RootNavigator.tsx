@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react';
 import { useSessionStore } from '../runtime/sessionStore';
+import { VideoRoomScreen } from '../screens/video/VideoRoomScreen';
 import { authScreens } from './authScreens';
 import { composeScreens } from './composeScreens';
 import { crmScreens } from './crmScreens';
+import { followUpScreens } from './followUpScreens';
 import { inboxScreens } from './inboxScreens';
 import { mailboxScreens } from './mailboxScreens';
 import { SignedInEffects } from './SignedInEffects';
-import { Stack } from './stack';
+import { MODAL_OPTIONS, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     {crmScreens}
+    {followUpScreens}
+    <Stack.Screen name="VideoRoom" component={VideoRoomScreen} options={MODAL_OPTIONS} />
     {mailboxScreens}
     {inboxScreens}
     {composeScreens}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useCrmEvents } from '../data/crmCache';
+import { useFollowUpEvents } from '../data/followUps';
 import { useSyncProgressUpdates } from '../data/mailboxes';
 import { useOutboxUpdates } from '../data/outbox';
 import { useRealtimeConnection } from '../data/realtimeConnection';
@@ -19,6 +20,7 @@ export function SignedInEffects(): ReactNode {
   useOutboxUpdates();
   useSyncProgressUpdates();
   useCrmEvents();
+  useFollowUpEvents();
   useOnboardingRedirect();
   return null;
 }

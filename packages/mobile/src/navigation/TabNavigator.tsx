@@ -2,11 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { PipelineScreen } from '../screens/pipeline/PipelineScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabParamList } from './routes';
 import { buildTabOptions, TabBar } from './TabBar';
 
@@ -23,6 +25,11 @@ export function TabNavigator(): ReactNode {
         name="Inbox"
         component={InboxScreen}
         options={buildTabOptions(t('tabs.inbox'), Inbox)}
+      />
+      <Tabs.Screen
+        name="Today"
+        component={TodayScreen}
+        options={buildTabOptions(t('tabs.today'), Sunrise)}
       />
       <Tabs.Screen
         name="Pipeline"

@@ -6,6 +6,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
+      SellingSettings: 'settings/selling',
       Deal: 'deals/:dealId',
       Contact: 'contacts/:contactId',
       ConnectMailbox: 'connect',
@@ -14,6 +15,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Tabs: {
         screens: {
           Inbox: 'inbox',
+          Today: 'today',
           Pipeline: 'pipeline',
           More: 'more',
         },

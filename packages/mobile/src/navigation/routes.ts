@@ -1,14 +1,21 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ContactResponse, ContactSummary, DealResponse } from '../data/api/generated';
+import type {
+  ContactResponse,
+  ContactSummary,
+  DealResponse,
+  FollowUpResponse,
+} from '../data/api/generated';
 import type { OAuthLinkParams } from '../data/oauth';
 import type { AttachmentReference } from '../data/threadMessages';
 import type { InboxScope } from '../data/threads';
 import type { ComposeParams } from '../screens/compose/initialContent';
+import type { TodaySection } from '../screens/today/TodayScreen';
 
 export type TabParamList = {
   Inbox: InboxScope | undefined;
+  Today: { section: TodaySection } | undefined;
   Pipeline: { section: 'deals' | 'contacts' | 'insights' } | undefined;
   More: undefined;
 };
@@ -16,6 +23,9 @@ export type TabParamList = {
 export type RootStackParamList = {
   Welcome: undefined;
   SignInCode: { email: string };
+  EditFollowUp: { followUp: FollowUpResponse };
+  SellingSettings: undefined;
+  VideoRoom: { url: string; title: string };
   Deal: { dealId: string };
   NewDeal: { title?: string; contact?: ContactSummary | null; threadId?: string } | undefined;
   EditDeal: { deal: DealResponse };

@@ -1,4 +1,6 @@
 import { type ColorName, Icon, type IconSource, Row, spacing, Text, tones } from '@courlis/ui';
+import { isPast } from 'date-fns';
+import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
@@ -7,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ThreadListItem } from '../../data/api/generated';
 import { useThreadSendStatus } from '../../data/outbox';
-import { formatDayAndTime } from '../../i18n/formats';
+import { formatDayAndTime, formatRelativeDay } from '../../i18n/formats';
 import { ScoreBadge } from '../ScoreBadge';
 import { SEND_STATUS_APPEARANCES } from '../sendStatusAppearances';
 import { getCurrentRole } from './undoableActions';
@@ -22,7 +24,7 @@ interface Indicator {
 }
 
 function useIndicators(thread: ThreadListItem): Indicator[] {
-  const { t } = useTranslation(['inbox', 'compose']);
+  const { t } = useTranslation(['inbox', 'compose', 'followUps']);
   const sendStatus = useThreadSendStatus(thread.id);
   const { openCount, clickCount, attachmentViewCount } = thread.trackingCounts;
   const role = getCurrentRole(thread);
@@ -41,6 +43,12 @@ function useIndicators(thread: ThreadListItem): Indicator[] {
       count: clickCount,
     },
     attachmentViewCount > 0 && { icon: FileText, label: t('row.fileViewed'), color: 'primary' },
+    thread.followUpDueAt !== null && {
+      icon: Clock,
+      label: isPast(thread.followUpDueAt)
+        ? t('followUps:rowDue')
+        : t('followUps:rowHint', { day: formatRelativeDay(thread.followUpDueAt) }),
+    },
     thread.snoozedUntil !== null && {
       icon: VIEW_ICONS.snoozed,
       label: formatDayAndTime(thread.snoozedUntil),

@@ -1,13 +1,15 @@
 import { Card, Column, Icon, ListGroup, ListRow, Row, Sheet, Text } from '@courlis/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { ScoreComponentResponse, TrackingEventResponse } from '../../data/api/generated';
 import { formatDayAndTime, formatRelativeTime } from '../../i18n/formats';
 import { describeEvent, getEventIcon, isCountedEvent } from './eventDescriptions';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { TrackingEventSheet } from './TrackingEventSheet';
 
-const PREVIEW_EVENT_COUNT = 5;
+/** The card previews fewer events on a short screen, so that the mail stays in view. */
+const SCREEN_HEIGHT_PER_EVENT = 210;
 
 function EventIcon({ event }: { event: TrackingEventResponse }): ReactNode {
   return (
@@ -50,6 +52,7 @@ export function ActivityCard({ events, score, scoreBreakdown }: ActivityCardProp
   const { t } = useTranslation('tracking');
   const [isOpen, setIsOpen] = useState(false);
   const [selectedEvent, setSelectedEvent] = useState<TrackingEventResponse | null>(null);
+  const previewCount = Math.floor(useWindowDimensions().height / SCREEN_HEIGHT_PER_EVENT);
   const scoreQuestion = t('score.why', { score });
   return (
     <>
@@ -68,7 +71,7 @@ export function ActivityCard({ events, score, scoreBreakdown }: ActivityCardProp
               {t('noEvents')}
             </Text>
           )}
-          {events.slice(0, PREVIEW_EVENT_COUNT).map((event) => (
+          {events.slice(0, previewCount).map((event) => (
             <EventLine key={event.id} event={event} />
           ))}
         </Column>

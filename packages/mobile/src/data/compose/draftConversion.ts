@@ -28,6 +28,7 @@ export function buildMessageRequest({ id, content }: Draft): MessageCreate {
     isForward: content.mode === 'forward',
     includesQuote: content.includesQuote,
     tracked: content.tracked,
+    scheduleFollowUp: content.scheduleFollowUp,
     pin: content.pin,
   };
 }
@@ -53,6 +54,7 @@ export function convertServerDraft(draft: DraftResponse, knownPin?: string | nul
       source: draft.source,
       includesQuote: draft.includesQuote,
       tracked: draft.tracked,
+      scheduleFollowUp: draft.scheduleFollowUp,
       pin: draft.encrypted ? (knownPin ?? generatePin()) : null,
     },
   };

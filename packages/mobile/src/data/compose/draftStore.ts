@@ -30,6 +30,7 @@ export interface DraftContent extends Record<RecipientFieldName, Participant[]> 
   source: { id: string; threadId: string } | null;
   includesQuote: boolean;
   tracked: boolean;
+  scheduleFollowUp: boolean;
   pin: string | null;
 }
 

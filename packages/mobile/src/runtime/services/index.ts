@@ -2,11 +2,13 @@ import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { ConnectivityService, DeviceService, HapticKind, KeyValueStorage } from './device';
 import type { FileService } from './files';
+import type { PermissionService } from './permissions';
 import type { RealtimeListener } from './realtime';
 import type { DateTimePickerProps, PdfViewProps, WebViewProps } from './views';
 
 export type * from './device';
 export type * from './files';
+export type * from './permissions';
 export type * from './realtime';
 export type * from './views';
 
@@ -27,6 +29,7 @@ export interface Services {
   copyText(text: string): void;
   shareText(text: string): Promise<void>;
   files: FileService;
+  mediaPermissions: PermissionService;
   WebView: ComponentType<WebViewProps>;
   PdfView: ComponentType<PdfViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -15,6 +15,7 @@ import type { TextFormat } from './editor/editorPage';
 import { type EditorHandle, RichTextEditor } from './editor/RichTextEditor';
 import { useCursorScrolling } from './editor/useCursorScrolling';
 import { EncryptionRow } from './EncryptionRow';
+import { FollowUpRow } from './FollowUpRow';
 import { HeaderFields } from './HeaderFields';
 import { QuotedHistory } from './QuotedHistory';
 import { Signature } from './Signature';
@@ -90,6 +91,7 @@ export function ComposeForm({ getInitialDraft, mailboxes }: ComposeFormProps): R
             />
             <ListGroup>
               <TrackingRow />
+              <FollowUpRow />
               <EncryptionRow />
             </ListGroup>
           </Column>

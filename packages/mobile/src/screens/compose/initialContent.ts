@@ -53,6 +53,7 @@ export function buildNewContent(
     source: null,
     includesQuote: true,
     tracked: true,
+    scheduleFollowUp: false,
     pin: null,
   };
 }

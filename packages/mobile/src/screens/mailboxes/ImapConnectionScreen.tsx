@@ -95,7 +95,10 @@ export function ImapConnectionScreen({
               label={t('servers.title')}
               description={imapHost || t(provider ? 'servers.notFound' : 'servers.automatic')}
               detail={t('common:edit')}
-              onPress={() => setShowsServerFields(true)}
+              onPress={() => {
+                connection.reset();
+                setShowsServerFields(true);
+              }}
             />
           </ListGroup>
         )}

@@ -1,14 +1,22 @@
 import { Button, IconButton, Row } from '@courlis/ui';
 import type { ReactNode } from 'react';
-import type { ThreadMessage } from '../../data/api/generated';
+import type { ThreadDetail, ThreadMessage } from '../../data/api/generated';
+import { FollowUpRuleButton } from '../followUps/FollowUpRuleButton';
 import { useReplyActions } from './useReplyActions';
 
-export function ThreadFooter({ message }: { message: ThreadMessage }): ReactNode {
+export function ThreadFooter({
+  thread,
+  message,
+}: {
+  thread: ThreadDetail;
+  message: ThreadMessage;
+}): ReactNode {
   const { reply, replyAll, forward } = useReplyActions(message);
   return (
     <Row gap="sm">
       <Button {...reply} variant="primary" flex />
       {replyAll && <IconButton {...replyAll} outlined />}
+      <FollowUpRuleButton thread={thread} />
       <IconButton {...forward} outlined />
     </Row>
   );

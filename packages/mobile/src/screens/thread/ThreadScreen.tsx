@@ -58,7 +58,9 @@ export function ThreadScreen({ route }: RootScreenProps<'Thread'>): ReactNode {
       header={
         <StackHeader>{query.data && <ThreadHeaderActions thread={query.data} />}</StackHeader>
       }
-      footer={replyTarget && <ThreadFooter message={replyTarget} />}
+      footer={
+        query.data && replyTarget && <ThreadFooter thread={query.data} message={replyTarget} />
+      }
     >
       <OfflineBanner />
       <QueryView query={query}>

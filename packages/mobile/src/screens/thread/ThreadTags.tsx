@@ -1,4 +1,5 @@
 import { colors, radius, Row, Tag, Text } from '@courlis/ui';
+import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,8 +12,9 @@ import { formatDayAndTime } from '../../i18n/formats';
 import { CrmTags } from './CrmTags';
 
 export function ThreadTags({ thread }: { thread: ThreadDetail }): ReactNode {
-  const { t } = useTranslation('inbox');
+  const { t } = useTranslation(['inbox', 'followUps']);
   const role = getCurrentRole(thread);
+  const hasBounced = thread.messages.at(-1)?.kind === 'bounce';
   return (
     <Row gap="sm" wrap>
       <ScoreBadge score={thread.intentScore} />
@@ -24,6 +26,7 @@ export function ThreadTags({ thread }: { thread: ThreadDetail }): ReactNode {
           </Text>
         </Row>
       )}
+      {hasBounced && <Tag icon={MailX} tone="error" label={t('followUps:notDelivered')} />}
       <CrmTags thread={thread} />
       {thread.starred && <Tag icon={VIEW_ICONS.starred} label={t('row.starred')} />}
       {thread.snoozedUntil && (
