@@ -21,7 +21,7 @@ def is_seeded() -> bool:
     return get_marker_path().exists()
 
 
-def seed_demo_account() -> None:
+def create_demo_account() -> User:
     user = User(email=DEMO_EMAIL, name="Alex Vidal", company="Studio Vela")
     db.session.add(user)
     db.session.commit()
@@ -31,4 +31,9 @@ def seed_demo_account() -> None:
     seed_follow_ups(user)
     seed_sorting(user)
     seed_outbound_mail(user)
+    return user
+
+
+def seed_demo_account() -> None:
+    create_demo_account()
     get_marker_path().touch()
