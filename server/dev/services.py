@@ -6,6 +6,7 @@ from dev.certificates import ensure_certificates
 from dev.fakes.app_store import build_app_store_adapter
 from dev.fakes.lookups import FakeAutoconfigClient, FakeDnsResolver
 from dev.fakes.network_policy import DevNetworkPolicy
+from dev.fakes.sms import FakeSmsGateway
 from dev.mail_emulator import MailEmulator
 from dev.oauth_providers import build_emulator_oauth_providers
 from dev.settings import DevSettings
@@ -20,5 +21,6 @@ def build_dev_services(
     services.stores = {StoreName.APP_STORE: build_app_store_adapter(settings)}
     services.dns_resolver = FakeDnsResolver()
     services.autoconfig_client = FakeAutoconfigClient(mail_emulator.ports)
+    services.sms_gateway = FakeSmsGateway(settings)
     services.oauth_providers = build_emulator_oauth_providers(mail_emulator.ports)
     return services

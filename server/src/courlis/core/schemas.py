@@ -60,10 +60,21 @@ def normalize_email_address(address: str) -> str:
     return validate_email(address.strip(), check_deliverability=False).normalized.lower()
 
 
+def normalize_recipient_address(address: str) -> str:
+    """Return `address` in lower case with an ASCII domain, which every SMTP server accepts."""
+    result = validate_email(address.strip(), check_deliverability=False, allow_smtputf8=False)
+    return f"{result.local_part}@{result.ascii_domain}".lower()
+
+
 EmailAddress = Annotated[
     str,
     Field(max_length=254, json_schema_extra={"format": "email"}),
     AfterValidator(normalize_email_address),
+]
+RecipientAddress = Annotated[
+    str,
+    Field(max_length=254, json_schema_extra={"format": "email"}),
+    AfterValidator(normalize_recipient_address),
 ]
 ShortText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=200, pattern=r"^[^\r\n]*$")

@@ -3,23 +3,22 @@ from typing import Annotated
 from uuid import UUID
 
 from apiflask.fields import UploadFile
-from email_validator import validate_email
 from pydantic import AfterValidator, AwareDatetime, BaseModel, Field
 
 from courlis.auth.schemas import SixDigitCode
 from courlis.core.clock import get_current_time
 from courlis.core.pagination import Page
-from courlis.core.schemas import ApiModel, LongText, RequestModel, RequiredShortText
+from courlis.core.schemas import (
+    ApiModel,
+    LongText,
+    RecipientAddress,
+    RequestModel,
+    RequiredShortText,
+)
 from courlis.mail.models import Participant, SendState
 from courlis.outbound_mail.models import FailureReason
 
 MAX_SCHEDULING_DISTANCE = timedelta(days=366)
-
-
-def normalize_recipient_address(address: str) -> str:
-    """Return `address` in lower case with an ASCII domain, which every SMTP server accepts."""
-    result = validate_email(address.strip(), check_deliverability=False, allow_smtputf8=False)
-    return f"{result.local_part}@{result.ascii_domain}".lower()
 
 
 def validate_send_time(send_at: datetime) -> datetime:
@@ -30,11 +29,6 @@ def validate_send_time(send_at: datetime) -> datetime:
     return max(send_at, now)
 
 
-RecipientAddress = Annotated[
-    str,
-    Field(max_length=254, json_schema_extra={"format": "email"}),
-    AfterValidator(normalize_recipient_address),
-]
 # The bound stops validation early; `check_recipient_count` applies the limit that users see.
 RecipientList = Annotated[list[RecipientAddress], Field(max_length=1000)]
 Subject = Annotated[str, Field(max_length=998, pattern=r"^[^\r\n]*$")]

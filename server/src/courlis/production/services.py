@@ -1,8 +1,10 @@
 from courlis.adapters.autoconfig import HttpAutoconfigClient
+from courlis.adapters.calendar_connector import HttpCalendarConnector
 from courlis.adapters.country_lookup import build_country_lookup
 from courlis.adapters.dns_resolver import SystemDnsResolver
 from courlis.adapters.graph_mailer import HttpGraphMailer
 from courlis.adapters.imap_connector import ImapClientConnector
+from courlis.adapters.kannel import build_sms_gateway
 from courlis.adapters.oauth import build_oauth_providers
 from courlis.adapters.smtp import SmtplibConnector
 from courlis.adapters.stores import build_stores
@@ -25,4 +27,6 @@ def build_services(settings: Settings, network_policy: NetworkPolicy) -> Service
         imap_connector=ImapClientConnector(network_policy),
         smtp_connector=SmtplibConnector(network_policy),
         graph_mailer=HttpGraphMailer(),
+        calendar_connector=HttpCalendarConnector(network_policy),
+        sms_gateway=build_sms_gateway(),
     )

@@ -2,11 +2,13 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from courlis.service_interfaces.calendars import CalendarConnector
 from courlis.service_interfaces.imap import ImapConnector
 from courlis.service_interfaces.lookups import AutoconfigClient, CountryLookup, DnsResolver
 from courlis.service_interfaces.mail_submission import GraphMailer, SmtpConnector
 from courlis.service_interfaces.network_policy import NetworkPolicy
 from courlis.service_interfaces.oauth import OAuthProvider, OAuthProviderName
+from courlis.service_interfaces.sms import SmsGateway
 from courlis.service_interfaces.stores import Store, StoreName
 from courlis.service_interfaces.system_mailer import SystemMailer
 
@@ -28,6 +30,8 @@ class Services:
     imap_connector: ImapConnector
     smtp_connector: SmtpConnector
     graph_mailer: GraphMailer
+    calendar_connector: CalendarConnector
+    sms_gateway: SmsGateway | None
 
 
 def get_services() -> Services:

@@ -18,6 +18,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email", name=op.f("pk_email_codes")),
     )
     op.create_table(
+        "sms_opt_outs",
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("phone_hash", name=op.f("pk_sms_opt_outs")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -76,6 +81,43 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_allowance_usages_user_id"), "allowance_usages", ["user_id"], unique=False
     )
+    op.create_table(
+        "booking_consents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("wording", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_booking_consents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booking_consents")),
+    )
+    op.create_index(
+        op.f("ix_booking_consents_user_id"), "booking_consents", ["user_id"], unique=False
+    )
+    op.create_table(
+        "booking_pages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("slot_minutes", sa.Integer(), nullable=False),
+        sa.Column("buffer_minutes", sa.Integer(), nullable=False),
+        sa.Column("minimum_notice_minutes", sa.Integer(), nullable=False),
+        sa.Column("weekly_hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("days_off", postgresql.ARRAY(sa.Date()), nullable=False),
+        sa.Column("has_video", sa.Boolean(), nullable=False),
+        sa.Column("sms_reminder", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_booking_pages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booking_pages")),
+        sa.UniqueConstraint("slug", name=op.f("uq_booking_pages_slug")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_booking_pages_user_id")),
+    )
+    op.create_index(op.f("ix_booking_pages_user_id"), "booking_pages", ["user_id"], unique=False)
     op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -192,6 +234,30 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_follow_up_settings_user_id"), "follow_up_settings", ["user_id"], unique=False
+    )
+    op.create_table(
+        "invitation_answers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "accepted", "declined", name="participationstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_invitation_answers_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitation_answers")),
+    )
+    op.create_index(
+        op.f("ix_invitation_answers_user_id"), "invitation_answers", ["user_id"], unique=False
     )
     op.create_table(
         "message_templates",
@@ -317,6 +383,48 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
     op.create_table(
+        "sms_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued",
+                "sending",
+                "sent",
+                "failed",
+                "expired",
+                "opted_out",
+                "over_allowance",
+                name="smsstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sms_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sms_messages")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_sms_messages_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_sms_messages_due_at"),
+        "sms_messages",
+        ["due_at"],
+        unique=False,
+        postgresql_where="state = 'queued'",
+    )
+    op.create_index(op.f("ix_sms_messages_user_id"), "sms_messages", ["user_id"], unique=False)
+    op.create_table(
         "subscriptions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -402,6 +510,76 @@ def upgrade() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_video_rooms_token")),
     )
     op.create_index(op.f("ix_video_rooms_user_id"), "video_rooms", ["user_id"], unique=False)
+    op.create_table(
+        "calendar_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "google", "microsoft", "caldav", name="calendarkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("account", sa.Text(), nullable=False),
+        sa.Column("server_url", sa.Text(), nullable=False),
+        sa.Column("password", sa.Text(), nullable=False),
+        sa.Column("oauth_grant_id", sa.Uuid(), nullable=True),
+        sa.Column("is_destination", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "syncing",
+                "ok",
+                "auth_error",
+                "unreachable",
+                name="calendarstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["oauth_grant_id"],
+            ["oauth_grants.id"],
+            name=op.f("fk_calendar_connections_oauth_grant_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_calendar_connections_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_connections")),
+        sa.UniqueConstraint(
+            "user_id",
+            "kind",
+            "account",
+            "server_url",
+            name=op.f("uq_calendar_connections_user_id_kind_account_server_url"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_calendar_connections_next_sync_at"),
+        "calendar_connections",
+        ["next_sync_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calendar_connections_oauth_grant_id"),
+        "calendar_connections",
+        ["oauth_grant_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calendar_connections_user_id"), "calendar_connections", ["user_id"], unique=False
+    )
     op.create_table(
         "contact_scores",
         sa.Column("contact_id", sa.Uuid(), nullable=False),
@@ -532,6 +710,38 @@ def upgrade() -> None:
         op.f("ix_video_participants_room_id"), "video_participants", ["room_id"], unique=False
     )
     op.create_table(
+        "calendar_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("mailbox_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("REQUEST", "CANCEL", "REPLY", name="itipmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("calendar_content", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mailbox_id"],
+            ["mailboxes.id"],
+            name=op.f("fk_calendar_mails_mailbox_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_calendar_mails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_mails")),
+    )
+    op.create_index(op.f("ix_calendar_mails_due_at"), "calendar_mails", ["due_at"], unique=False)
+    op.create_index(
+        op.f("ix_calendar_mails_mailbox_id"), "calendar_mails", ["mailbox_id"], unique=False
+    )
+    op.create_index(op.f("ix_calendar_mails_user_id"), "calendar_mails", ["user_id"], unique=False)
+    op.create_table(
         "folders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -571,6 +781,35 @@ def upgrade() -> None:
         sa.UniqueConstraint("mailbox_id", "path", name=op.f("uq_folders_mailbox_id_path")),
     )
     op.create_index(op.f("ix_folders_user_id"), "folders", ["user_id"], unique=False)
+    op.create_table(
+        "synced_calendars",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("is_writable", sa.Boolean(), nullable=False),
+        sa.Column("sync_token", sa.Text(), nullable=True),
+        sa.Column("full_sync_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["calendar_connections.id"],
+            name=op.f("fk_synced_calendars_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_synced_calendars_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_synced_calendars")),
+        sa.UniqueConstraint(
+            "connection_id",
+            "external_id",
+            name=op.f("uq_synced_calendars_connection_id_external_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_synced_calendars_user_id"), "synced_calendars", ["user_id"], unique=False
+    )
     op.create_table(
         "threads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -833,6 +1072,102 @@ def upgrade() -> None:
         ["user_id", "stage", "position"],
         unique=False,
     )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "manual",
+                "booking",
+                "receptionist",
+                "external",
+                name="eventsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("all_day", sa.Boolean(), nullable=False),
+        sa.Column("is_busy", sa.Boolean(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("video_room_id", sa.Uuid(), nullable=True),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("attendee_name", sa.Text(), nullable=False),
+        sa.Column("attendee_email", sa.Text(), nullable=True),
+        sa.Column("attendee_phone", sa.Text(), nullable=True),
+        sa.Column(
+            "attendee_locale",
+            sa.Enum("en", "fr", name="locale", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("attendee_timezone", sa.Text(), nullable=True),
+        sa.Column("organizer_email", sa.Text(), nullable=True),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("booking_token", sa.Text(), nullable=True),
+        sa.Column("reserved_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("calendar_id", sa.Uuid(), nullable=True),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("external_series_id", sa.Text(), nullable=True),
+        sa.Column("external_uids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_recurring", sa.Boolean(), nullable=False),
+        sa.Column("is_editable", sa.Boolean(), nullable=False),
+        sa.Column("needs_export", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("user_id"), "="),
+            (sa.text("tstzrange(start, reserved_until)"), "&&"),
+            where=sa.text("reserved_until IS NOT NULL"),
+            using="gist",
+            name="ex_events_double_booking",
+        ),
+        sa.CheckConstraint('start <= "end"', name=op.f("ck_events_time_order")),
+        sa.ForeignKeyConstraint(
+            ["calendar_id"],
+            ["synced_calendars.id"],
+            name=op.f("fk_events_calendar_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_events_contact_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_events_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["video_room_id"],
+            ["video_rooms.id"],
+            name=op.f("fk_events_video_room_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.UniqueConstraint("booking_token", name=op.f("uq_events_booking_token")),
+    )
+    op.create_index(
+        op.f("ix_events_calendar_id_external_id"),
+        "events",
+        ["calendar_id", "external_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_events_contact_id"), "events", ["contact_id"], unique=False)
+    op.create_index(
+        "ix_events_needs_export",
+        "events",
+        ["user_id"],
+        unique=False,
+        postgresql_where="needs_export",
+    )
+    op.create_index(op.f("ix_events_user_id"), "events", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_events_user_id_end_start"), "events", ["user_id", "end", "start"], unique=False
+    )
+    op.create_index(op.f("ix_events_video_room_id"), "events", ["video_room_id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1633,6 +1968,13 @@ def downgrade() -> None:
         "ix_messages_expunged", table_name="messages", postgresql_where=sa.text("is_expunged")
     )
     op.drop_table("messages")
+    op.drop_index(op.f("ix_events_video_room_id"), table_name="events")
+    op.drop_index(op.f("ix_events_user_id_end_start"), table_name="events")
+    op.drop_index(op.f("ix_events_user_id"), table_name="events")
+    op.drop_index("ix_events_needs_export", table_name="events", postgresql_where="needs_export")
+    op.drop_index(op.f("ix_events_contact_id"), table_name="events")
+    op.drop_index(op.f("ix_events_calendar_id_external_id"), table_name="events")
+    op.drop_table("events")
     op.drop_index(op.f("ix_deals_user_id_stage_position"), table_name="deals")
     op.drop_index(op.f("ix_deals_user_id"), table_name="deals")
     op.drop_index(op.f("ix_deals_thread_id"), table_name="deals")
@@ -1710,8 +2052,14 @@ def downgrade() -> None:
         ),
     )
     op.drop_table("threads")
+    op.drop_index(op.f("ix_synced_calendars_user_id"), table_name="synced_calendars")
+    op.drop_table("synced_calendars")
     op.drop_index(op.f("ix_folders_user_id"), table_name="folders")
     op.drop_table("folders")
+    op.drop_index(op.f("ix_calendar_mails_user_id"), table_name="calendar_mails")
+    op.drop_index(op.f("ix_calendar_mails_mailbox_id"), table_name="calendar_mails")
+    op.drop_index(op.f("ix_calendar_mails_due_at"), table_name="calendar_mails")
+    op.drop_table("calendar_mails")
     op.drop_index(op.f("ix_video_participants_room_id"), table_name="video_participants")
     op.drop_table("video_participants")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
@@ -1722,6 +2070,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_mailboxes_next_sync_at"), table_name="mailboxes")
     op.drop_table("mailboxes")
     op.drop_table("contact_scores")
+    op.drop_index(op.f("ix_calendar_connections_user_id"), table_name="calendar_connections")
+    op.drop_index(op.f("ix_calendar_connections_oauth_grant_id"), table_name="calendar_connections")
+    op.drop_index(op.f("ix_calendar_connections_next_sync_at"), table_name="calendar_connections")
+    op.drop_table("calendar_connections")
     op.drop_index(op.f("ix_video_rooms_user_id"), table_name="video_rooms")
     op.drop_table("video_rooms")
     op.drop_index(op.f("ix_tracking_settings_user_id"), table_name="tracking_settings")
@@ -1730,6 +2082,13 @@ def downgrade() -> None:
     op.drop_table("tracking_consents")
     op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_sms_messages_user_id"), table_name="sms_messages")
+    op.drop_index(
+        op.f("ix_sms_messages_due_at"),
+        table_name="sms_messages",
+        postgresql_where="state = 'queued'",
+    )
+    op.drop_table("sms_messages")
     op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
     op.drop_table("passkeys")
     op.drop_index(op.f("ix_passkey_challenges_user_id"), table_name="passkey_challenges")
@@ -1744,6 +2103,8 @@ def downgrade() -> None:
     op.drop_table("notification_settings")
     op.drop_index(op.f("ix_message_templates_user_id"), table_name="message_templates")
     op.drop_table("message_templates")
+    op.drop_index(op.f("ix_invitation_answers_user_id"), table_name="invitation_answers")
+    op.drop_table("invitation_answers")
     op.drop_index(op.f("ix_follow_up_settings_user_id"), table_name="follow_up_settings")
     op.drop_table("follow_up_settings")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
@@ -1757,7 +2118,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_contacts_phones"), table_name="contacts", postgresql_using="gin")
     op.drop_index(op.f("ix_contacts_emails"), table_name="contacts", postgresql_using="gin")
     op.drop_table("contacts")
+    op.drop_index(op.f("ix_booking_pages_user_id"), table_name="booking_pages")
+    op.drop_table("booking_pages")
+    op.drop_index(op.f("ix_booking_consents_user_id"), table_name="booking_consents")
+    op.drop_table("booking_consents")
     op.drop_index(op.f("ix_allowance_usages_user_id"), table_name="allowance_usages")
     op.drop_table("allowance_usages")
     op.drop_table("users")
+    op.drop_table("sms_opt_outs")
     op.drop_table("email_codes")

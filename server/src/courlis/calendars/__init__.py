@@ -1,0 +1,1 @@
+"""Events, calendar sync, invitations and the public booking page."""
