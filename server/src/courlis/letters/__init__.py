@@ -1,0 +1,1 @@
+"""Registered letters with acknowledgement of receipt."""
