@@ -1,8 +1,11 @@
+from courlis.adapters.connectors import HttpConnectorFactory
+from courlis.adapters.mailroom import EmailMailroom
 from courlis.core.settings import Settings
 from courlis.production.services import build_services
 from courlis.service_interfaces.services import Services
 from courlis.service_interfaces.stores import StoreName
 from dev.certificates import ensure_certificates
+from dev.connector_hosts import create_connector_client
 from dev.fakes.app_store import build_app_store_adapter
 from dev.fakes.lookups import FakeAutoconfigClient, FakeDnsResolver
 from dev.fakes.network_policy import DevNetworkPolicy
@@ -23,4 +26,8 @@ def build_dev_services(
     services.autoconfig_client = FakeAutoconfigClient(mail_emulator.ports)
     services.sms_gateway = FakeSmsGateway(settings)
     services.oauth_providers = build_emulator_oauth_providers(mail_emulator.ports)
+    services.mailroom = EmailMailroom(services.system_mailer, "mailroom@courlis.example")
+    services.connectors = HttpConnectorFactory(
+        lambda: create_connector_client(dev_settings, services.network_policy)
+    )
     return services

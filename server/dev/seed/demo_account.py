@@ -4,6 +4,8 @@ from courlis.auth.models import User
 from courlis.core.database import db
 from dev.seed.crm import seed_crm
 from dev.seed.follow_ups import seed_follow_ups
+from dev.seed.integrations import seed_integrations
+from dev.seed.letters import seed_letters
 from dev.seed.mail import seed_mailbox
 from dev.seed.outbound_mail import seed_outbound_mail
 from dev.seed.sorting import seed_sorting
@@ -29,6 +31,8 @@ def create_demo_account() -> User:
     seed_tracking(user)
     seed_crm(user)
     seed_follow_ups(user)
+    seed_letters(user)
+    seed_integrations(user)
     seed_sorting(user)
     seed_outbound_mail(user)
     return user

@@ -1,25 +1,14 @@
-from io import BytesIO
 from urllib.parse import urlsplit
 
 from courlis.core.database import db
-from courlis.core.file_store import save_file
-from courlis.mail.models import Attachment
 from courlis.tracking.instrumentation import add_tracking, create_attachment_link, remove_tracking
+from tests.support.attachments import store_attachment
 from tests.support.factories import UserFactory
 from tests.tracking.conftest import BODY_HTML
 
 
 def create_attachment_path(message, name="Quote.pdf", content_type="application/pdf"):
-    file_ref = save_file(message.user_id, "attachments", BytesIO(b"content"))
-    attachment = Attachment(
-        user_id=message.user_id,
-        message=message,
-        name=name,
-        content_type=content_type,
-        size=7,
-        file_ref=file_ref,
-    )
-    db.session.add(attachment)
+    attachment = store_attachment(message, name, content_type=content_type)
     return urlsplit(create_attachment_link(attachment)).path
 
 

@@ -3,7 +3,15 @@
 from typing import Annotated
 
 from flask import current_app
-from pydantic import AfterValidator, BaseModel, BeforeValidator, Field, NonNegativeInt, SecretStr
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    Field,
+    FilePath,
+    NonNegativeInt,
+    SecretStr,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -63,6 +71,7 @@ class Settings(EnvironmentSettings):
     monthly_sms: PlanAllowances = PlanAllowances(trial=20, solo=50, pro=200, business=600)
     monthly_call_minutes: PlanAllowances = PlanAllowances(trial=30, solo=0, pro=200, business=600)
 
+    letter_tariffs_path: FilePath | None = None
     turn_urls: Annotated[list[str], NoDecode, CommaSeparated] = []
     turn_secret: SecretStr | None = None
 

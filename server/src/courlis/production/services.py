@@ -1,11 +1,14 @@
 from courlis.adapters.autoconfig import HttpAutoconfigClient
 from courlis.adapters.calendar_connector import HttpCalendarConnector
+from courlis.adapters.connectors import HttpConnectorFactory
 from courlis.adapters.country_lookup import build_country_lookup
 from courlis.adapters.dns_resolver import SystemDnsResolver
 from courlis.adapters.graph_mailer import HttpGraphMailer
 from courlis.adapters.imap_connector import ImapClientConnector
 from courlis.adapters.kannel import build_sms_gateway
+from courlis.adapters.mailroom import build_mailroom
 from courlis.adapters.oauth import build_oauth_providers
+from courlis.adapters.pdf_renderer import WeasyPrintRenderer
 from courlis.adapters.smtp import SmtplibConnector
 from courlis.adapters.stores import build_stores
 from courlis.adapters.system_mailer import SmtpSystemMailer
@@ -16,6 +19,7 @@ from courlis.service_interfaces.services import Services
 
 def build_services(settings: Settings, network_policy: NetworkPolicy) -> Services:
     """Build the real adapter of every capability that the environment configures."""
+    system_mailer = SmtpSystemMailer(settings, network_policy.get_tls_context())
     return Services(
         network_policy=network_policy,
         oauth_providers=build_oauth_providers(),
@@ -23,7 +27,10 @@ def build_services(settings: Settings, network_policy: NetworkPolicy) -> Service
         dns_resolver=SystemDnsResolver(),
         autoconfig_client=HttpAutoconfigClient(network_policy),
         country_lookup=build_country_lookup(),
-        system_mailer=SmtpSystemMailer(settings, network_policy.get_tls_context()),
+        system_mailer=system_mailer,
+        pdf_renderer=WeasyPrintRenderer(),
+        mailroom=build_mailroom(system_mailer),
+        connectors=HttpConnectorFactory(network_policy.create_http_client),
         imap_connector=ImapClientConnector(network_policy),
         smtp_connector=SmtplibConnector(network_policy),
         graph_mailer=HttpGraphMailer(),

@@ -3,7 +3,9 @@ from dataclasses import dataclass
 from flask import current_app
 
 from courlis.service_interfaces.calendars import CalendarConnector
+from courlis.service_interfaces.connectors import ConnectorFactory
 from courlis.service_interfaces.imap import ImapConnector
+from courlis.service_interfaces.letters import Mailroom, PdfRenderer
 from courlis.service_interfaces.lookups import AutoconfigClient, CountryLookup, DnsResolver
 from courlis.service_interfaces.mail_submission import GraphMailer, SmtpConnector
 from courlis.service_interfaces.network_policy import NetworkPolicy
@@ -22,6 +24,9 @@ class Services:
 
     network_policy: NetworkPolicy
     system_mailer: SystemMailer
+    pdf_renderer: PdfRenderer
+    mailroom: Mailroom | None
+    connectors: ConnectorFactory
     oauth_providers: dict[OAuthProviderName, OAuthProvider]
     stores: dict[StoreName, Store]
     dns_resolver: DnsResolver

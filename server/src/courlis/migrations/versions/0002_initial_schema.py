@@ -236,6 +236,55 @@ def upgrade() -> None:
         op.f("ix_follow_up_settings_user_id"), "follow_up_settings", ["user_id"], unique=False
     )
     op.create_table(
+        "integrations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "crm_a",
+                "crm_b",
+                "notes",
+                "drive",
+                name="integrationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("secret", sa.Text(), nullable=False),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "integration_unreachable",
+                "integration_throttled",
+                "integration_unauthorized",
+                "integration_rejected",
+                "integration_full",
+                name="connectorfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_import_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rejected_record_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_integrations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_integrations")),
+        sa.UniqueConstraint("user_id", "kind", name=op.f("uq_integrations_user_id_kind")),
+    )
+    op.create_index(
+        op.f("ix_integrations_next_sync_at"), "integrations", ["next_sync_at"], unique=False
+    )
+    op.create_index(op.f("ix_integrations_user_id"), "integrations", ["user_id"], unique=False)
+    op.create_table(
         "invitation_answers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -382,6 +431,56 @@ def upgrade() -> None:
         sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
     )
     op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
+    op.create_table(
+        "registered_letters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_address", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sender_address", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("pdf_ref", sa.Text(), nullable=True),
+        sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.Column("cost_cents", sa.Integer(), nullable=False),
+        sa.Column("tariff_date", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "posted",
+                "delivered",
+                "returned",
+                "failed",
+                name="letterstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("dispatch_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("tracking_number", sa.Text(), nullable=True),
+        sa.Column("mailroom_note", sa.Text(), nullable=False),
+        sa.Column("acknowledgement_ref", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_registered_letters_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registered_letters")),
+    )
+    op.create_index(
+        op.f("ix_registered_letters_dispatch_due_at"),
+        "registered_letters",
+        ["dispatch_due_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_registered_letters_user_id"), "registered_letters", ["user_id"], unique=False
+    )
     op.create_table(
         "sms_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -676,6 +775,24 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("grant_id", "scope", name=op.f("pk_oauth_access_tokens")),
+    )
+    op.create_table(
+        "remote_records",
+        sa.Column("integration_id", sa.Uuid(), nullable=False),
+        sa.Column("local_id", sa.Uuid(), nullable=False),
+        sa.Column("remote_id", sa.Text(), nullable=True),
+        sa.Column("synced_version", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_rejected", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["integration_id"],
+            ["integrations.id"],
+            name=op.f("fk_remote_records_integration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("integration_id", "local_id", name=op.f("pk_remote_records")),
+    )
+    op.create_index(
+        op.f("ix_remote_records_remote_id"), "remote_records", ["remote_id"], unique=False
     )
     op.create_table(
         "socket_connections",
@@ -2064,6 +2181,8 @@ def downgrade() -> None:
     op.drop_table("video_participants")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_remote_records_remote_id"), table_name="remote_records")
+    op.drop_table("remote_records")
     op.drop_table("oauth_access_tokens")
     op.drop_index(op.f("ix_mailboxes_user_id"), table_name="mailboxes")
     op.drop_index(op.f("ix_mailboxes_oauth_grant_id"), table_name="mailboxes")
@@ -2089,6 +2208,9 @@ def downgrade() -> None:
         postgresql_where="state = 'queued'",
     )
     op.drop_table("sms_messages")
+    op.drop_index(op.f("ix_registered_letters_user_id"), table_name="registered_letters")
+    op.drop_index(op.f("ix_registered_letters_dispatch_due_at"), table_name="registered_letters")
+    op.drop_table("registered_letters")
     op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
     op.drop_table("passkeys")
     op.drop_index(op.f("ix_passkey_challenges_user_id"), table_name="passkey_challenges")
@@ -2105,6 +2227,9 @@ def downgrade() -> None:
     op.drop_table("message_templates")
     op.drop_index(op.f("ix_invitation_answers_user_id"), table_name="invitation_answers")
     op.drop_table("invitation_answers")
+    op.drop_index(op.f("ix_integrations_user_id"), table_name="integrations")
+    op.drop_index(op.f("ix_integrations_next_sync_at"), table_name="integrations")
+    op.drop_table("integrations")
     op.drop_index(op.f("ix_follow_up_settings_user_id"), table_name="follow_up_settings")
     op.drop_table("follow_up_settings")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")

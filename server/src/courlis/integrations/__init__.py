@@ -1,0 +1,1 @@
+"""Connections to the user's own CRM, notes and drive."""
