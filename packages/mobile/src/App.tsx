@@ -2,6 +2,7 @@ import { colors, paperTheme, SnackbarHost } from '@courlis/ui';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider, Portal } from 'react-native-paper';
@@ -15,6 +16,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { navigationRef } from './navigation/stack';
 import { navigationTheme } from './navigation/theme';
 import { provideServices, type Services } from './runtime/services';
+import { CrashScreen } from './screens/CrashScreen';
 
 /** Removing expired cache entries reads them all, so it waits until the first screen has loaded. */
 const CACHE_CLEANUP_DELAY_MS = 30_000;
@@ -47,11 +49,16 @@ export function App({ services }: { services: Services }): ReactNode {
         <SafeAreaProvider>
           <QueryClientProvider client={queryClient}>
             <PaperProvider theme={paperTheme}>
-              <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking}>
-                <Portal.Host>
-                  <RootNavigator />
-                </Portal.Host>
-              </NavigationContainer>
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={(error) => services.reportError(error)}
+              >
+                <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking}>
+                  <Portal.Host>
+                    <RootNavigator />
+                  </Portal.Host>
+                </NavigationContainer>
+              </ErrorBoundary>
               <SnackbarHost />
             </PaperProvider>
           </QueryClientProvider>

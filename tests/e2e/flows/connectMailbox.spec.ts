@@ -41,6 +41,7 @@ test('a new user signs in with the dev console’s code, connects and sees their
   await app
     .getField('6-digit code')
     .fill(await devConsole.getByText(email).locator('code').innerText());
+  await app.getButton('Not now').click();
 
   await submitImapForm(app, email, 'password');
 

@@ -16,6 +16,10 @@ export class AppPage {
       localStorage.clear();
       localStorage.setItem('secure:sessionToken', token);
       localStorage.setItem('storage:userId', userId);
+      localStorage.setItem(
+        'storage:notificationOffer',
+        JSON.stringify({ version: 1, state: { isDismissed: true } }),
+      );
       localStorage.setItem('deviceId', deviceId);
     }, account);
     await this.page.goto(path);

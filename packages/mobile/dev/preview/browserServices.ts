@@ -1,9 +1,12 @@
 import { connectSocket } from '../../src/native/socketClient';
 import type { ConnectivityService, KeyValueStorage, Services } from '../../src/runtime/services';
+import { createFakeBillingService } from '../fakes/billing';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
+import { createBrowserPasskeys } from './browserPasskeys';
 import { BrowserPdfView } from './BrowserPdfView';
 import { browserPermissions } from './browserPermissions';
+import { BrowserPushService } from './browserPush';
 import { BrowserWebView } from './BrowserWebView';
 
 function createBrowserStorage(prefix: string): KeyValueStorage {
@@ -44,6 +47,10 @@ export function createBrowserServices(apiUrl: string): Services {
       getName: () => 'Browser preview',
       getLanguageTag: () => navigator.language,
     },
+    billing: createFakeBillingService(apiUrl),
+    push: new BrowserPushService(),
+    passkeys: createBrowserPasskeys(apiUrl),
+    reportError: console.error,
     triggerHaptic: () => undefined,
     copyText: (text) => void navigator.clipboard.writeText(text),
     shareText: (text) => navigator.clipboard.writeText(text),

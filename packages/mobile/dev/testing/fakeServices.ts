@@ -1,4 +1,6 @@
 import type { FileService, KeyValueStorage, Services } from '../../src/runtime/services';
+import { FakePushService } from '../fakes/push';
+import { createFakePasskeys, createMemoryBilling } from './fakeAccountServices';
 import { FakeRealtime } from './fakeRealtime';
 import { FakeDateTimePicker, FakePdfView, FakeWebView } from './fakeViews';
 import { buildUser } from './fixtures/user';
@@ -7,6 +9,7 @@ import { InMemoryServer } from './inMemoryServer';
 export interface FakeServices extends Services {
   server: InMemoryServer;
   realtime: FakeRealtime;
+  push: FakePushService;
   setOnline(isOnline: boolean): void;
 }
 
@@ -69,6 +72,10 @@ export function createFakeServices(): FakeServices {
       getName: () => 'Test phone',
       getLanguageTag: () => 'en-GB',
     },
+    billing: createMemoryBilling(),
+    push: new FakePushService(),
+    passkeys: createFakePasskeys(),
+    reportError: jest.fn(),
     triggerHaptic: jest.fn(),
     copyText: jest.fn(),
     shareText: jest.fn(async () => undefined),

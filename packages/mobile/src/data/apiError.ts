@@ -26,6 +26,10 @@ export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiEr
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+export function isPlanError(error: unknown): boolean {
+  return hasErrorCode(error, 'plan_expired', 'plan_limit');
+}
+
 export function isFieldRefused(error: unknown, fieldName: string): boolean {
   return hasErrorCode(error, 'validation_error') && fieldName in Object(error.details.json);
 }

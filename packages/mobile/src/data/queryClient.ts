@@ -3,7 +3,7 @@ import { experimental_createQueryPersister } from '@tanstack/query-persist-clien
 import { MutationCache, type Query, QueryClient } from '@tanstack/react-query';
 import { version as appVersion } from '../../package.json';
 import { getServices } from '../runtime/services';
-import { getErrorMessage, isTransientError } from './apiError';
+import { getErrorMessage, isPlanError, isTransientError } from './apiError';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -54,7 +54,8 @@ export const queryClient = new QueryClient({
   },
   mutationCache: new MutationCache({
     onError(error, _variables, _context, mutation) {
-      if (!mutation.meta?.showsOwnError) {
+      // The upgrade prompt explains a plan error.
+      if (!mutation.meta?.showsOwnError && !isPlanError(error)) {
         showSnackbar(getErrorMessage(error));
       }
     },

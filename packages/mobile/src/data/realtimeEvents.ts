@@ -9,20 +9,27 @@ export function dispatchRealtimeEvent(eventName: string, payload: unknown): void
   listeners.forEach((listener) => listener(eventName, payload));
 }
 
+/** Returns the unsubscribe function. */
+export function subscribeToRealtimeEvent<Name extends keyof RealtimeEvents>(
+  eventName: Name,
+  handlePayload: (payload: RealtimeEvents[Name]) => void,
+): () => void {
+  const listener: EventListener = (receivedName, payload) => {
+    if (receivedName === eventName) {
+      handlePayload(payload as RealtimeEvents[Name]);
+    }
+  };
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 export function useRealtimeEvent<Name extends keyof RealtimeEvents>(
   eventName: Name,
   handlePayload: (payload: RealtimeEvents[Name]) => void,
 ): void {
   const handleEvent = useEffectEvent(handlePayload);
-  useEffect(() => {
-    const listener: EventListener = (receivedName, payload) => {
-      if (receivedName === eventName) {
-        handleEvent(payload as RealtimeEvents[Name]);
-      }
-    };
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
-  }, [eventName]);
+  useEffect(
+    () => subscribeToRealtimeEvent(eventName, (payload) => handleEvent(payload)),
+    [eventName],
+  );
 }

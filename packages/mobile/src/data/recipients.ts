@@ -1,4 +1,5 @@
 import { type InfiniteData, keepPreviousData, useQuery } from '@tanstack/react-query';
+import { foldText } from '../i18n/foldText';
 import {
   checkTrackingRecipients,
   listAddressSuggestions,
@@ -11,10 +12,6 @@ import { queryClient } from './queryClient';
 import { THREAD_LIST_QUERY_KEY } from './threadCache';
 
 const MAX_CACHED_SUGGESTION_COUNT = 6;
-
-function foldText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}
 
 function searchCachedParticipants(text: string): Participant[] {
   const matches = queryClient

@@ -26,10 +26,15 @@ async function clearStorage(storage: KeyValueStorage): Promise<void> {
 }
 
 async function eraseLocalData(): Promise<void> {
-  const { storage, secureStorage, files } = getServices();
+  const { storage, secureStorage, files, push } = getServices();
   queryClient.clear();
   await resetUserStores();
-  await Promise.all([clearStorage(storage), clearStorage(secureStorage), files.deleteAllFiles()]);
+  await Promise.all([
+    clearStorage(storage),
+    clearStorage(secureStorage),
+    files.deleteAllFiles(),
+    push.cancelAll(),
+  ]);
 }
 
 export async function restoreSession(): Promise<void> {
@@ -62,7 +67,8 @@ export async function expireSession(): Promise<void> {
   }
   useSessionStore.setState({ token: null });
   showSnackbar(t('errors.unauthorized'));
-  await getServices().secureStorage.removeItem(TOKEN_KEY);
+  const { secureStorage, push } = getServices();
+  await Promise.all([secureStorage.removeItem(TOKEN_KEY), push.cancelAll()]);
 }
 
 export async function signOut(): Promise<void> {

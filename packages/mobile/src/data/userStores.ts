@@ -2,6 +2,7 @@
 
 import type { PersistedStore } from '../runtime/persistedStore';
 import { useDraftStore, useSecureDraftStore } from './compose/draftStore';
+import { useNotificationOfferStore } from './notifications/permission';
 import { useRecentSearchStore } from './recentSearches';
 import { useWriteQueueStore } from './writeQueue/store';
 
@@ -25,6 +26,7 @@ function describeStore<State>(
 const USER_STORES = [
   describeStore(useDraftStore, (state) => state.drafts.length > 0),
   describeStore(useSecureDraftStore, (state) => state.drafts.length > 0),
+  describeStore(useNotificationOfferStore),
   describeStore(useRecentSearchStore),
   describeStore(useWriteQueueStore, (state) => state.writes.length > 0),
 ];

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSessionStore } from '../runtime/sessionStore';
+import { AccountEffects } from './AccountEffects';
+import { accountScreens } from './accountScreens';
 import { VideoRoomScreen } from '../screens/video/VideoRoomScreen';
 import { authScreens } from './authScreens';
 import { composeScreens } from './composeScreens';
@@ -18,6 +20,7 @@ const signedInScreens = (
     {followUpScreens}
     <Stack.Screen name="VideoRoom" component={VideoRoomScreen} options={MODAL_OPTIONS} />
     {mailboxScreens}
+    {accountScreens}
     {inboxScreens}
     {composeScreens}
   </>
@@ -31,6 +34,7 @@ export function RootNavigator(): ReactNode {
         {isSignedIn ? signedInScreens : authScreens}
       </Stack.Navigator>
       {isSignedIn && <SignedInEffects />}
+      {isSignedIn && <AccountEffects />}
     </>
   );
 }

@@ -12,6 +12,13 @@ export const linking: LinkingOptions<RootStackParamList> = {
       ConnectMailbox: 'connect',
       MailboxOAuth: 'oauth/mailbox',
       Mailboxes: 'mailboxes',
+      Plans: 'plans',
+      Profile: 'settings/profile',
+      NotificationSettings: 'settings/notifications',
+      RegionalSettings: 'settings/region',
+      Security: 'settings/security',
+      Privacy: 'settings/privacy',
+      DeleteAccount: 'settings/privacy/deletion',
       Tabs: {
         screens: {
           Inbox: 'inbox',

@@ -36,6 +36,13 @@ export type RootStackParamList = {
   ConnectMailbox: undefined;
   ImapConnection: { mailboxId: string } | undefined;
   MailboxOAuth: OAuthLinkParams | undefined;
+  Plans: undefined;
+  Profile: undefined;
+  NotificationSettings: undefined;
+  RegionalSettings: undefined;
+  Security: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
   Mailboxes: undefined;
   MailboxDetail: { mailboxId: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

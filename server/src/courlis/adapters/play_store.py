@@ -9,6 +9,7 @@ from uuid import UUID
 import requests
 from authlib.common.errors import AuthlibBaseError
 from authlib.integrations.requests_client import AssertionSession
+from joserfc.jwk import RSAKey
 from pydantic import Base64Bytes, BaseModel, Field, SecretStr, ValidationError
 
 from courlis.core.clock import get_current_time
@@ -90,7 +91,7 @@ class PlayStore:
                 issuer=self.service_account.client_email,
                 subject=None,
                 claims={"scope": SCOPE},
-                key=self.service_account.private_key.get_secret_value(),
+                key=RSAKey.import_key(self.service_account.private_key.get_secret_value()),
                 header={"alg": "RS256"},
                 default_timeout=REQUEST_TIMEOUT_SECONDS,
             ) as session:

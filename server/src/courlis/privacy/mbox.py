@@ -1,6 +1,7 @@
 """Stored mail as an mbox file. Messages are rebuilt from their headers, text and HTML."""
 
 from email.generator import BytesGenerator
+from email.mime.base import MIMEBase
 from email.mime.multipart import MIMEMultipart
 from email.utils import format_datetime
 from typing import IO
@@ -12,6 +13,7 @@ from courlis.outbound_mail.mime import (
     collapse_whitespace,
     format_participant,
 )
+from courlis.secure_messages.content import get_owned_secure_message, read_content
 
 
 def format_address_list(participants: list[Participant]) -> str:
@@ -44,12 +46,20 @@ def format_headers(message: Message) -> str:
     )
 
 
+def build_stored_body(message: Message) -> MIMEBase:
+    if message.encrypted:
+        # The row holds only the notice with the recipient's link.
+        content = read_content(get_owned_secure_message(message.user_id, message.id))
+        return build_text_part(content.body_html, "html")
+    text_part = build_text_part(message.body_text, "plain")
+    if not message.body_html:
+        return text_part
+    html_part = build_text_part(message.body_html, "html")
+    return MIMEMultipart("alternative", _subparts=[text_part, html_part])
+
+
 def write_mbox_message(message: Message, output: IO[bytes]) -> None:
-    body = build_text_part(message.body_text, "plain")
-    if message.body_html:
-        html_part = build_text_part(message.body_html, "html")
-        body = MIMEMultipart("alternative", _subparts=[body, html_part])
     output.write(f"From MAILER-DAEMON {message.sent_at.ctime()}\n".encode())
     output.write(format_headers(message).encode())
-    BytesGenerator(output, mangle_from_=True).flatten(body)
+    BytesGenerator(output, mangle_from_=True).flatten(build_stored_body(message))
     output.write(b"\n\n")

@@ -2,6 +2,7 @@
 
 import { showSnackbar } from '@courlis/ui';
 import { t } from 'i18next';
+import { createSerialQueue } from '../../runtime/serialQueue';
 import { releaseMessage, sendMessage, withdrawMessage } from '../api/generated';
 import { ApiError, getErrorMessage, hasErrorCode } from '../apiError';
 import { refreshThreads } from '../threadCache';
@@ -32,14 +33,9 @@ export interface QueuedSend {
 }
 
 const releaseTimers = new Map<string, ReturnType<typeof setTimeout>>();
-let lastRequest: Promise<unknown> = Promise.resolve();
 
 /** Keeps a send and a withdrawal from overlapping, which could send a withdrawn message. */
-function runSerially<Result>(request: () => Promise<Result>): Promise<Result> {
-  const result = lastRequest.then(request, request);
-  lastRequest = result;
-  return result;
-}
+const runSerially = createSerialQueue();
 
 export function findQueuedSend(draftId: string): QueuedWrite<QueuedSend> | undefined {
   return listQueuedWrites(sendHandler).find(({ payload }) => payload.draftId === draftId);

@@ -1,14 +1,18 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { BillingService, PasskeyService } from './account';
 import type { ConnectivityService, DeviceService, HapticKind, KeyValueStorage } from './device';
 import type { FileService } from './files';
 import type { PermissionService } from './permissions';
+import type { PushService } from './push';
 import type { RealtimeListener } from './realtime';
 import type { DateTimePickerProps, PdfViewProps, WebViewProps } from './views';
 
+export type * from './account';
 export type * from './device';
 export type * from './files';
 export type * from './permissions';
+export type * from './push';
 export type * from './realtime';
 export type * from './views';
 
@@ -25,6 +29,10 @@ export interface Services {
   secureStorage: KeyValueStorage;
   connectivity: ConnectivityService;
   device: DeviceService;
+  billing: BillingService;
+  push: PushService;
+  passkeys: PasskeyService;
+  reportError(error: unknown): void;
   triggerHaptic(kind: HapticKind): void;
   copyText(text: string): void;
   shareText(text: string): Promise<void>;

@@ -12,6 +12,7 @@ import {
   Text,
 } from '@courlis/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -22,8 +23,10 @@ import { z } from 'zod';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormTextField } from '../../components/FormTextField';
 import { SendSignInCodeBody } from '../../data/api/generatedSchemas';
+import { usePasskeySignInMutation } from '../../data/passkeys';
 import { useSendSignInCodeMutation } from '../../data/session';
 import type { RootScreenProps } from '../../navigation/routes';
+import { getServices } from '../../runtime/services';
 
 const COMPACT_SCREEN_HEIGHT = 700;
 
@@ -60,6 +63,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
     defaultValues: { email: '' },
   });
   const sendCode = useSendSignInCodeMutation();
+  const passkeySignIn = usePasskeySignInMutation();
   const submitForm = handleSubmit(({ email }) =>
     sendCode.mutate(email, { onSuccess: () => navigation.navigate('SignInCode', { email }) }),
   );
@@ -69,6 +73,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
       <Introduction />
       <Column gap="md" style={styles.form}>
         <ErrorBanner error={sendCode.error} onRetry={submitForm} />
+        {!sendCode.error && <ErrorBanner error={passkeySignIn.error} />}
         <FormTextField
           control={control}
           name="email"
@@ -90,6 +95,15 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           loading={sendCode.isPending}
           onPress={submitForm}
         />
+        {getServices().passkeys.isSupported() && (
+          <Button
+            label={t('welcome.passkey')}
+            icon={KeyRound}
+            size="large"
+            loading={passkeySignIn.isPending}
+            onPress={passkeySignIn.mutate}
+          />
+        )}
         <Row gap="xs" justify="center" style={styles.trial}>
           <Icon source={ShieldCheck} size={14} color="primary" />
           <Text variant="caption" color="textTertiary" style={styles.trialText}>

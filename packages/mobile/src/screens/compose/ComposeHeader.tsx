@@ -18,8 +18,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StackHeader } from '../../components/StackHeader';
 import type { MailboxResponse } from '../../data/api/generated';
+import { useHasFeature } from '../../data/billing';
 import type { Draft, DraftContent } from '../../data/compose/draftStore';
 import { discardDraft } from '../../data/drafts';
+import { showUpgradePrompt } from '../../data/upgradePrompt';
 import { DiscardDraftDialog } from '../drafts/DiscardDraftDialog';
 import { parseRecipients, removeDuplicates } from './recipients/addresses';
 import { findSendWarning, type SendWarning } from './sendChecks';
@@ -35,6 +37,7 @@ export function ComposeHeader({ mailboxes, finishDraft }: ComposeHeaderProps): R
   const { t } = useTranslation(['compose', 'common']);
   const navigation = useNavigation();
   const sendDraft = useSendDraft();
+  const hasActivePlan = useHasFeature('write');
   const { control, getValues, setValue, handleSubmit } = useFormContext<DraftContent>();
   const [mailboxId, signature] = useWatch({ control, name: ['mailboxId', 'signature'] });
   const [overlay, setOverlay] = useState<'menu' | 'sendLater' | 'discard'>();
@@ -50,6 +53,10 @@ export function ComposeHeader({ mailboxes, finishDraft }: ComposeHeaderProps): R
   }
 
   function requestSend(sendAt: Date | null): void {
+    if (!hasActivePlan) {
+      showUpgradePrompt('expired');
+      return;
+    }
     commitTypedRecipients();
     void handleSubmit((content) => {
       const warning = findSendWarning(content);

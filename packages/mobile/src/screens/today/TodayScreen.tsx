@@ -1,6 +1,7 @@
 import { Chip, ChipBar, Header, Screen } from '@courlis/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotificationOffer } from '../../components/NotificationOffer';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useOpenFollowUpsQuery } from '../../data/followUps';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -20,6 +21,7 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
   return (
     <Screen isTab header={<Header title={t('common:tabs.today')} />}>
       <OfflineBanner />
+      <NotificationOffer />
       <ChipBar>
         {SECTIONS.map((name) => (
           <Chip

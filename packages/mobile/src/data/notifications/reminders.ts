@@ -1,0 +1,45 @@
+/** The reminders that are scheduled on the device, so that they fire while the app is closed. */
+
+import { TZDate } from '@date-fns/tz';
+import { addDays, format, parseISO, setHours, startOfDay } from 'date-fns';
+import type { FollowUpResponse } from '../api/generated';
+import { useHasFeature } from '../billing';
+import { useOpenFollowUpsQuery } from '../followUps';
+import { useUserQuery } from '../user';
+import { type Reminder, useScheduledNotifications } from './scheduling';
+
+const BRIEFING_HOUR = 7;
+const BRIEFING_DAY_COUNT = 14;
+
+function listBriefingReminders(firstDay: TZDate): Reminder[] {
+  return Array.from({ length: BRIEFING_DAY_COUNT }, (_, dayOffset) => {
+    const at = setHours(addDays(startOfDay(firstDay), dayOffset), BRIEFING_HOUR);
+    return { subjectId: format(at, 'yyyy-MM-dd'), at, path: 'today?section=briefing' };
+  });
+}
+
+function listFollowUpReminders(followUps: FollowUpResponse[]): Reminder[] {
+  return followUps
+    .filter(({ state }) => state === 'pending')
+    .map(({ id, dueAt, recipientName, subject }) => ({
+      subjectId: id,
+      at: parseISO(dueAt),
+      path: 'today?section=followUps',
+      name: recipientName,
+      subject,
+    }));
+}
+
+export function useReminders(): void {
+  const hasActivePlan = useHasFeature('write');
+  // The user is refetched when the app enters the foreground, which extends the briefing's days.
+  const { data: user, dataUpdatedAt } = useUserQuery();
+  const briefings = user && listBriefingReminders(new TZDate(dataUpdatedAt, user.timezone));
+  useScheduledNotifications('briefing', hasActivePlan ? briefings : []);
+
+  const followUps = useOpenFollowUpsQuery().data;
+  useScheduledNotifications(
+    'follow_up',
+    hasActivePlan ? followUps && listFollowUpReminders(followUps) : [],
+  );
+}
