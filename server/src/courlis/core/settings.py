@@ -1,6 +1,6 @@
 """Server settings, read from environment variables of the same name in upper case."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 
 from flask import current_app
 from pydantic import (
@@ -72,6 +72,12 @@ class Settings(EnvironmentSettings):
     monthly_call_minutes: PlanAllowances = PlanAllowances(trial=30, solo=0, pro=200, business=600)
 
     letter_tariffs_path: FilePath | None = None
+    ai_daily_limit: NonNegativeInt = 300
+    # The kinds of mailbox whose mail may reach the model or an outside assistant.
+    ai_mailbox_kinds: Annotated[
+        list[Literal["google", "microsoft", "imap"]], NoDecode, CommaSeparated
+    ] = ["google", "microsoft", "imap"]
+
     turn_urls: Annotated[list[str], NoDecode, CommaSeparated] = []
     turn_secret: SecretStr | None = None
 

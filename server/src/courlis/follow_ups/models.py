@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from courlis.auth.models import User, UserOwnedEntity
+from courlis.core.clock import get_current_time
 from courlis.mail.models import Message
 
 IS_OPEN_SQL = "state IN ('pending', 'approved')"
@@ -60,6 +61,8 @@ class FollowUp(UserOwnedEntity):
     # Plain text, without the signature.
     draft_body: Mapped[str]
     draft_author: Mapped[DraftAuthor] = mapped_column(default=DraftAuthor.TEMPLATE)
+    # When the model is next asked to replace the template. None once that is settled.
+    redraft_at: Mapped[datetime | None] = mapped_column(default=get_current_time, index=True)
     # When the user was told that it is due.
     announced_at: Mapped[datetime | None]
     # No sending is attempted before this time, after one that is running or was held.

@@ -3,17 +3,20 @@
 The conditions hold SQL literals, because a bound parameter cannot match a partial index.
 """
 
-from datetime import timedelta
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, literal_column, select
+from sqlalchemy import ColumnElement, literal_column
 
 from courlis.core.clock import get_current_time
-from courlis.mail.models import FolderRole, Message, MessageKind, Thread
+from courlis.mail.models import FolderRole, Thread
+from courlis.mail.thread_conditions import (
+    IS_IN_INBOX,
+    IS_LAST_HUMAN_MESSAGE_FROM_USER,
+    IS_RETAINED,
+    UNANSWERED_MAX_AGE,
+    has_folder_role,
+)
 from courlis.tracking.score_rules import HOT_SCORE_THRESHOLD
-
-# An older conversation is over rather than unanswered.
-UNANSWERED_MAX_AGE = timedelta(days=30)
 
 
 class ThreadView(StrEnum):
@@ -35,24 +38,8 @@ class ThreadFilter(StrEnum):
     NEEDS_REPLY = "needsReply"
 
 
-def has_folder_role(*roles: FolderRole) -> ColumnElement[bool]:
-    return Thread.folder_roles.bool_op("&&")(literal_column(f"'{{{','.join(roles)}}}'"))
-
-
-IS_DISCARDED = has_folder_role(FolderRole.SPAM, FolderRole.TRASH)
-IS_IN_INBOX = has_folder_role(FolderRole.INBOX)
-IS_RETAINED = IS_IN_INBOX | ~IS_DISCARDED
 IS_SNOOZED = Thread.snoozed_until.is_not(None)
 IS_HOT = Thread.intent_score >= literal_column(str(HOT_SCORE_THRESHOLD))
-# Null when no person wrote in the thread. An out-of-office neither is a reply nor needs one.
-IS_LAST_HUMAN_MESSAGE_FROM_USER = (
-    select(Message.sent_by_user)
-    .where(Message.thread_id == Thread.id, Message.kind == MessageKind.HUMAN)
-    .order_by(Message.sent_at.desc())
-    .limit(1)
-    .correlate(Thread)
-    .scalar_subquery()
-)
 
 # ThreadView.ALL has no condition.
 VIEW_CONDITIONS: dict[ThreadView, ColumnElement[bool]] = {

@@ -6,6 +6,7 @@ from courlis.adapters.dns_resolver import SystemDnsResolver
 from courlis.adapters.graph_mailer import HttpGraphMailer
 from courlis.adapters.imap_connector import ImapClientConnector
 from courlis.adapters.kannel import build_sms_gateway
+from courlis.adapters.language_model import build_language_model
 from courlis.adapters.mailroom import build_mailroom
 from courlis.adapters.oauth import build_oauth_providers
 from courlis.adapters.pdf_renderer import WeasyPrintRenderer
@@ -34,6 +35,7 @@ def build_services(settings: Settings, network_policy: NetworkPolicy) -> Service
         imap_connector=ImapClientConnector(network_policy),
         smtp_connector=SmtplibConnector(network_policy),
         graph_mailer=HttpGraphMailer(),
+        language_model=build_language_model(),
         calendar_connector=HttpCalendarConnector(network_policy),
         sms_gateway=build_sms_gateway(),
     )

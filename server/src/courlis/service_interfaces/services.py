@@ -5,6 +5,7 @@ from flask import current_app
 from courlis.service_interfaces.calendars import CalendarConnector
 from courlis.service_interfaces.connectors import ConnectorFactory
 from courlis.service_interfaces.imap import ImapConnector
+from courlis.service_interfaces.language_model import LanguageModel
 from courlis.service_interfaces.letters import Mailroom, PdfRenderer
 from courlis.service_interfaces.lookups import AutoconfigClient, CountryLookup, DnsResolver
 from courlis.service_interfaces.mail_submission import GraphMailer, SmtpConnector
@@ -35,6 +36,7 @@ class Services:
     imap_connector: ImapConnector
     smtp_connector: SmtpConnector
     graph_mailer: GraphMailer
+    language_model: LanguageModel | None
     calendar_connector: CalendarConnector
     sms_gateway: SmsGateway | None
 

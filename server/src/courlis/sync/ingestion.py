@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select, update
 from sqlalchemy.orm import selectinload
 
+from courlis.ai.sentiment import request_analysis
 from courlis.core.bulk_statements import insert_rows, match_any
 from courlis.core.database import db
 from courlis.follow_ups.stop_rules import apply_stop_rules_for_mail
@@ -109,6 +110,7 @@ def handle_new_messages(mailbox: Mailbox, message_ids: Sequence[UUID]) -> None:
     recompute_scores(
         {message.thread_id for message in new_messages if message.thread.message_count > 1}
     )
+    request_analysis(mailbox, new_messages)
 
 
 def mark_sent_by_user(message_ids: Sequence[UUID]) -> None:
