@@ -1,0 +1,1 @@
+"""The MCP endpoint for outside assistants, and their tokens."""
