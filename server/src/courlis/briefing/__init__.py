@@ -1,0 +1,1 @@
+"""The morning list of whom to contact and why."""
