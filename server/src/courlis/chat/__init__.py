@@ -1,0 +1,1 @@
+"""Questions about the user's mail, contacts and deals."""
