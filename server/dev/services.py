@@ -7,6 +7,7 @@ from courlis.service_interfaces.stores import StoreName
 from dev.certificates import ensure_certificates
 from dev.connector_hosts import create_connector_client
 from dev.fakes.app_store import build_app_store_adapter
+from dev.fakes.language_model import FakeLanguageModel
 from dev.fakes.lookups import FakeAutoconfigClient, FakeDnsResolver
 from dev.fakes.network_policy import DevNetworkPolicy
 from dev.fakes.sms import FakeSmsGateway
@@ -30,4 +31,5 @@ def build_dev_services(
     services.connectors = HttpConnectorFactory(
         lambda: create_connector_client(dev_settings, services.network_policy)
     )
+    services.language_model = services.language_model or FakeLanguageModel()
     return services

@@ -82,6 +82,25 @@ def upgrade() -> None:
         op.f("ix_allowance_usages_user_id"), "allowance_usages", ["user_id"], unique=False
     )
     op.create_table(
+        "assistant_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("scopes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_assistant_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_tokens")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_assistant_tokens_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_assistant_tokens_user_id"), "assistant_tokens", ["user_id"], unique=False
+    )
+    op.create_table(
         "booking_consents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -118,6 +137,29 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", name=op.f("uq_booking_pages_user_id")),
     )
     op.create_index(op.f("ix_booking_pages_user_id"), "booking_pages", ["user_id"], unique=False)
+    op.create_table(
+        "briefing_schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("last_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_briefing_schedules_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_briefing_schedules")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_briefing_schedules_user_id")),
+    )
+    op.create_index(
+        op.f("ix_briefing_schedules_due_at"), "briefing_schedules", ["due_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_briefing_schedules_user_id"), "briefing_schedules", ["user_id"], unique=False
+    )
     op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -827,6 +869,21 @@ def upgrade() -> None:
         op.f("ix_video_participants_room_id"), "video_participants", ["room_id"], unique=False
     )
     op.create_table(
+        "analysis_schedules",
+        sa.Column("mailbox_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["mailbox_id"],
+            ["mailboxes.id"],
+            name=op.f("fk_analysis_schedules_mailbox_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("mailbox_id", name=op.f("pk_analysis_schedules")),
+    )
+    op.create_index(
+        op.f("ix_analysis_schedules_due_at"), "analysis_schedules", ["due_at"], unique=False
+    )
+    op.create_table(
         "calendar_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1108,6 +1165,75 @@ def upgrade() -> None:
         op.f("ix_unsubscriptions_user_id"), "unsubscriptions", ["user_id"], unique=False
     )
     op.create_table(
+        "ai_activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("assistant_label", sa.Text(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "summarize",
+                "draft",
+                "translate",
+                "answer_question",
+                "analyze",
+                "draft_follow_up",
+                "write_briefing",
+                "search_mail",
+                "read_thread",
+                "list_contacts",
+                "list_deals",
+                "list_follow_ups",
+                "save_draft",
+                "send_email",
+                "archive_thread",
+                "move_deal",
+                name="aiactivitykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "done",
+                "failed",
+                "proposed",
+                "confirmed",
+                "declined",
+                "refused",
+                name="aiactivityoutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("detail", sa.Text(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_ai_activities_thread_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ai_activities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ai_activities")),
+    )
+    op.create_index(
+        op.f("ix_ai_activities_thread_id"), "ai_activities", ["thread_id"], unique=False
+    )
+    op.create_index(op.f("ix_ai_activities_user_id"), "ai_activities", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_ai_activities_user_id_created_at_id"),
+        "ai_activities",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "backfill_batches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("mailbox_id", sa.Uuid(), nullable=False),
@@ -1134,6 +1260,57 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_backfill_batches_mailbox_id"), "backfill_batches", ["mailbox_id"], unique=False
+    )
+    op.create_table(
+        "cached_answers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("request_digest", sa.Text(), nullable=False),
+        sa.Column("answer", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_cached_answers_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_cached_answers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cached_answers")),
+    )
+    op.create_index(
+        op.f("ix_cached_answers_thread_id"), "cached_answers", ["thread_id"], unique=False
+    )
+    op.create_index(op.f("ix_cached_answers_user_id"), "cached_answers", ["user_id"], unique=False)
+    op.create_table(
+        "chat_conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_chat_conversations_thread_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_chat_conversations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_conversations")),
+    )
+    op.create_index(
+        op.f("ix_chat_conversations_thread_id"), "chat_conversations", ["thread_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_chat_conversations_user_id"), "chat_conversations", ["user_id"], unique=False
     )
     op.create_table(
         "deals",
@@ -1480,6 +1657,113 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_thread_scores_user_id"), "thread_scores", ["user_id"], unique=False)
     op.create_table(
+        "action_proposals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "send_email",
+                "archive_thread",
+                "move_deal",
+                name="proposalkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "confirmed",
+                "declined",
+                name="proposalstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("assistant_token_id", sa.Uuid(), nullable=True),
+        sa.Column("assistant_label", sa.Text(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.Column("mailbox_id", sa.Uuid(), nullable=True),
+        sa.Column("to", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("deal_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "new",
+                "contacted",
+                "qualified",
+                "proposal",
+                "won",
+                "lost",
+                name="dealstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assistant_token_id"],
+            ["assistant_tokens.id"],
+            name=op.f("fk_action_proposals_assistant_token_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["deal_id"], ["deals.id"], name=op.f("fk_action_proposals_deal_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["mailbox_id"],
+            ["mailboxes.id"],
+            name=op.f("fk_action_proposals_mailbox_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_action_proposals_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_action_proposals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_action_proposals")),
+    )
+    op.create_index(
+        op.f("ix_action_proposals_assistant_token_id"),
+        "action_proposals",
+        ["assistant_token_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_action_proposals_deal_id"), "action_proposals", ["deal_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_action_proposals_mailbox_id"), "action_proposals", ["mailbox_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_action_proposals_thread_id"), "action_proposals", ["thread_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_action_proposals_user_id"), "action_proposals", ["user_id"], unique=False
+    )
+    op.create_table(
+        "analyzed_messages",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_analyzed_messages_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_analyzed_messages")),
+    )
+    op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1507,6 +1791,69 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
     op.create_index(op.f("ix_attachments_user_id"), "attachments", ["user_id"], unique=False)
+    op.create_table(
+        "briefing_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "hot_thread",
+                "overdue_follow_up",
+                "stale_deal",
+                name="briefingitemkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "done", "dismissed", name="briefingitemstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("contact_name", sa.Text(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.Column("deal_id", sa.Uuid(), nullable=True),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_briefing_items_contact_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["deal_id"], ["deals.id"], name=op.f("fk_briefing_items_deal_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_briefing_items_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_briefing_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_briefing_items")),
+        sa.UniqueConstraint(
+            "user_id", "date", "position", name=op.f("uq_briefing_items_user_id_date_position")
+        ),
+    )
+    op.create_index(
+        op.f("ix_briefing_items_contact_id"), "briefing_items", ["contact_id"], unique=False
+    )
+    op.create_index(op.f("ix_briefing_items_deal_id"), "briefing_items", ["deal_id"], unique=False)
+    op.create_index(
+        op.f("ix_briefing_items_thread_id"), "briefing_items", ["thread_id"], unique=False
+    )
+    op.create_index(op.f("ix_briefing_items_user_id"), "briefing_items", ["user_id"], unique=False)
     op.create_table(
         "deliveries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1649,6 +1996,7 @@ def upgrade() -> None:
             sa.Enum("template", "ai", "user", name="draftauthor", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("redraft_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("announced_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
@@ -1676,6 +2024,7 @@ def upgrade() -> None:
         postgresql_where="state IN ('pending', 'approved')",
     )
     op.create_index(op.f("ix_follow_ups_message_id"), "follow_ups", ["message_id"], unique=False)
+    op.create_index(op.f("ix_follow_ups_redraft_at"), "follow_ups", ["redraft_at"], unique=False)
     op.create_index(op.f("ix_follow_ups_thread_id"), "follow_ups", ["thread_id"], unique=False)
     op.create_index(op.f("ix_follow_ups_user_id"), "follow_ups", ["user_id"], unique=False)
     op.create_index(
@@ -1812,6 +2161,67 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_tracked_messages_user_id"), "tracked_messages", ["user_id"], unique=False
     )
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "assistant", name="chatrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued",
+                "streaming",
+                "complete",
+                "failed",
+                name="chatmessagestate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("citations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("proposal_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["chat_conversations.id"],
+            name=op.f("fk_chat_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["proposal_id"],
+            ["action_proposals.id"],
+            name=op.f("fk_chat_messages_proposal_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "position", name=op.f("uq_chat_messages_conversation_id_position")
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_at"),
+        "chat_messages",
+        ["at"],
+        unique=False,
+        postgresql_where="state IN ('queued', 'streaming')",
+    )
+    op.create_index(
+        op.f("ix_chat_messages_proposal_id"), "chat_messages", ["proposal_id"], unique=False
+    )
+    op.create_index(op.f("ix_chat_messages_user_id"), "chat_messages", ["user_id"], unique=False)
     op.create_table(
         "tracked_links",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -2012,6 +2422,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tracked_links_message_id"), table_name="tracked_links")
     op.drop_index(op.f("ix_tracked_links_attachment_id"), table_name="tracked_links")
     op.drop_table("tracked_links")
+    op.drop_index(op.f("ix_chat_messages_user_id"), table_name="chat_messages")
+    op.drop_index(op.f("ix_chat_messages_proposal_id"), table_name="chat_messages")
+    op.drop_index(
+        op.f("ix_chat_messages_at"),
+        table_name="chat_messages",
+        postgresql_where="state IN ('queued', 'streaming')",
+    )
+    op.drop_table("chat_messages")
     op.drop_index(op.f("ix_tracked_messages_user_id"), table_name="tracked_messages")
     op.drop_table("tracked_messages")
     op.drop_index(op.f("ix_secure_messages_user_id"), table_name="secure_messages")
@@ -2028,6 +2446,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_follow_ups_user_id"), table_name="follow_ups")
     op.drop_index(op.f("ix_follow_ups_thread_id"), table_name="follow_ups")
+    op.drop_index(op.f("ix_follow_ups_redraft_at"), table_name="follow_ups")
     op.drop_index(op.f("ix_follow_ups_message_id"), table_name="follow_ups")
     op.drop_index(
         "ix_follow_ups_due",
@@ -2048,9 +2467,21 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_deliveries_due_at"), table_name="deliveries")
     op.drop_table("deliveries")
+    op.drop_index(op.f("ix_briefing_items_user_id"), table_name="briefing_items")
+    op.drop_index(op.f("ix_briefing_items_thread_id"), table_name="briefing_items")
+    op.drop_index(op.f("ix_briefing_items_deal_id"), table_name="briefing_items")
+    op.drop_index(op.f("ix_briefing_items_contact_id"), table_name="briefing_items")
+    op.drop_table("briefing_items")
     op.drop_index(op.f("ix_attachments_user_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_table("attachments")
+    op.drop_table("analyzed_messages")
+    op.drop_index(op.f("ix_action_proposals_user_id"), table_name="action_proposals")
+    op.drop_index(op.f("ix_action_proposals_thread_id"), table_name="action_proposals")
+    op.drop_index(op.f("ix_action_proposals_mailbox_id"), table_name="action_proposals")
+    op.drop_index(op.f("ix_action_proposals_deal_id"), table_name="action_proposals")
+    op.drop_index(op.f("ix_action_proposals_assistant_token_id"), table_name="action_proposals")
+    op.drop_table("action_proposals")
     op.drop_index(op.f("ix_thread_scores_user_id"), table_name="thread_scores")
     op.drop_index(
         "ix_thread_scores_pending_alerts",
@@ -2097,9 +2528,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_deals_thread_id"), table_name="deals")
     op.drop_index(op.f("ix_deals_contact_id"), table_name="deals")
     op.drop_table("deals")
+    op.drop_index(op.f("ix_chat_conversations_user_id"), table_name="chat_conversations")
+    op.drop_index(op.f("ix_chat_conversations_thread_id"), table_name="chat_conversations")
+    op.drop_table("chat_conversations")
+    op.drop_index(op.f("ix_cached_answers_user_id"), table_name="cached_answers")
+    op.drop_index(op.f("ix_cached_answers_thread_id"), table_name="cached_answers")
+    op.drop_table("cached_answers")
     op.drop_index(op.f("ix_backfill_batches_mailbox_id"), table_name="backfill_batches")
     op.drop_index(op.f("ix_backfill_batches_folder_id"), table_name="backfill_batches")
     op.drop_table("backfill_batches")
+    op.drop_index(op.f("ix_ai_activities_user_id_created_at_id"), table_name="ai_activities")
+    op.drop_index(op.f("ix_ai_activities_user_id"), table_name="ai_activities")
+    op.drop_index(op.f("ix_ai_activities_thread_id"), table_name="ai_activities")
+    op.drop_table("ai_activities")
     op.drop_index(op.f("ix_unsubscriptions_user_id"), table_name="unsubscriptions")
     op.drop_index(
         op.f("ix_unsubscriptions_mailbox_id_sender_address"), table_name="unsubscriptions"
@@ -2177,6 +2618,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_calendar_mails_mailbox_id"), table_name="calendar_mails")
     op.drop_index(op.f("ix_calendar_mails_due_at"), table_name="calendar_mails")
     op.drop_table("calendar_mails")
+    op.drop_index(op.f("ix_analysis_schedules_due_at"), table_name="analysis_schedules")
+    op.drop_table("analysis_schedules")
     op.drop_index(op.f("ix_video_participants_room_id"), table_name="video_participants")
     op.drop_table("video_participants")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
@@ -2243,10 +2686,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_contacts_phones"), table_name="contacts", postgresql_using="gin")
     op.drop_index(op.f("ix_contacts_emails"), table_name="contacts", postgresql_using="gin")
     op.drop_table("contacts")
+    op.drop_index(op.f("ix_briefing_schedules_user_id"), table_name="briefing_schedules")
+    op.drop_index(op.f("ix_briefing_schedules_due_at"), table_name="briefing_schedules")
+    op.drop_table("briefing_schedules")
     op.drop_index(op.f("ix_booking_pages_user_id"), table_name="booking_pages")
     op.drop_table("booking_pages")
     op.drop_index(op.f("ix_booking_consents_user_id"), table_name="booking_consents")
     op.drop_table("booking_consents")
+    op.drop_index(op.f("ix_assistant_tokens_user_id"), table_name="assistant_tokens")
+    op.drop_table("assistant_tokens")
     op.drop_index(op.f("ix_allowance_usages_user_id"), table_name="allowance_usages")
     op.drop_table("allowance_usages")
     op.drop_table("users")
