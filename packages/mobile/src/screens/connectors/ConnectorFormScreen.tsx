@@ -1,0 +1,73 @@
+import { Text } from '@courlis/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Footnote } from '../../components/Footnote';
+import { FormScreen } from '../../components/FormScreen';
+import { FormTextField } from '../../components/FormTextField';
+import { ConnectIntegrationBody } from '../../data/api/generatedSchemas';
+import { useConnectIntegrationMutation, useIntegration } from '../../data/integrations';
+import type { RootScreenProps } from '../../navigation/routes';
+import { CONNECTORS } from './connectorKinds';
+
+const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+const formSchema = ConnectIntegrationBody.extend({
+  url: z
+    .string()
+    .trim()
+    .transform((url) => (url.includes('://') ? url : `https://${url}`))
+    .pipe(ConnectIntegrationBody.shape.url),
+});
+
+export function ConnectorFormScreen({ route }: RootScreenProps<'ConnectorForm'>): ReactNode {
+  const { t } = useTranslation('integrations');
+  const { kind } = route.params;
+  const { name, isCrm } = CONNECTORS[kind];
+  const { url = '', username = '' } = useIntegration(kind) ?? {};
+  const connection = useConnectIntegrationMutation();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { kind, url, username, secret: '' },
+  });
+  return (
+    <FormScreen
+      title={name}
+      isDirty={formState.isDirty}
+      saveLabel={t('connectors.form.submit')}
+      saveStatus={connection.status}
+      onSave={handleSubmit((values) => connection.mutate(values))}
+    >
+      <Text color="textSecondary">{t(`connectors.instructions.${kind}`)}</Text>
+      <FormTextField
+        {...VERBATIM_INPUT_PROPS}
+        control={control}
+        name="url"
+        label={t('connectors.form.url')}
+        placeholder="https://"
+        inputMode="url"
+      />
+      {!isCrm && (
+        <FormTextField
+          {...VERBATIM_INPUT_PROPS}
+          control={control}
+          name="username"
+          label={t('connectors.form.username')}
+        />
+      )}
+      <FormTextField
+        {...VERBATIM_INPUT_PROPS}
+        secureTextEntry
+        control={control}
+        name="secret"
+        label={t(isCrm ? 'connectors.form.apiKey' : 'connectors.form.password')}
+      />
+      <ErrorBanner error={connection.error} />
+      <Footnote icon={Lock} text={t('connectors.form.privacy')} />
+    </FormScreen>
+  );
+}

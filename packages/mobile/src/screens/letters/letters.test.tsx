@@ -1,0 +1,85 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
+import { ErrorReply } from '../../../dev/testing/inMemoryServer';
+import { pressButton, renderScreen } from '../../../dev/testing/renderApp';
+import type { LetterResponse } from '../../data/api/generated';
+
+const DRAFT: LetterResponse = {
+  id: '1',
+  reference: 'A1B2C3D4',
+  recipientAddress: { name: 'Paul Roy', street: '8 place Neuve', postcode: '59000', city: 'Lille' },
+  senderAddress: { name: 'Alex Vidal', street: '14 rue Verte', postcode: '75011', city: 'Paris' },
+  subject: 'Unpaid invoice',
+  text: 'Please pay invoice 12.',
+  pageCount: 1,
+  costCents: 603,
+  tariffDate: '2023-01-01',
+  status: 'draft',
+  statusChanges: [],
+  providerRef: null,
+  mailroomNote: '',
+  createdAt: '2027-01-04T09:00:00Z',
+};
+
+let services: FakeServices;
+
+beforeEach(() => {
+  services = createFakeServices();
+  services.server.on('GET /letters', () => ({ items: [DRAFT], nextCursor: null }));
+  services.server.on('GET /letters/1', () => DRAFT);
+});
+
+it('fills in the sender of the latest letter', async () => {
+  await renderScreen(services, 'LetterForm');
+
+  expect(await screen.findByText('14 rue Verte, 75011 Paris')).toBeOnTheScreen();
+});
+
+it('refuses a postcode of four digits', async () => {
+  await renderScreen(services, 'LetterForm', { letter: DRAFT });
+
+  await fireEventAsync.changeText(await screen.findByLabelText('Postcode'), '5900');
+  await pressButton('Review');
+
+  expect(await screen.findByText('Check this value.')).toBeOnTheScreen();
+});
+
+it('names the cause when the server refuses the PDF', async () => {
+  services.server.on('PUT /letters/1', () => new ErrorReply(422, 'pdf_encrypted'));
+  await renderScreen(services, 'LetterForm', { letter: DRAFT });
+
+  await pressButton('Review');
+
+  expect(await screen.findByText(/protected by a password/)).toBeOnTheScreen();
+});
+
+it('submits nothing until the cost is confirmed', async () => {
+  await renderScreen(services, 'Letter', { letterId: '1' });
+
+  await pressButton('Send by registered post');
+
+  expect(screen.getByText(/estimated at €6.03/)).toBeOnTheScreen();
+  expect(services.server.listRequests('POST /letters/1/submission')).toEqual([]);
+});
+
+it('submits the cost that the user confirmed', async () => {
+  await renderScreen(services, 'Letter', { letterId: '1' });
+
+  await pressButton('Send by registered post');
+  await pressButton('Send');
+
+  await waitFor(() =>
+    expect(services.server.listRequests('POST /letters/1/submission')).toMatchObject([
+      { body: { costCents: 603 } },
+    ]),
+  );
+});
+
+it('shows the mailroom’s reason for a returned letter', async () => {
+  const returnedLetter = { ...DRAFT, status: 'returned', mailroomNote: 'Unknown at this address' };
+  services.server.on('GET /letters/1', () => returnedLetter);
+
+  await renderScreen(services, 'Letter', { letterId: '1' });
+
+  expect(await screen.findByText('Unknown at this address')).toBeOnTheScreen();
+});
