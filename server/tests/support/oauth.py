@@ -15,5 +15,6 @@ def authorize_account(client, emulator, address, provider, purpose="mailbox", co
     }
     authorization_url = client.post("/api/v1/oauth-flows", json=flow).json["authorizationUrl"]
     callback_url = urlsplit(httpx.get(authorization_url).headers["Location"])
-    deep_link = client.get(f"{callback_url.path}?{callback_url.query}").location
+    callback_page = client.get(f"{callback_url.path}?{callback_url.query}")
+    deep_link = callback_page.headers["Refresh"].removeprefix("0; url=")
     return dict(parse_qsl(urlsplit(deep_link).query))

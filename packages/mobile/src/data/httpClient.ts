@@ -5,6 +5,9 @@ import { type ApiError, toApiError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
+/** For requests during which the server waits for another host or processes a file. */
+export const SLOW_REQUEST_OPTIONS = { timeout: 90_000 };
+
 const errorListeners = new Set<(error: ApiError) => void>();
 
 /** Reports every failed request of the current session. Returns the unsubscribe function. */

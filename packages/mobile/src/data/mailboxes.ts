@@ -19,11 +19,9 @@ import {
   requestMailboxSync,
   updateMailbox,
 } from './api/generated';
+import { SLOW_REQUEST_OPTIONS } from './httpClient';
 import { queryClient } from './queryClient';
 import { useRealtimeEvent } from './realtimeEvents';
-
-/** Connecting waits for the provider's servers, and removing deletes every stored message. */
-const SLOW_REQUEST = { timeout: 60_000 };
 
 const mailboxListQuery = queryOptions({
   queryKey: ['mailboxes'],
@@ -74,14 +72,14 @@ export function useConnectMailboxMutation(): UseMutationResult<
   MailboxConnectionRequest
 > {
   return useMutation({
-    mutationFn: (request) => connectMailbox(request, SLOW_REQUEST),
+    mutationFn: (request) => connectMailbox(request, SLOW_REQUEST_OPTIONS),
     onSuccess: refetchMailboxes,
     meta: { showsOwnError: true },
   });
 }
 
 export async function completeMailboxOAuth(result: OAuthResult): Promise<void> {
-  await connectOauthMailbox(result, SLOW_REQUEST);
+  await connectOauthMailbox(result, SLOW_REQUEST_OPTIONS);
   await refetchMailboxes();
 }
 
@@ -96,7 +94,7 @@ export function useUpdateMailboxMutation(
 
 export function useRemoveMailboxMutation(): UseMutationResult<void, Error, string> {
   return useMutation({
-    mutationFn: (mailboxId) => deleteMailbox(mailboxId, SLOW_REQUEST),
+    mutationFn: (mailboxId) => deleteMailbox(mailboxId, SLOW_REQUEST_OPTIONS),
     onSuccess: () => void queryClient.invalidateQueries(),
   });
 }

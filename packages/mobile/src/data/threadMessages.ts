@@ -15,13 +15,8 @@ import {
   unsubscribeFromList,
   type UnsubscribeResult,
 } from './api/generated';
-import { downloadApiFile } from './httpClient';
-import { queryClient } from './queryClient';
+import { downloadApiFile, SLOW_REQUEST_OPTIONS } from './httpClient';
 import { refreshThreads } from './threadCache';
-
-/** For requests during which the server waits for another host. */
-const RELAYED_REQUEST_OPTIONS = { timeout: 60_000 };
-const ATTACHMENT_FILE_KEY = 'attachmentFile';
 
 export type AttachmentReference = Pick<MessageAttachment, 'id' | 'name' | 'contentType'>;
 
@@ -39,7 +34,7 @@ export function useInlineImagesQuery(
 ): UseQueryResult<InlineImageList> {
   return useQuery({
     queryKey: ['inlineImages', messageId],
-    queryFn: () => listInlineImages(messageId, RELAYED_REQUEST_OPTIONS),
+    queryFn: () => listInlineImages(messageId, SLOW_REQUEST_OPTIONS),
     enabled,
     staleTime: 'static',
     meta: { isEphemeral: true },
@@ -57,7 +52,7 @@ function downloadAttachmentFile({
 
 export function useAttachmentFileQuery(attachment: AttachmentReference): UseQueryResult<LocalFile> {
   return useQuery({
-    queryKey: [ATTACHMENT_FILE_KEY, attachment.id],
+    queryKey: ['attachmentFile', attachment.id],
     queryFn: () => downloadAttachmentFile(attachment),
     staleTime: 'static',
     meta: { isEphemeral: true },
@@ -67,13 +62,7 @@ export function useAttachmentFileQuery(attachment: AttachmentReference): UseQuer
 export function useShareAttachmentMutation(): UseMutationResult<void, Error, AttachmentReference> {
   return useMutation({
     async mutationFn(attachment) {
-      const previewedFile = queryClient.getQueryData<LocalFile>([
-        ATTACHMENT_FILE_KEY,
-        attachment.id,
-      ]);
-      await getServices().files.shareFile(
-        previewedFile ?? (await downloadAttachmentFile(attachment)),
-      );
+      await getServices().files.shareFile(await downloadAttachmentFile(attachment));
     },
   });
 }
@@ -93,7 +82,7 @@ export function useUnsubscribeMutation(
 ): UseMutationResult<UnsubscribeResult, Error, string> {
   return useMutation({
     async mutationFn(messageId) {
-      const result = await unsubscribeFromList(messageId, RELAYED_REQUEST_OPTIONS);
+      const result = await unsubscribeFromList(messageId, SLOW_REQUEST_OPTIONS);
       if (result.webUrl) {
         await openMailLink(result.webUrl);
       }

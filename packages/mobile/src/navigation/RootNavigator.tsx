@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useSessionStore } from '../runtime/sessionStore';
+import { ConnectorFormScreen } from '../screens/connectors/ConnectorFormScreen';
+import { VideoRoomScreen } from '../screens/video/VideoRoomScreen';
 import { AccountEffects } from './AccountEffects';
 import { accountScreens } from './accountScreens';
-import { VideoRoomScreen } from '../screens/video/VideoRoomScreen';
 import { authScreens } from './authScreens';
 import { composeScreens } from './composeScreens';
 import { crmScreens } from './crmScreens';
 import { followUpScreens } from './followUpScreens';
 import { inboxScreens } from './inboxScreens';
+import { letterScreens } from './letterScreens';
 import { mailboxScreens } from './mailboxScreens';
 import { SignedInEffects } from './SignedInEffects';
 import { MODAL_OPTIONS, Stack } from './stack';
@@ -23,6 +25,8 @@ const signedInScreens = (
     {accountScreens}
     {inboxScreens}
     {composeScreens}
+    {letterScreens}
+    <Stack.Screen name="ConnectorForm" component={ConnectorFormScreen} options={MODAL_OPTIONS} />
   </>
 );
 

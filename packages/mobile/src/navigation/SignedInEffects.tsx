@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useCrmEvents } from '../data/crmCache';
 import { useFollowUpEvents } from '../data/followUps';
+import { useLetterEvents } from '../data/letters';
 import { useSyncProgressUpdates } from '../data/mailboxes';
 import { useOutboxUpdates } from '../data/outbox';
 import { useRealtimeConnection } from '../data/realtimeConnection';
@@ -21,6 +22,7 @@ export function SignedInEffects(): ReactNode {
   useSyncProgressUpdates();
   useCrmEvents();
   useFollowUpEvents();
+  useLetterEvents();
   useOnboardingRedirect();
   return null;
 }

@@ -30,6 +30,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Thread: 'threads/:threadId',
       Search: 'search',
       Compose: 'compose',
+      Letters: 'letters',
+      Letter: 'letters/:letterId',
       Drafts: 'drafts',
       Outbox: 'outbox',
       Templates: 'templates',

@@ -6,11 +6,14 @@ import type {
   ContactSummary,
   DealResponse,
   FollowUpResponse,
+  IntegrationKind,
 } from '../data/api/generated';
+import type { LetterDocument } from '../data/letters';
 import type { OAuthLinkParams } from '../data/oauth';
 import type { AttachmentReference } from '../data/threadMessages';
 import type { InboxScope } from '../data/threads';
 import type { ComposeParams } from '../screens/compose/initialContent';
+import type { LetterFormParams } from '../screens/letters/letterForm';
 import type { TodaySection } from '../screens/today/TodayScreen';
 
 export type TabParamList = {
@@ -49,6 +52,11 @@ export type RootStackParamList = {
   Thread: { threadId: string };
   Attachment: AttachmentReference;
   Compose: ComposeParams | undefined;
+  Letters: undefined;
+  Letter: { letterId: string };
+  LetterDocument: { letterId: string; document: LetterDocument };
+  LetterForm: LetterFormParams | undefined;
+  ConnectorForm: { kind: IntegrationKind };
   Drafts: undefined;
   Outbox: undefined;
   Templates: undefined;

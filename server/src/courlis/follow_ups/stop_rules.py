@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, select
 
+from courlis.calendars.models import BOOKED_SOURCES, Event
 from courlis.core.bulk_statements import match_any
 from courlis.core.database import db
 from courlis.crm.models import Contact, Deal
@@ -43,6 +44,13 @@ def find_cancel_reason(follow_up: FollowUp) -> CancelReason | None:
         Deal.user_id == follow_up.user_id, is_their_deal, Deal.closed_at >= follow_up.created_at
     ):
         return CancelReason.DEAL_CLOSED
+    if has_row(
+        Event.contact_id.in_(contact_ids),
+        Event.source.in_(BOOKED_SOURCES),
+        Event.cancelled_at.is_(None),
+        Event.created_at >= follow_up.created_at,
+    ):
+        return CancelReason.MEETING_BOOKED
     return None
 
 

@@ -7,11 +7,11 @@ from courlis.billing.entitlements import has_feature
 from courlis.billing.rules import Feature
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
+from courlis.core.locks import hold_lock
 from courlis.core.task_queue import celery, enqueue_after_commit, schedule_periodic_task
 from courlis.integrations.crm_export import export_changes
 from courlis.integrations.crm_import import import_people
 from courlis.integrations.models import Integration
-from courlis.mail.locks import hold_mailbox_lock
 from courlis.service_interfaces.connectors import ConnectorError, ConnectorFailure
 from courlis.service_interfaces.services import get_services
 
@@ -47,7 +47,7 @@ def run_crm_sync(integration: Integration) -> None:
 
 @celery.task(name="sync.sync_crm")
 def sync_crm(integration_id: UUID) -> None:
-    with hold_mailbox_lock("crm_sync", integration_id, blocking=False) as is_acquired:
+    with hold_lock("crm_sync", integration_id, blocking=False) as is_acquired:
         integration = db.session.get(Integration, integration_id)
         if is_acquired and integration and has_feature(integration.user, Feature.WRITE):
             run_crm_sync(integration)

@@ -13,6 +13,12 @@ MAX_LINE_LENGTH = 38
 POSTCODE_AND_SPACE_LENGTH = 6
 
 AddressLine = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_LINE_LENGTH)]
+CityName = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=MAX_LINE_LENGTH - POSTCODE_AND_SPACE_LENGTH
+    ),
+]
 
 
 class PostalAddress(RequestModel):
@@ -24,7 +30,7 @@ class PostalAddress(RequestModel):
     street: AddressLine = Field(min_length=1)
     locality: AddressLine = ""
     postcode: str = Field(pattern=r"^(0[1-9]|[1-8][0-9]|9[0-8])[0-9]{3}$")
-    city: AddressLine = Field(min_length=1, max_length=MAX_LINE_LENGTH - POSTCODE_AND_SPACE_LENGTH)
+    city: CityName
 
 
 class LetterDraft(RequestModel):

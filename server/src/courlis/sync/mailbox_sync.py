@@ -6,7 +6,7 @@ from uuid import UUID
 
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
-from courlis.mail.locks import hold_mailbox_lock
+from courlis.core.locks import hold_lock
 from courlis.mail.models import FolderRole
 from courlis.mailboxes.credentials import get_imap_login
 from courlis.mailboxes.models import Mailbox
@@ -111,7 +111,7 @@ def sync_mailbox_now(mailbox_id: UUID) -> bool:
     It commits the session first, so call it before taking row locks.
     """
     db.session.commit()
-    with hold_mailbox_lock(SYNC_LOCK_NAME, mailbox_id, blocking=True):
+    with hold_lock(SYNC_LOCK_NAME, mailbox_id, blocking=True):
         db.session.expire_all()
         is_success = run_sync(mailbox_id, includes_backfill=True)
     db.session.expire_all()

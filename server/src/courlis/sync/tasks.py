@@ -7,8 +7,8 @@ from sqlalchemy import ColumnElement
 
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
+from courlis.core.locks import hold_lock
 from courlis.core.task_queue import celery, enqueue_after_commit, schedule_periodic_task
-from courlis.mail.locks import hold_mailbox_lock
 from courlis.mailboxes.models import Mailbox
 from courlis.service_interfaces.mail_server import MailConnectionError
 from courlis.sync.backfill import ingest_next_batch
@@ -46,7 +46,7 @@ def enqueue_due_mailboxes(*conditions: ColumnElement[bool]) -> None:
 
 @celery.task(name="sync.sync_mailbox")
 def sync_mailbox(mailbox_id: UUID) -> None:
-    with hold_mailbox_lock(SYNC_LOCK_NAME, mailbox_id, blocking=False) as is_acquired:
+    with hold_lock(SYNC_LOCK_NAME, mailbox_id, blocking=False) as is_acquired:
         if not is_acquired:
             return
         is_success = run_sync(mailbox_id, includes_backfill=False)
@@ -61,9 +61,7 @@ def sync_mailbox(mailbox_id: UUID) -> None:
 
 @celery.task(name="sync.backfill_mailbox")
 def backfill_mailbox(mailbox_id: UUID, connection_index: int) -> None:
-    with hold_mailbox_lock(
-        f"backfill:{connection_index}", mailbox_id, blocking=False
-    ) as is_acquired:
+    with hold_lock(f"backfill:{connection_index}", mailbox_id, blocking=False) as is_acquired:
         if not is_acquired or not count_backfill_messages(mailbox_id):
             return
         try:

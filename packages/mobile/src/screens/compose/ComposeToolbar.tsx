@@ -15,6 +15,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { DrivePickerButton } from '../connectors/DrivePickerButton';
 import type { TextFormat } from './editor/editorPage';
 import { LinkButton } from './editor/LinkButton';
 import type { EditorHandle } from './editor/RichTextEditor';
@@ -34,7 +35,7 @@ interface ComposeToolbarProps {
 
 export function ComposeToolbar({ editorRef, activeFormats }: ComposeToolbarProps): ReactNode {
   const { t } = useTranslation('compose');
-  const { pickAttachments } = useAttachFiles();
+  const { addAttachment, pickAttachments } = useAttachFiles();
   return (
     <ScrollView
       horizontal
@@ -59,6 +60,9 @@ export function ComposeToolbar({ editorRef, activeFormats }: ComposeToolbarProps
       })}
       <LinkButton onInsert={(url, label) => editorRef.current?.insertLink(url, label)} />
       <IconButton icon={Paperclip} label={t('attachments.add')} onPress={pickAttachments} />
+      <DrivePickerButton
+        onPick={(upload) => addAttachment({ ...upload, uri: null, isLink: false })}
+      />
       <TemplateButton onInsert={(text) => editorRef.current?.insertText(text)} />
     </ScrollView>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MailboxLimitBanner } from '../../components/billing/MailboxLimitBanner';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SellingSettingsRow } from '../followUps/SellingSettingsRow';
+import { LettersRow } from '../letters/LettersRow';
 import { MailboxesRow } from '../mailboxes/MailboxesRow';
 import { TemplatesRow } from '../templates/TemplatesRow';
 import { AccountCard } from './AccountCard';
@@ -26,6 +27,7 @@ export function MoreScreen(): ReactNode {
         <MailboxLimitBanner />
         <Section title={t('sections.tools')}>
           <ListGroup>
+            <LettersRow />
             <TemplatesRow />
           </ListGroup>
         </Section>

@@ -6,11 +6,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThreadToolbar } from '../../components/threads/ThreadToolbar';
 import type { ThreadDetail } from '../../data/api/generated';
+import { useSaveNoteAction } from '../connectors/connectorActions';
+import { useLetterAction } from '../letters/useLetterAction';
 
 export function ThreadHeaderActions({ thread }: { thread: ThreadDetail }): ReactNode {
   const { t } = useTranslation(['thread', 'inbox', 'pipeline']);
   const navigation = useNavigation();
   const [correspondent] = thread.participants;
+  const letterAction = useLetterAction(thread);
+  const noteAction = useSaveNoteAction({ threadId: thread.id });
   const menuActions: (SheetAction | undefined)[] = [
     {
       label: t('pipeline:addToPipeline'),
@@ -22,6 +26,8 @@ export function ThreadHeaderActions({ thread }: { thread: ThreadDetail }): React
           threadId: thread.id,
         }),
     },
+    letterAction,
+    noteAction,
     correspondent && {
       label: t('searchCorrespondent', { name: correspondent.name || correspondent.address }),
       icon: Search,
