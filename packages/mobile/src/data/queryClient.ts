@@ -3,6 +3,7 @@ import { experimental_createQueryPersister } from '@tanstack/query-persist-clien
 import { MutationCache, type Query, QueryClient } from '@tanstack/react-query';
 import { version as appVersion } from '../../package.json';
 import { getServices } from '../runtime/services';
+import { useSessionStore } from '../runtime/sessionStore';
 import { getErrorMessage, isPlanError, isTransientError } from './apiError';
 
 declare module '@tanstack/react-query' {
@@ -28,11 +29,18 @@ async function listStorageEntries(): Promise<[string, string][]> {
   return Promise.all(keys.map(async (key) => [key, (await storage.getItem(key)) ?? '']));
 }
 
+/** A response can arrive after signing out has erased the storage. */
+async function storeQueryEntry(key: string, value: string): Promise<void> {
+  if (useSessionStore.getState().token) {
+    await getServices().storage.setItem(key, value);
+  }
+}
+
 /** Stores each query under its own key, because Android cannot read a value above about 2 MB. */
 export const queryPersister = experimental_createQueryPersister({
   storage: {
     getItem: (key) => getServices().storage.getItem(key),
-    setItem: (key, value: string) => getServices().storage.setItem(key, value),
+    setItem: storeQueryEntry,
     removeItem: (key) => getServices().storage.removeItem(key),
     entries: listStorageEntries,
   },

@@ -55,9 +55,9 @@ export async function startSession({ token, user, isNewUser }: SignInResponse): 
   }
   await storage.setItem(USER_ID_KEY, user.id);
   await secureStorage.setItem(TOKEN_KEY, token);
-  queryClient.setQueryData(USER_QUERY_KEY, user);
   hideSnackbar();
   useSessionStore.setState({ token, isNewUser });
+  queryClient.setQueryData(USER_QUERY_KEY, user);
 }
 
 /** Handles a refused token. Drafts and queued writes stay for the same user's next sign-in. */
