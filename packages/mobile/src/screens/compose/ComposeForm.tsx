@@ -8,6 +8,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import type { MailboxResponse } from '../../data/api/generated';
 import type { Draft, DraftContent } from '../../data/compose/draftStore';
 import { getRefusalMessage } from '../../data/drafts';
+import { SuggestDraftButton, WritingAssistant } from '../ai/WritingAssistant';
 import { AttachmentList } from './AttachmentList';
 import { ComposeHeader } from './ComposeHeader';
 import { ComposeToolbar } from './ComposeToolbar';
@@ -26,15 +27,21 @@ interface ComposeFormProps {
   /** Called once, when the form mounts. */
   getInitialDraft: () => Draft;
   mailboxes: MailboxResponse[];
+  suggestsDraft?: boolean;
 }
 
-export function ComposeForm({ getInitialDraft, mailboxes }: ComposeFormProps): ReactNode {
+export function ComposeForm({
+  getInitialDraft,
+  mailboxes,
+  suggestsDraft = false,
+}: ComposeFormProps): ReactNode {
   const { t } = useTranslation('compose');
   const [draft] = useState(getInitialDraft);
   const form = useForm<DraftContent>({ defaultValues: draft.content });
   const finishDraft = useDraftAutosave(draft, form);
   const editorRef = useRef<EditorHandle>(null);
   const [activeFormats, setActiveFormats] = useState<TextFormat[]>([]);
+  const [isSuggesting, setIsSuggesting] = useState(suggestsDraft);
   const { scrollViewProps, handleEditorLayout, revealCursor } = useCursorScrolling();
 
   function handleCursorChange(offset: number, formats: TextFormat[]): void {
@@ -46,7 +53,13 @@ export function ComposeForm({ getInitialDraft, mailboxes }: ComposeFormProps): R
     <FormProvider {...form}>
       <Screen
         header={<ComposeHeader mailboxes={mailboxes} finishDraft={finishDraft} />}
-        footer={<ComposeToolbar editorRef={editorRef} activeFormats={activeFormats} />}
+        footer={
+          <ComposeToolbar
+            editorRef={editorRef}
+            activeFormats={activeFormats}
+            pinnedButton={<SuggestDraftButton onPress={() => setIsSuggesting(true)} />}
+          />
+        }
       >
         <ScrollView
           {...scrollViewProps}
@@ -72,7 +85,7 @@ export function ComposeForm({ getInitialDraft, mailboxes }: ComposeFormProps): R
                 <RichTextEditor
                   ref={editorRef}
                   body={field.value}
-                  autoFocus={draft.content.to.length > 0}
+                  autoFocus={draft.content.to.length > 0 && !suggestsDraft}
                   onChange={field.onChange}
                   onCursorChange={handleCursorChange}
                 />
@@ -88,6 +101,12 @@ export function ComposeForm({ getInitialDraft, mailboxes }: ComposeFormProps): R
               focusable={false}
               onPress={() => editorRef.current?.focus()}
               style={styles.content}
+            />
+            <WritingAssistant
+              editorRef={editorRef}
+              isSuggesting={isSuggesting}
+              onSuggestionLayout={() => scrollViewProps.ref.current?.scrollToEnd()}
+              onCloseSuggestion={() => setIsSuggesting(false)}
             />
             <ListGroup>
               <TrackingRow />

@@ -73,6 +73,7 @@ function ResponseForm({
       {(thread) => (
         <ComposeForm
           mailboxes={context.mailboxes}
+          suggestsDraft={context.params.suggestsDraft}
           getInitialDraft={() => getResponseDraft(thread, context)}
         />
       )}

@@ -4,6 +4,7 @@ import {
   IconButton,
   MIN_TOUCH_SIZE,
   radius,
+  Row,
   SCREEN_MARGIN,
   spacing,
   Touchable,
@@ -31,47 +32,59 @@ const FORMAT_BUTTONS = [
 interface ComposeToolbarProps {
   editorRef: RefObject<EditorHandle | null>;
   activeFormats: TextFormat[];
+  /** Stays visible when the other buttons scroll. */
+  pinnedButton: ReactNode;
 }
 
-export function ComposeToolbar({ editorRef, activeFormats }: ComposeToolbarProps): ReactNode {
+export function ComposeToolbar({
+  editorRef,
+  activeFormats,
+  pinnedButton,
+}: ComposeToolbarProps): ReactNode {
   const { t } = useTranslation('compose');
   const { addAttachment, pickAttachments } = useAttachFiles();
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.buttons}
-    >
-      {FORMAT_BUTTONS.map(({ format, icon }) => {
-        const isActive = activeFormats.includes(format);
-        return (
-          <Touchable
-            key={format}
-            aria-label={t(`editor.${format}`)}
-            aria-selected={isActive}
-            onPress={() => editorRef.current?.toggleFormat(format)}
-            style={[styles.formatButton, isActive && styles.active]}
-          >
-            <Icon source={icon} size={22} color={isActive ? 'primary' : 'textSecondary'} />
-          </Touchable>
-        );
-      })}
-      <LinkButton onInsert={(url, label) => editorRef.current?.insertLink(url, label)} />
-      <IconButton icon={Paperclip} label={t('attachments.add')} onPress={pickAttachments} />
-      <DrivePickerButton
-        onPick={(upload) => addAttachment({ ...upload, uri: null, isLink: false })}
-      />
-      <TemplateButton onInsert={(text) => editorRef.current?.insertText(text)} />
-    </ScrollView>
+    <Row style={styles.bar}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.buttons}
+      >
+        {FORMAT_BUTTONS.map(({ format, icon }) => {
+          const isActive = activeFormats.includes(format);
+          return (
+            <Touchable
+              key={format}
+              aria-label={t(`editor.${format}`)}
+              aria-selected={isActive}
+              onPress={() => editorRef.current?.toggleFormat(format)}
+              style={[styles.formatButton, isActive && styles.active]}
+            >
+              <Icon source={icon} size={22} color={isActive ? 'primary' : 'textSecondary'} />
+            </Touchable>
+          );
+        })}
+        <LinkButton onInsert={(url, label) => editorRef.current?.insertLink(url, label)} />
+        <IconButton icon={Paperclip} label={t('attachments.add')} onPress={pickAttachments} />
+        <DrivePickerButton
+          onPick={(upload) => addAttachment({ ...upload, uri: null, isLink: false })}
+        />
+        <TemplateButton onInsert={(text) => editorRef.current?.insertText(text)} />
+      </ScrollView>
+      {pinnedButton}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   // Cancels most of the footer's padding, to leave more room above the keyboard.
-  bar: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN, marginVertical: -spacing.sm },
-  buttons: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.sm },
+  bar: {
+    paddingHorizontal: spacing.sm,
+    marginHorizontal: -SCREEN_MARGIN,
+    marginVertical: -spacing.sm,
+  },
+  buttons: { flexGrow: 1, justifyContent: 'space-between' },
   formatButton: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -17,6 +17,8 @@ export interface ComposeParams {
   to?: string;
   subject?: string;
   bodyText?: string;
+  /** Opens a response with an AI draft. */
+  suggestsDraft?: boolean;
 }
 
 export type SourceMessage = Pick<

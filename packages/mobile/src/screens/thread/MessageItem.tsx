@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import type { ThreadMessage } from '../../data/api/generated';
 import { useMessageContentQuery } from '../../data/threadMessages';
+import { TranslatableBody } from '../ai/ThreadTranslation';
 import { SecureMessageBody } from '../secureMessages/SecureMessageBody';
 import { MessageBody } from './MessageBody';
 import { MessageHeader } from './MessageHeader';
@@ -54,7 +55,11 @@ function MessageItemView({ message, isInitiallyExpanded }: MessageItemProps): Re
         isExpanded={isExpanded}
         onToggle={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && <MessageContent message={message} />}
+      {isExpanded && (
+        <TranslatableBody message={message}>
+          <MessageContent message={message} />
+        </TranslatableBody>
+      )}
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { Button, IconButton, Row } from '@courlis/ui';
 import type { ReactNode } from 'react';
 import type { ThreadDetail, ThreadMessage } from '../../data/api/generated';
+import { DraftReplyButton } from '../ai/DraftReplyButton';
 import { FollowUpRuleButton } from '../followUps/FollowUpRuleButton';
 import { useReplyActions } from './useReplyActions';
 
@@ -15,6 +16,7 @@ export function ThreadFooter({
   return (
     <Row gap="sm">
       <Button {...reply} variant="primary" flex />
+      <DraftReplyButton message={message} isIconOnly={!!replyAll} />
       {replyAll && <IconButton {...replyAll} outlined />}
       <FollowUpRuleButton thread={thread} />
       <IconButton {...forward} outlined />

@@ -1,14 +1,16 @@
 import { Column, Screen, ScrollContent, spacing, Text } from '@courlis/ui';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { StackHeader } from '../../components/StackHeader';
 import { ActivityCard } from '../../components/tracking/ActivityCard';
-import type { ThreadDetail, ThreadMessage } from '../../data/api/generated';
+import type { ThreadDetail, ThreadMessage, TranslationLanguage } from '../../data/api/generated';
 import { useThreadQuery } from '../../data/threads';
 import type { RootScreenProps } from '../../navigation/routes';
+import { SummaryCard } from '../ai/SummaryCard';
+import { ThreadLanguageContext, TranslateButton } from '../ai/ThreadTranslation';
 import { ThreadOutbox } from '../outbox/ThreadOutbox';
 import { MessageList } from './MessageList';
 import { SubscriptionBanner } from './SubscriptionBanner';
@@ -34,6 +36,7 @@ function ThreadContent({ thread }: { thread: ThreadDetail }): ReactNode {
         <ThreadTags thread={thread} />
       </Column>
       <SubscriptionBanner thread={thread} />
+      <SummaryCard thread={thread} />
       {hasActivity && (
         <ActivityCard
           events={thread.trackingEvents}
@@ -51,22 +54,28 @@ export function ThreadScreen({ route }: RootScreenProps<'Thread'>): ReactNode {
   const { threadId } = route.params;
   const query = useThreadQuery(threadId);
   const replyTarget = findReplyTarget(query.data?.messages ?? []);
+  const [language, setLanguage] = useState<TranslationLanguage>();
   useMarkAsRead(query.data);
 
   return (
-    <Screen
-      header={
-        <StackHeader>{query.data && <ThreadHeaderActions thread={query.data} />}</StackHeader>
-      }
-      footer={
-        query.data && replyTarget && <ThreadFooter thread={query.data} message={replyTarget} />
-      }
-    >
-      <OfflineBanner />
-      <QueryView query={query}>
-        {(thread) => <ThreadContent key={thread.id} thread={thread} />}
-      </QueryView>
-    </Screen>
+    <ThreadLanguageContext value={language}>
+      <Screen
+        header={
+          <StackHeader>
+            {query.data && <TranslateButton onChange={setLanguage} />}
+            {query.data && <ThreadHeaderActions thread={query.data} />}
+          </StackHeader>
+        }
+        footer={
+          query.data && replyTarget && <ThreadFooter thread={query.data} message={replyTarget} />
+        }
+      >
+        <OfflineBanner />
+        <QueryView query={query}>
+          {(thread) => <ThreadContent key={thread.id} thread={thread} />}
+        </QueryView>
+      </Screen>
+    </ThreadLanguageContext>
   );
 }
 
