@@ -4,6 +4,7 @@ import { ConnectorFormScreen } from '../screens/connectors/ConnectorFormScreen';
 import { VideoRoomScreen } from '../screens/video/VideoRoomScreen';
 import { AccountEffects } from './AccountEffects';
 import { accountScreens } from './accountScreens';
+import { aiScreens } from './aiScreens';
 import { authScreens } from './authScreens';
 import { composeScreens } from './composeScreens';
 import { crmScreens } from './crmScreens';
@@ -25,6 +26,7 @@ const signedInScreens = (
     {accountScreens}
     {inboxScreens}
     {composeScreens}
+    {aiScreens}
     {letterScreens}
     <Stack.Screen name="ConnectorForm" component={ConnectorFormScreen} options={MODAL_OPTIONS} />
   </>

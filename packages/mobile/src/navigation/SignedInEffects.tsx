@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { useBriefingEvents } from '../data/briefing';
 import { useCrmEvents } from '../data/crmCache';
 import { useFollowUpEvents } from '../data/followUps';
 import { useLetterEvents } from '../data/letters';
 import { useSyncProgressUpdates } from '../data/mailboxes';
 import { useOutboxUpdates } from '../data/outbox';
+import { useProposalEvents } from '../data/proposals';
 import { useRealtimeConnection } from '../data/realtimeConnection';
 import { useSessionExpiry } from '../data/session';
 import { useThreadEvents } from '../data/threads';
@@ -22,6 +24,8 @@ export function SignedInEffects(): ReactNode {
   useSyncProgressUpdates();
   useCrmEvents();
   useFollowUpEvents();
+  useBriefingEvents();
+  useProposalEvents();
   useLetterEvents();
   useOnboardingRedirect();
   return null;

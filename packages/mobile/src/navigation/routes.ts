@@ -2,11 +2,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
+  AssistantTokenResponse,
   ContactResponse,
   ContactSummary,
   DealResponse,
   FollowUpResponse,
   IntegrationKind,
+  ProposalResponse,
 } from '../data/api/generated';
 import type { LetterDocument } from '../data/letters';
 import type { OAuthLinkParams } from '../data/oauth';
@@ -28,6 +30,12 @@ export type RootStackParamList = {
   SignInCode: { email: string };
   EditFollowUp: { followUp: FollowUpResponse };
   SellingSettings: undefined;
+  Chat: { conversationId?: string; threadId?: string } | undefined;
+  EditProposal: { proposal: ProposalResponse };
+  Integrations: undefined;
+  NewAssistantToken: undefined;
+  EditAssistantToken: { token: AssistantTokenResponse };
+  AiActivity: undefined;
   VideoRoom: { url: string; title: string };
   Deal: { dealId: string };
   NewDeal: { title?: string; contact?: ContactSummary | null; threadId?: string } | undefined;

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCustomFolders } from '../../data/folders';
 import type { InboxScope } from '../../data/threads';
+import { ChatButton } from '../chat/ChatButton';
 import { ScopePickerSheet } from './ScopePickerSheet';
 
 interface InboxHeaderProps {
@@ -40,6 +41,7 @@ export function InboxHeader({ scope, onChangeScope }: InboxHeaderProps): ReactNo
         label={t('common:search')}
         onPress={() => navigation.navigate('Search')}
       />
+      <ChatButton />
       {isPickerOpen && (
         <ScopePickerSheet
           scope={scope}

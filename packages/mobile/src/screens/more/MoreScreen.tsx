@@ -5,6 +5,7 @@ import { MailboxLimitBanner } from '../../components/billing/MailboxLimitBanner'
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SellingSettingsRow } from '../followUps/SellingSettingsRow';
 import { LettersRow } from '../letters/LettersRow';
+import { IntegrationsRow } from '../integrations/IntegrationsRow';
 import { MailboxesRow } from '../mailboxes/MailboxesRow';
 import { TemplatesRow } from '../templates/TemplatesRow';
 import { AccountCard } from './AccountCard';
@@ -28,6 +29,7 @@ export function MoreScreen(): ReactNode {
         <Section title={t('sections.tools')}>
           <ListGroup>
             <LettersRow />
+            <IntegrationsRow />
             <TemplatesRow />
           </ListGroup>
         </Section>

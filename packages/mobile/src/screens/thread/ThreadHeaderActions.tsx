@@ -1,6 +1,7 @@
 import type { SheetAction } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { useSaveNoteAction } from '../connectors/connectorActions';
 import { useLetterAction } from '../letters/useLetterAction';
 
 export function ThreadHeaderActions({ thread }: { thread: ThreadDetail }): ReactNode {
-  const { t } = useTranslation(['thread', 'inbox', 'pipeline']);
+  const { t } = useTranslation(['thread', 'inbox', 'chat', 'pipeline']);
   const navigation = useNavigation();
   const [correspondent] = thread.participants;
   const letterAction = useLetterAction(thread);
@@ -28,6 +29,11 @@ export function ThreadHeaderActions({ thread }: { thread: ThreadDetail }): React
     },
     letterAction,
     noteAction,
+    {
+      label: t('chat:askAboutThread'),
+      icon: Sparkles,
+      onPress: () => navigation.navigate('Chat', { threadId: thread.id }),
+    },
     correspondent && {
       label: t('searchCorrespondent', { name: correspondent.name || correspondent.address }),
       icon: Search,

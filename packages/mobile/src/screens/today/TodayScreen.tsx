@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { NotificationOffer } from '../../components/NotificationOffer';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useOpenFollowUpsQuery } from '../../data/followUps';
+import { usePendingProposalsQuery } from '../../data/proposals';
 import type { TabScreenProps } from '../../navigation/routes';
+import { BriefingView } from '../briefing/BriefingView';
+import { ChatButton } from '../chat/ChatButton';
 import { FollowUpsView } from '../followUps/FollowUpsView';
 import { ActivityView } from './ActivityView';
 
-const SECTIONS = ['followUps', 'activity'] as const;
+const SECTIONS = ['briefing', 'followUps', 'activity'] as const;
 
 export type TodaySection = (typeof SECTIONS)[number];
 
@@ -18,8 +21,17 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
   const pendingCount = useOpenFollowUpsQuery().data?.filter(
     ({ state }) => state === 'pending',
   ).length;
+  const proposalCount = usePendingProposalsQuery().data?.length;
+  const counts = { briefing: proposalCount, followUps: pendingCount, activity: 0 };
   return (
-    <Screen isTab header={<Header title={t('common:tabs.today')} />}>
+    <Screen
+      isTab
+      header={
+        <Header title={t('common:tabs.today')}>
+          <ChatButton />
+        </Header>
+      }
+    >
       <OfflineBanner />
       <NotificationOffer />
       <ChipBar>
@@ -27,12 +39,13 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
           <Chip
             key={name}
             label={t(`sections.${name}`)}
-            count={name === 'followUps' ? pendingCount : 0}
+            count={counts[name]}
             selected={name === section}
             onPress={() => navigation.setParams({ section: name })}
           />
         ))}
       </ChipBar>
+      {section === 'briefing' && <BriefingView />}
       {section === 'followUps' && <FollowUpsView />}
       {section === 'activity' && <ActivityView />}
     </Screen>
