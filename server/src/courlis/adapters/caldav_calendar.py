@@ -43,9 +43,9 @@ from courlis.service_interfaces.calendars import (
     CalendarRequestError,
     ChangeSet,
     EventDetails,
+    FullSyncRequiredError,
     RemoteCalendar,
     RemoteEvent,
-    SyncTokenExpiredError,
     TimeRange,
 )
 
@@ -138,7 +138,7 @@ class CaldavSession:
             changes = self.list_changed_resources(calendar_id, sync_token)
         except CalendarRequestError as error:
             if sync_token:
-                raise SyncTokenExpiredError("sync-token is not valid") from error
+                raise FullSyncRequiredError("sync-token is not valid") from error
             # The server has no collection sync, so each sync reads the whole window.
             return ChangeSet(
                 self.fetch_events(calendar_id, build_query_report(window), window), None

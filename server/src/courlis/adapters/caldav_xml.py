@@ -14,12 +14,14 @@ from courlis.service_interfaces.calendars import CalendarRequestError, TimeRange
 
 NAMESPACES = {"d": "DAV:", "c": "urn:ietf:params:xml:ns:caldav"}
 NAMESPACE_ATTRIBUTES = " ".join(f'xmlns:{prefix}="{uri}"' for prefix, uri in NAMESPACES.items())
+# The characters that RFC 3986 allows unescaped in a path.
+PATH_DELIMITERS = "/:@!$&'()*+,;="
 WRITE_PRIVILEGES = ("all", "write", "write-content")
 
 
 def normalize_path(url: str) -> str:
     """Servers differ, even between responses, in which characters of a path they escape."""
-    return quote(unquote(urlsplit(url).path))
+    return quote(unquote(urlsplit(url).path), safe=PATH_DELIMITERS)
 
 
 @dataclass(frozen=True)

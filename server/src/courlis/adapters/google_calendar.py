@@ -13,9 +13,9 @@ from courlis.service_interfaces.calendars import (
     CalendarLogin,
     ChangeSet,
     EventDetails,
+    FullSyncRequiredError,
     RemoteCalendar,
     RemoteEvent,
-    SyncTokenExpiredError,
     TimeRange,
 )
 
@@ -102,9 +102,12 @@ class GoogleCalendarSession:
         while True:
             response = self.client.get(self.build_url(calendar_id), params=parameters)
             if response.status_code == HTTPStatus.GONE:
-                raise SyncTokenExpiredError("syncToken has expired")
+                raise FullSyncRequiredError("syncToken has expired")
             page = check_response(response).json()
-            events.extend(map(read_event, page.get("items", [])))
+            items = page.get("items", [])
+            if sync_token and any("recurrence" in item for item in items):
+                raise FullSyncRequiredError("A changed series was listed without its occurrences")
+            events.extend(map(read_event, items))
             if "nextPageToken" not in page:
                 return ChangeSet(events, page.get("nextSyncToken"))
             parameters["pageToken"] = page["nextPageToken"]

@@ -1,4 +1,4 @@
-"""Microsoft Graph calendars. Its delta query covers the default calendar only."""
+"""The default calendar of a Microsoft account, through Graph."""
 
 from datetime import UTC, datetime
 from http import HTTPStatus
@@ -13,9 +13,9 @@ from courlis.service_interfaces.calendars import (
     CalendarLogin,
     ChangeSet,
     EventDetails,
+    FullSyncRequiredError,
     RemoteCalendar,
     RemoteEvent,
-    SyncTokenExpiredError,
     TimeRange,
 )
 
@@ -49,7 +49,6 @@ def read_details(item: GraphItem) -> EventDetails:
 
 
 def read_event(item: GraphItem) -> RemoteEvent:
-    # A changed series is listed as its master followed by every remaining occurrence.
     if "@removed" in item or item.get("isCancelled") or item.get("type") == "seriesMaster":
         return RemoteEvent(external_id=item["id"])
     series_id = item.get("seriesMasterId")
@@ -91,7 +90,8 @@ class GraphCalendarSession:
         return f"{self.base_url}/events/{quote(external_id, safe='')}"
 
     def list_calendars(self) -> list[RemoteCalendar]:
-        return [RemoteCalendar("default", is_writable=True)]
+        calendar = check_response(self.client.get(f"{self.base_url}/calendar")).json()
+        return [RemoteCalendar(calendar["id"], is_writable=True)]
 
     def fetch_item(self, external_id: str) -> GraphItem | None:
         response = self.client.get(self.build_event_url(external_id))
@@ -114,17 +114,22 @@ class GraphCalendarSession:
         self, calendar_id: str, sync_token: str | None, window: TimeRange
     ) -> ChangeSet:
         bounds = {"startDateTime": window.start.isoformat(), "endDateTime": window.end.isoformat()}
-        url = sync_token or f"{self.base_url}/calendarView/delta?{urlencode(bounds)}"
+        calendar_url = f"{self.base_url}/calendars/{quote(calendar_id, safe='')}"
+        url = sync_token or f"{calendar_url}/calendarView/delta?{urlencode(bounds)}"
         items = []
         while url:
             response = self.client.get(url)
             if response.status_code == HTTPStatus.GONE or (
                 response.is_client_error and "syncstatenotfound" in response.text.lower()
             ):
-                raise SyncTokenExpiredError("The delta link has expired")
+                raise FullSyncRequiredError("The delta link has expired")
             page = check_response(response).json()
             items.extend(page["value"])
             url = page.get("@odata.nextLink")
+        if sync_token and any(
+            item.get("seriesMasterId") or item.get("recurrence") for item in items
+        ):
+            raise FullSyncRequiredError("A delta omits the deleted occurrences of a changed series")
         events = list(map(read_event, self.complete_occurrences(items)))
         return ChangeSet(events, page["@odata.deltaLink"])
 

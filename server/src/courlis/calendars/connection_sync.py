@@ -82,7 +82,7 @@ def build_login(connection: CalendarConnection) -> CalendarLogin:
     )
 
 
-def update_calendar_list(session: CalendarSession, connection: CalendarConnection) -> list[UUID]:
+def update_calendar_list(session: CalendarSession, connection: CalendarConnection) -> None:
     remote_calendars = session.list_calendars()
     unlisted = {
         calendar.external_id: calendar for calendar in list_connection_calendars(connection)
@@ -95,7 +95,6 @@ def update_calendar_list(session: CalendarSession, connection: CalendarConnectio
         db.session.add(calendar)
     for calendar in unlisted.values():
         remove_calendar(calendar)
-    return [calendar.id for calendar in list_connection_calendars(connection)]
 
 
 def exchange_changes(connection_id: UUID) -> None:
@@ -103,11 +102,8 @@ def exchange_changes(connection_id: UUID) -> None:
         login = build_login(connection)
     with get_services().calendar_connector.connect(login) as session:
         with begin_sync_step(connection_id) as connection:
-            calendar_ids = update_calendar_list(session, connection)
-        for calendar_id in calendar_ids:
-            with begin_sync_step(connection_id):
-                if calendar := db.session.get(SyncedCalendar, calendar_id):
-                    import_changes(session, calendar)
+            update_calendar_list(session, connection)
+            import_changes(session, list_connection_calendars(connection))
         has_exported = True
         while has_exported:
             with begin_sync_step(connection_id) as connection:

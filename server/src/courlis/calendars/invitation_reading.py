@@ -24,6 +24,7 @@ from courlis.mail.models import Message
 from courlis.service_interfaces.calendars import EventDetails
 
 CALENDAR_CONTENT_TYPES = ("text/calendar", "application/ics")
+MAX_SEQUENCE = 2**31 - 1
 MAX_INVITATION_BYTES = 512 * 1024
 
 
@@ -56,6 +57,8 @@ class Invitation:
 def parse_invitation(user: User, message: Message, content: bytes) -> Invitation:
     calendar = parse_calendar(content)
     component = min(calendar.events, key=lambda event: "RECURRENCE-ID" in event)
+    if not 0 <= component.sequence <= MAX_SEQUENCE:
+        raise ValueError(f"SEQUENCE must be between 0 and {MAX_SEQUENCE}")
     organizer = component["ORGANIZER"]
     now, zone = get_current_time(), user.zone_info
     first_details = read_details(component, zone)

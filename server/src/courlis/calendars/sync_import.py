@@ -20,8 +20,8 @@ from courlis.service_interfaces.calendars import (
     CalendarSession,
     ChangeSet,
     EventDetails,
+    FullSyncRequiredError,
     RemoteEvent,
-    SyncTokenExpiredError,
     TimeRange,
 )
 
@@ -44,7 +44,7 @@ def fetch_changes(session: CalendarSession, calendar: SyncedCalendar) -> tuple[C
         window = get_sync_window(calendar.full_sync_at)
         try:
             return session.list_changes(calendar.external_id, calendar.sync_token, window), False
-        except SyncTokenExpiredError:
+        except FullSyncRequiredError:
             pass
     calendar.full_sync_at = now
     return session.list_changes(calendar.external_id, None, get_sync_window(now)), True
@@ -88,35 +88,28 @@ def apply_remote_details(event: Event, details: EventDetails | None) -> None:
     event.needs_export = False
 
 
-def reconcile_own_event(
-    session: CalendarSession, calendar: SyncedCalendar, event: Event, copy: RemoteEvent | None
-) -> None:
-    """`copy` is the provider's item for `event`, or None when a full listing lacks it."""
-    if copy and copy.occurrences and event.calendar_id is None:
-        event.calendar_id, event.external_id = calendar.id, copy.external_id
+def link_copy(calendar: SyncedCalendar, event: Event, copy: RemoteEvent) -> None:
+    """Follow a copy that moved within the account, or that an earlier connection created."""
+    if event.calendar is None or event.calendar.connection_id == calendar.connection_id:
+        event.calendar, event.external_id = calendar, copy.external_id
         db.session.flush()
-    if event.calendar_id != calendar.id or not event.external_id or (copy and copy.is_recurring):
-        return
-    if copy and copy.occurrences:
-        details: EventDetails | None = next(iter(copy.occurrences.values()))
-    else:
-        # An event that left the window is reported like a deleted one.
-        details = session.fetch_event(calendar.external_id, event.external_id)
-    if details != event.details:
-        apply_remote_details(event, details)
 
 
 def reconcile_own_events(
-    session: CalendarSession, calendar: SyncedCalendar, items: dict[str, RemoteEvent], is_full: bool
-) -> dict[str, Event]:
-    """Update the events made in Courlis from their copies in `items`, and return them by UID."""
-    events = load_own_events(calendar)
+    calendar: SyncedCalendar, events: Sequence[Event], items: dict[str, RemoteEvent], is_full: bool
+) -> list[Event]:
+    """Update `events` from their copies in `items`, and return those whose copy is missing."""
     items_by_uid = {uid: item for item in items.values() for uid in item.uids}
+    missing_events = []
     for event in events:
-        copy = items.get(event.external_id or "") or items_by_uid.get(event.uid)
-        if copy or is_full:
-            reconcile_own_event(session, calendar, event, copy)
-    return {uid: event for event in events for uid in (event.uid, event.external_id) if uid}
+        copy = items_by_uid.get(event.uid) or items.get(event.external_id or "")
+        if copy and copy.occurrences and not copy.is_recurring:
+            link_copy(calendar, event, copy)
+            if event.calendar is calendar:
+                apply_remote_details(event, next(iter(copy.occurrences.values())))
+        elif event.calendar is calendar and (copy or is_full):
+            missing_events.append(event)
+    return missing_events
 
 
 def build_external_rows(
@@ -166,14 +159,17 @@ def store_external_rows(calendar: SyncedCalendar, rows: list[dict[str, Any]]) ->
     )
 
 
-def import_changes(session: CalendarSession, calendar: SyncedCalendar) -> None:
+def import_calendar(session: CalendarSession, calendar: SyncedCalendar) -> list[Event]:
+    """Apply the calendar's changes, and return the own events that it no longer lists."""
     changes, is_full = fetch_changes(session, calendar)
     calendar.sync_token = changes.sync_token
     if not (changes.events or is_full):
-        return
+        return []
     # A listing can repeat an item, and its last state is the current one.
     items = {item.external_id: item for item in changes.events}
-    own_events = reconcile_own_events(session, calendar, items, is_full)
+    events = load_own_events(calendar)
+    missing_events = reconcile_own_events(calendar, events, items, is_full)
+    own_events = {uid: event for event in events for uid in (event.uid, event.external_id) if uid}
     rows = [
         row for item in items.values() for row in build_external_rows(calendar, item, own_events)
     ]
@@ -190,3 +186,15 @@ def import_changes(session: CalendarSession, calendar: SyncedCalendar) -> None:
     db.session.execute(stale_rows)
     store_external_rows(calendar, rows)
     emit_after_commit(calendar.user_id, CalendarUpdatedEvent())
+    return missing_events
+
+
+def import_changes(session: CalendarSession, calendars: Sequence[SyncedCalendar]) -> None:
+    missing_events = [
+        event for calendar in calendars for event in import_calendar(session, calendar)
+    ]
+    # An event that left the window, or moved to another calendar, is listed like a deleted one.
+    for event in missing_events:
+        if event.calendar and event.external_id and not event.cancelled_at:
+            details = session.fetch_event(event.calendar.external_id, event.external_id)
+            apply_remote_details(event, details)

@@ -88,8 +88,8 @@ class CalendarRequestError(CalendarError):
     """The provider refused this request, and would refuse it again."""
 
 
-class SyncTokenExpiredError(CalendarError):
-    pass
+class FullSyncRequiredError(CalendarError):
+    """The sync token has expired, or the changes since it cannot be listed completely."""
 
 
 class CalendarSession(Protocol):
