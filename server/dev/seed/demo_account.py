@@ -2,6 +2,7 @@ from pathlib import Path
 
 from courlis.auth.models import User
 from courlis.core.database import db
+from dev.seed.calendar import deliver_invitation, seed_calendar
 from dev.seed.crm import seed_crm
 from dev.seed.follow_ups import seed_follow_ups
 from dev.seed.integrations import seed_integrations
@@ -27,9 +28,11 @@ def create_demo_account() -> User:
     user = User(email=DEMO_EMAIL, name="Alex Vidal", company="Studio Vela")
     db.session.add(user)
     db.session.commit()
+    deliver_invitation(user)
     seed_mailbox(user)
     seed_tracking(user)
     seed_crm(user)
+    seed_calendar(user)
     seed_follow_ups(user)
     seed_letters(user)
     seed_integrations(user)
