@@ -6,6 +6,7 @@ import { AccountEffects } from './AccountEffects';
 import { accountScreens } from './accountScreens';
 import { aiScreens } from './aiScreens';
 import { authScreens } from './authScreens';
+import { calendarScreens } from './calendarScreens';
 import { composeScreens } from './composeScreens';
 import { crmScreens } from './crmScreens';
 import { followUpScreens } from './followUpScreens';
@@ -20,6 +21,7 @@ const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     {crmScreens}
+    {calendarScreens}
     {followUpScreens}
     <Stack.Screen name="VideoRoom" component={VideoRoomScreen} options={MODAL_OPTIONS} />
     {mailboxScreens}

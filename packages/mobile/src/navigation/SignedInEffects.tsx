@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useBriefingEvents } from '../data/briefing';
 import { useCrmEvents } from '../data/crmCache';
+import { useCalendarUpdates } from '../data/events';
 import { useFollowUpEvents } from '../data/followUps';
 import { useLetterEvents } from '../data/letters';
 import { useSyncProgressUpdates } from '../data/mailboxes';
@@ -23,6 +24,7 @@ export function SignedInEffects(): ReactNode {
   useOutboxUpdates();
   useSyncProgressUpdates();
   useCrmEvents();
+  useCalendarUpdates();
   useFollowUpEvents();
   useBriefingEvents();
   useProposalEvents();

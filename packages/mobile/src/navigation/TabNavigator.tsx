@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { PipelineScreen } from '../screens/pipeline/PipelineScreen';
@@ -35,6 +37,11 @@ export function TabNavigator(): ReactNode {
         name="Pipeline"
         component={PipelineScreen}
         options={buildTabOptions(t('tabs.pipeline'), SquareKanban)}
+      />
+      <Tabs.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={buildTabOptions(t('tabs.calendar'), Calendar)}
       />
       <Tabs.Screen
         name="More"

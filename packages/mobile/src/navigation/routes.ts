@@ -3,9 +3,11 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
   AssistantTokenResponse,
+  AvailabilityPeriod,
   ContactResponse,
   ContactSummary,
   DealResponse,
+  EventResponse,
   FollowUpResponse,
   IntegrationKind,
   ProposalResponse,
@@ -22,6 +24,7 @@ export type TabParamList = {
   Inbox: InboxScope | undefined;
   Today: { section: TodaySection } | undefined;
   Pipeline: { section: 'deals' | 'contacts' | 'insights' } | undefined;
+  Calendar: { view?: 'day' | 'week'; date?: string } | undefined;
   More: undefined;
 };
 
@@ -44,6 +47,15 @@ export type RootStackParamList = {
   NewContact: undefined;
   EditContact: { contact: ContactResponse };
   ContactImport: undefined;
+  Event: { eventId: string };
+  NewEvent: { date?: string; contact?: ContactSummary };
+  EditEvent: { event: EventResponse };
+  CalendarConnections: undefined;
+  CalendarOAuth: OAuthLinkParams | undefined;
+  CaldavConnection: { serverUrl: string; username: string };
+  BookingSettings: undefined;
+  BookingAddress: { slug: string; url: string };
+  WeeklyHours: { weeklyHours: AvailabilityPeriod[] };
   ConnectMailbox: undefined;
   ImapConnection: { mailboxId: string } | undefined;
   MailboxOAuth: OAuthLinkParams | undefined;

@@ -1,5 +1,7 @@
 """One list, newest first, merged from each feature's rows for a contact."""
 
+from courlis.calendars.event_queries import select_active_events
+from courlis.calendars.models import Event
 from courlis.contact_history.schemas import HistoryEntry, HistoryEntryKind, HistoryPage
 from courlis.core.pagination import PageQuery, encode_cursor, fetch_page
 from courlis.crm.models import Contact
@@ -23,8 +25,23 @@ def list_thread_entries(contact: Contact, query: PageQuery) -> list[HistoryEntry
     ]
 
 
+def list_event_entries(contact: Contact, query: PageQuery) -> list[HistoryEntry]:
+    statement = select_active_events(contact.user_id).where(Event.contact_id == contact.id)
+    events, _ = fetch_page(statement, query, [Event.start, Event.id])
+    return [
+        HistoryEntry(
+            kind=HistoryEntryKind.EVENT,
+            id=event.id,
+            at=event.start,
+            title=event.title,
+            detail=event.location,
+        )
+        for event in events
+    ]
+
+
 # Each source pages on (time, id), so that one cursor serves them all.
-ENTRY_SOURCES = (list_thread_entries,)
+ENTRY_SOURCES = (list_thread_entries, list_event_entries)
 
 
 def load_history_page(contact: Contact, query: PageQuery) -> HistoryPage:

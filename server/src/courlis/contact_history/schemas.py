@@ -10,6 +10,7 @@ from courlis.tracking.schemas import ScoreComponentResponse
 
 class HistoryEntryKind(StrEnum):
     THREAD = "thread"
+    EVENT = "event"
 
 
 class HistoryEntry(ApiModel):

@@ -12,6 +12,7 @@ import {
   Touchable,
 } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ import { StyleSheet } from 'react-native';
 import type { HistoryEntry } from '../../data/api/generated';
 import { useContactHistoryQuery } from '../../data/contacts';
 import { loadNextPage } from '../../data/pagination';
-import { formatRelativeTime } from '../../i18n/formats';
+import { formatDate, formatRelativeTime } from '../../i18n/formats';
 import { QueryView } from '../QueryView';
 
 interface EntryPresentation {
@@ -29,10 +30,17 @@ interface EntryPresentation {
   onPress: () => void;
 }
 
-function useEntryPresentation({ kind, id, title, detail }: HistoryEntry): EntryPresentation {
-  const { t } = useTranslation(['contacts', 'inbox']);
+function useEntryPresentation({ kind, id, at, title, detail }: HistoryEntry): EntryPresentation {
+  const { t } = useTranslation(['contacts', 'inbox', 'calendar']);
   const navigation = useNavigation();
   switch (kind) {
+    case 'event':
+      return {
+        icon: Calendar,
+        title: title || t('calendar:noTitle'),
+        detail: [formatDate(at), detail].filter(Boolean).join(' · '),
+        onPress: () => navigation.navigate('Event', { eventId: id }),
+      };
     case 'thread':
       return {
         icon: Mail,

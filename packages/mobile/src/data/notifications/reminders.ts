@@ -1,15 +1,17 @@
 /** The reminders that are scheduled on the device, so that they fire while the app is closed. */
 
 import { TZDate } from '@date-fns/tz';
-import { addDays, format, parseISO, setHours, startOfDay } from 'date-fns';
-import type { FollowUpResponse } from '../api/generated';
+import { addDays, format, parseISO, setHours, startOfDay, subMinutes } from 'date-fns';
+import type { EventResponse, FollowUpResponse } from '../api/generated';
 import { useHasFeature } from '../billing';
+import { useUpcomingEventsQuery } from '../events';
 import { useOpenFollowUpsQuery } from '../followUps';
 import { useUserQuery } from '../user';
 import { type Reminder, useScheduledNotifications } from './scheduling';
 
 const BRIEFING_HOUR = 7;
 const BRIEFING_DAY_COUNT = 14;
+const MEETING_LEAD_MINUTES = 10;
 
 function listBriefingReminders(firstDay: TZDate): Reminder[] {
   return Array.from({ length: BRIEFING_DAY_COUNT }, (_, dayOffset) => {
@@ -30,7 +32,23 @@ function listFollowUpReminders(followUps: FollowUpResponse[]): Reminder[] {
     }));
 }
 
+function listMeetingReminders(events: EventResponse[]): Reminder[] {
+  return events
+    .filter(({ allDay, isBusy }) => isBusy && !allDay)
+    .map(({ id, start, title, attendeeName }) => ({
+      subjectId: id,
+      at: subMinutes(start, MEETING_LEAD_MINUTES),
+      path: `events/${id}`,
+      name: attendeeName,
+      subject: title,
+      time: start,
+    }));
+}
+
 export function useReminders(): void {
+  const events = useUpcomingEventsQuery().data;
+  useScheduledNotifications('meeting', events && listMeetingReminders(events));
+
   const hasActivePlan = useHasFeature('write');
   // The user is refetched when the app enters the foreground, which extends the briefing's days.
   const { data: user, dataUpdatedAt } = useUserQuery();

@@ -17,6 +17,7 @@ import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { DrivePickerButton } from '../connectors/DrivePickerButton';
+import { InsertAvailabilityButton } from '../booking/InsertAvailabilityButton';
 import type { TextFormat } from './editor/editorPage';
 import { LinkButton } from './editor/LinkButton';
 import type { EditorHandle } from './editor/RichTextEditor';
@@ -70,6 +71,7 @@ export function ComposeToolbar({
         <DrivePickerButton
           onPick={(upload) => addAttachment({ ...upload, uri: null, isLink: false })}
         />
+        <InsertAvailabilityButton editorRef={editorRef} />
         <TemplateButton onInsert={(text) => editorRef.current?.insertText(text)} />
       </ScrollView>
       {pinnedButton}

@@ -10,6 +10,7 @@ import {
   Text,
 } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
@@ -32,7 +33,7 @@ import { ContactDetails } from './ContactDetails';
 import { ContactNotices } from './ContactNotices';
 
 function ContactHeading({ contact }: { contact: ContactResponse }): ReactNode {
-  const { t } = useTranslation('contacts');
+  const { t } = useTranslation(['contacts', 'calendar']);
   const navigation = useNavigation();
   const { displayName, email, phone } = contact;
   const subtitle = [contact.jobTitle, contact.company].filter(Boolean).join(' · ');
@@ -65,6 +66,12 @@ function ContactHeading({ contact }: { contact: ContactResponse }): ReactNode {
           disabled={!phone}
           flex
           onPress={() => callPhoneNumber(phone ?? '')}
+        />
+        <Button
+          label={t('calendar:meet')}
+          icon={CalendarPlus}
+          flex
+          onPress={() => navigation.navigate('NewEvent', { contact })}
         />
       </Row>
     </>

@@ -76,9 +76,9 @@ interface AttachmentListProps {
 }
 
 export function AttachmentList({ attachments, inlineImageIds }: AttachmentListProps): ReactNode {
-  const listedAttachments = attachments.filter(
-    ({ id, size }) => !inlineImageIds.includes(id) || size >= MIN_LISTED_INLINE_BYTES,
-  );
+  const listedAttachments = attachments
+    .filter(({ name, contentType }) => name !== '' || contentType !== 'text/calendar')
+    .filter(({ id, size }) => !inlineImageIds.includes(id) || size >= MIN_LISTED_INLINE_BYTES);
   return (
     listedAttachments.length > 0 && (
       <ListGroup>

@@ -7,6 +7,7 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import type { ThreadMessage } from '../../data/api/generated';
 import { useMessageContentQuery } from '../../data/threadMessages';
 import { TranslatableBody } from '../ai/ThreadTranslation';
+import { hasCalendarPart, InvitationCard } from '../calendar/InvitationCard';
 import { SecureMessageBody } from '../secureMessages/SecureMessageBody';
 import { MessageBody } from './MessageBody';
 import { MessageHeader } from './MessageHeader';
@@ -55,6 +56,7 @@ function MessageItemView({ message, isInitiallyExpanded }: MessageItemProps): Re
         isExpanded={isExpanded}
         onToggle={() => setIsExpanded(!isExpanded)}
       />
+      {isExpanded && hasCalendarPart(message) && <InvitationCard messageId={message.id} />}
       {isExpanded && (
         <TranslatableBody message={message}>
           <MessageContent message={message} />

@@ -1,0 +1,67 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  type CaldavConnectionRequest,
+  type CalendarConnectionResponse,
+  connectCaldavCalendar,
+  connectOauthCalendar,
+  deleteCalendarConnection,
+  listCalendarConnections,
+  type OAuthResult,
+  requestCalendarSync,
+  updateCalendarConnection,
+} from './api/generated';
+import { CALENDAR_KEY, refetchCalendar } from './events';
+
+/** These requests wait for the provider's servers or for a running sync. */
+const PROVIDER_REQUEST = { timeout: 60_000 };
+
+export function useCalendarConnectionListQuery(): UseQueryResult<CalendarConnectionResponse[]> {
+  return useQuery({
+    queryKey: [CALENDAR_KEY, 'connections'],
+    queryFn: async () => (await listCalendarConnections()).items,
+  });
+}
+
+export async function syncCalendars(): Promise<void> {
+  await Promise.all([requestCalendarSync(), refetchCalendar()]);
+}
+
+export async function completeCalendarOAuth(result: OAuthResult): Promise<void> {
+  await connectOauthCalendar(result, PROVIDER_REQUEST);
+  await refetchCalendar();
+}
+
+export function useConnectCaldavMutation(): UseMutationResult<
+  CalendarConnectionResponse,
+  Error,
+  CaldavConnectionRequest
+> {
+  return useMutation({
+    mutationFn: (request) => connectCaldavCalendar(request, PROVIDER_REQUEST),
+    onSuccess: refetchCalendar,
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useSetDestinationMutation(): UseMutationResult<
+  CalendarConnectionResponse,
+  Error,
+  string
+> {
+  return useMutation({
+    mutationFn: (connectionId) => updateCalendarConnection(connectionId, { isDestination: true }),
+    onSuccess: refetchCalendar,
+  });
+}
+
+export function useDisconnectCalendarMutation(): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: (connectionId) => deleteCalendarConnection(connectionId, PROVIDER_REQUEST),
+    onSuccess: refetchCalendar,
+  });
+}
