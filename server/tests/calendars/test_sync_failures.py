@@ -24,9 +24,16 @@ def build_response(body, status=200, **headers):
 
 @pytest.fixture
 def responses(services, monkeypatch):
-    """The responses that the Google and Microsoft calendar APIs give, in order."""
+    """The responses of Google and Microsoft to each listing of events, in order."""
     scripted_responses = []
-    with run_http_server(Request.application(lambda _request: scripted_responses.pop(0))) as url:
+
+    @Request.application
+    def handle_request(request):
+        if request.path == "/v1.0/me/calendar":
+            return build_response({"id": "default"})
+        return scripted_responses.pop(0)
+
+    with run_http_server(handle_request) as url:
         for provider in services.oauth_providers.values():
             monkeypatch.setattr(provider, "endpoints", replace(provider.endpoints, api_url=url))
         yield scripted_responses

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from http import HTTPStatus
 from typing import Any
-from urllib.parse import quote, urlencode
+from urllib.parse import quote, urlencode, urlsplit
 
 import httpx
 
@@ -86,6 +86,9 @@ class GraphCalendarSession:
             f'odata.maxpagesize={PAGE_SIZE}, outlook.body-content-type="text"'
         )
 
+    def build_calendar_url(self, calendar_id: str) -> str:
+        return f"{self.base_url}/calendars/{quote(calendar_id, safe='')}"
+
     def build_event_url(self, external_id: str) -> str:
         return f"{self.base_url}/events/{quote(external_id, safe='')}"
 
@@ -114,24 +117,25 @@ class GraphCalendarSession:
         self, calendar_id: str, sync_token: str | None, window: TimeRange
     ) -> ChangeSet:
         bounds = {"startDateTime": window.start.isoformat(), "endDateTime": window.end.isoformat()}
-        calendar_url = f"{self.base_url}/calendars/{quote(calendar_id, safe='')}"
-        url = sync_token or f"{calendar_url}/calendarView/delta?{urlencode(bounds)}"
+        delta_url = f"{self.build_calendar_url(calendar_id)}/calendarView/delta"
+        query = sync_token or urlencode(bounds)
         items = []
-        while url:
-            response = self.client.get(url)
+        while query:
+            response = self.client.get(f"{delta_url}?{query}")
             if response.status_code == HTTPStatus.GONE or (
                 response.is_client_error and "syncstatenotfound" in response.text.lower()
             ):
                 raise FullSyncRequiredError("The delta link has expired")
             page = check_response(response).json()
             items.extend(page["value"])
-            url = page.get("@odata.nextLink")
+            # Only a link's query is used, so that the token never leaves the configured origin.
+            query = urlsplit(page.get("@odata.nextLink", "")).query
         if sync_token and any(
             item.get("seriesMasterId") or item.get("recurrence") for item in items
         ):
             raise FullSyncRequiredError("A delta omits the deleted occurrences of a changed series")
         events = list(map(read_event, self.complete_occurrences(items)))
-        return ChangeSet(events, page["@odata.deltaLink"])
+        return ChangeSet(events, urlsplit(page["@odata.deltaLink"]).query)
 
     def fetch_event(self, calendar_id: str, external_id: str) -> EventDetails | None:
         item = self.fetch_item(external_id)
@@ -139,7 +143,7 @@ class GraphCalendarSession:
 
     def create_event(self, calendar_id: str, uid: str, details: EventDetails) -> str:
         body = {**build_body(details), "transactionId": uid}
-        response = self.client.post(f"{self.base_url}/events", json=body)
+        response = self.client.post(f"{self.build_calendar_url(calendar_id)}/events", json=body)
         return str(check_response(response).json()["id"])
 
     def update_event(self, calendar_id: str, external_id: str, details: EventDetails) -> None:
