@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select, update
-from sqlalchemy.orm.exc import StaleDataError
+from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
 
 from courlis.chat.answers import commit_progress, write_answer
 from courlis.chat.models import UNFINISHED_STATES, ChatMessage, ChatMessageState
@@ -24,7 +24,7 @@ def answer_question(answer_id: UUID) -> None:
         return
     answer.state = ChatMessageState.STREAMING
     # The user can delete the conversation while the model runs.
-    with suppress(StaleDataError):
+    with suppress(ObjectDeletedError, StaleDataError):
         try:
             write_answer(answer)
             answer.state = ChatMessageState.COMPLETE
