@@ -8,7 +8,8 @@ from courlis.assistant_gateway.protocol import RpcParams
 from courlis.assistant_gateway.tokens import generate_secret, hash_secret
 from courlis.assistant_gateway.tools import call_tool
 from courlis.auth.models import User
-from courlis.briefing.tasks import build_briefing, schedule_first_briefings
+from courlis.briefing.models import BriefingSchedule
+from courlis.briefing.tasks import build_briefing
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.follow_ups.models import FollowUp
@@ -60,6 +61,6 @@ def seed_ai(user: User) -> None:
     if isinstance(get_services().language_model, FakeLanguageModel):
         seed_model_output(user)
     seed_assistant(user)
-    schedule_first_briefings()
+    db.session.add(BriefingSchedule(user=user, timezone=user.timezone, due_at=get_current_time()))
     db.session.commit()
     build_briefing(user.id)

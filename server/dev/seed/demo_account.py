@@ -2,6 +2,7 @@ from pathlib import Path
 
 from courlis.auth.models import User
 from courlis.core.database import db
+from dev.seed.ai import seed_ai
 from dev.seed.calendar import deliver_invitation, seed_calendar
 from dev.seed.crm import seed_crm
 from dev.seed.follow_ups import seed_follow_ups
@@ -38,6 +39,7 @@ def create_demo_account() -> User:
     seed_integrations(user)
     seed_sorting(user)
     seed_outbound_mail(user)
+    seed_ai(user)
     return user
 
 
