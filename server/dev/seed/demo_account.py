@@ -2,6 +2,7 @@ from pathlib import Path
 
 from courlis.auth.models import User
 from courlis.core.database import db
+from dev.seed.account import seed_account
 from dev.seed.ai import seed_ai
 from dev.seed.calendar import deliver_invitation, seed_calendar
 from dev.seed.crm import seed_crm
@@ -30,6 +31,7 @@ def create_demo_account() -> User:
     db.session.add(user)
     db.session.commit()
     deliver_invitation(user)
+    seed_account(user)
     seed_mailbox(user)
     seed_tracking(user)
     seed_crm(user)

@@ -47,6 +47,19 @@ def test_deletion_ends_the_token_of_every_device(user, client):
     assert client.get("/api/v1/user").status_code == 401
 
 
+def test_deletion_ends_assistant_tokens(client, anonymous_client):
+    token_request = {"label": "Assistant", "scopes": ["read"]}
+    token = client.post("/api/v1/assistant-tokens", json=token_request).json["token"]
+    ping = {"jsonrpc": "2.0", "id": 1, "method": "ping"}
+
+    delete_account(client)
+
+    response = anonymous_client.post(
+        "/mcp", json=ping, headers={"Authorization": f"Bearer {token}"}
+    )
+    assert response.status_code == 401
+
+
 def test_deletion_closes_the_sockets(client, socket):
     delete_account(client)
 

@@ -7,10 +7,13 @@ from datetime import timedelta
 from email import message_from_bytes, policy
 from io import BytesIO, StringIO
 from mailbox import mbox
+from uuid import uuid4
 from zipfile import ZipFile
 
+import icalendar
 import pytest
 
+from courlis.core.clock import get_current_time
 from courlis.core.file_store import delete_path, get_file_system
 from courlis.secure_messages.models import SecureMessage
 from courlis.tracking.models import TrackedMessage
@@ -74,6 +77,17 @@ def test_crm_is_exported_as_csv(user, client, file_name, column, expected_value)
     [row] = csv.DictReader(StringIO(export_entries(client)[file_name].decode("utf-8-sig")))
 
     assert row[column] == expected_value
+
+
+def test_events_are_exported_as_ics(client):
+    start = get_current_time()
+    end = start + timedelta(hours=1)
+    event = {"id": uuid4(), "title": "Kick-off", "start": start.isoformat(), "end": end.isoformat()}
+    client.post("/api/v1/events", json=event)
+
+    calendar = icalendar.Calendar.from_ical(export_entries(client)["events.ics"])
+
+    assert [component["SUMMARY"] for component in calendar.walk("VEVENT")] == ["Kick-off"]
 
 
 def test_mbox_keeps_headers_and_bodies(client, mailbox, tmp_path):

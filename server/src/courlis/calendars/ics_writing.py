@@ -15,6 +15,7 @@ from courlis.core.database import db
 from courlis.service_interfaces.calendars import EventDetails
 
 PRODUCT_ID = "-//Courlis//Courlis//EN"
+CALENDAR_END = b"END:VCALENDAR\r\n"
 
 
 def build_calendar(
@@ -80,7 +81,11 @@ def build_invitation(event: Event, method: ItipMethod, organizer: str, attendee:
 
 
 def write_events_ics(user_id: UUID, output: IO[bytes]) -> None:
-    events = db.session.scalars(
-        select_active_events(user_id).options(selectinload(Event.room)).order_by(Event.start)
-    )
-    output.write(build_calendar(build_component(event.uid, event.details) for event in events))
+    """Write one event at a time, so that memory does not grow with the calendar."""
+    statement = select_active_events(user_id).options(selectinload(Event.room))
+    output.write(build_calendar([]).removesuffix(CALENDAR_END))
+    for event in db.session.scalars(
+        statement.order_by(Event.start).execution_options(yield_per=200)
+    ):
+        output.write(build_component(event.uid, event.details).to_ical())
+    output.write(CALENDAR_END)

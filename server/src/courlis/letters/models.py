@@ -25,7 +25,7 @@ class RegisteredLetter(UserOwnedEntity):
     subject: Mapped[str]
     # Empty unless the letter was written in the app.
     text: Mapped[str]
-    pdf_ref: Mapped[str | None]
+    pdf_ref: Mapped[str | None] = mapped_column(info={"file_name": "letter.pdf"})
     page_count: Mapped[int] = mapped_column(default=0)
     cost_cents: Mapped[int] = mapped_column(default=0)
     tariff_date: Mapped[date | None]
@@ -37,7 +37,9 @@ class RegisteredLetter(UserOwnedEntity):
     # The post office's tracking number.
     provider_ref: Mapped[str | None] = mapped_column("tracking_number")
     mailroom_note: Mapped[str] = mapped_column(default="")
-    acknowledgement_ref: Mapped[str | None]
+    acknowledgement_ref: Mapped[str | None] = mapped_column(
+        info={"file_name": "acknowledgement.pdf"}
+    )
 
     user: Mapped[User] = relationship()
 

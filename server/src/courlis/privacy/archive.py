@@ -10,6 +10,7 @@ from sqlalchemy import Table, func, select
 from sqlalchemy.orm import undefer_group
 
 from courlis.auth.models import User
+from courlis.calendars.ics_writing import write_events_ics
 from courlis.core.database import Base, db
 from courlis.crm.csv_export import write_contacts_csv, write_deals_csv
 from courlis.mail.models import Message
@@ -74,6 +75,8 @@ def write_entries(archive: ZipFile, user: User) -> Iterator[None]:
         write_contacts_csv(user.id, entry)
     with open_entry(archive, "deals.csv") as entry:
         write_deals_csv(user.id, entry)
+    with open_entry(archive, "events.ics") as entry:
+        write_events_ics(user.id, entry)
     write_stored_files(archive, user.id)
     yield from write_mailboxes(archive, user)
 

@@ -23,7 +23,10 @@ def build_entry_name(directory: str, file_name: str) -> str:
 
 
 def write_table_files(archive: ZipFile, user_id: UUID, table: Table) -> None:
-    """Write each file under `files/<its reference>/`, by which the row's JSON names it."""
+    """Write each file under `files/<its reference>/`, by which the row's JSON names it.
+
+    The file's name is the row's `name`, or else `file_name` in the column's `info`.
+    """
     for column in [column for column in table.columns if column.name.endswith("_ref")]:
         statement = select(table).where(
             match_user_rows(table, user_id),

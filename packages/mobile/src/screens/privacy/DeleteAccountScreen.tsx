@@ -11,6 +11,7 @@ import {
   Text,
 } from '@courlis/ui';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Info from 'lucide-react-native/icons/info';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash';
@@ -19,10 +20,12 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { SUBSCRIPTION_PAGE_URLS } from '../../components/billing/planStatus';
 import { CODE_LENGTH, CodeField } from '../../components/CodeField';
+import { Footnote } from '../../components/Footnote';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { StackHeader } from '../../components/StackHeader';
 import { getErrorMessage } from '../../data/apiError';
 import { useEntitlementQuery } from '../../data/billing';
+import { useMailboxListQuery } from '../../data/mailboxes';
 import { useDeleteAccountMutation, useSendDeletionCodeMutation } from '../../data/privacy';
 import { useUserQuery } from '../../data/user';
 
@@ -74,6 +77,7 @@ function DeletionCodeForm(): ReactNode {
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation(['privacy', 'billing']);
   const subscription = useEntitlementQuery().data?.subscription;
+  const hasMicrosoftMailbox = useMailboxListQuery().data?.some(({ kind }) => kind === 'microsoft');
   const sendCode = useSendDeletionCodeMutation();
   return (
     <Screen
@@ -111,6 +115,7 @@ export function DeleteAccountScreen(): ReactNode {
             />
           ))}
         </ListGroup>
+        {hasMicrosoftMailbox && <Footnote icon={Info} text={t('deletion.microsoft')} />}
       </ScrollContent>
       <Sheet visible={sendCode.isSuccess} title={t('deletion.codeTitle')} onClose={sendCode.reset}>
         <DeletionCodeForm />
