@@ -9,6 +9,7 @@ from dev.settings import DevSettings
 __all__ = ["app", "celery"]
 
 dev_settings = DevSettings()
-mail_emulator = MailEmulator(EmulatorPorts.from_first_port(dev_settings.api_port + 1))
+default_ports = EmulatorPorts.from_first_port(dev_settings.api_port + 1)
+mail_emulator = MailEmulator(EmulatorPorts(*(dev_settings.emulator_ports or default_ports)))
 app = create_dev_app(dev_settings, mail_emulator)
 app.register_blueprint(commands_blueprint)

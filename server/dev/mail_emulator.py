@@ -1,7 +1,10 @@
 """A client for the REST API of the mail emulator in the repository's `dev/mailEmulator`."""
 
+import json
+import subprocess
 from base64 import b64decode, b64encode
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from datetime import datetime
 from http import HTTPStatus
 from typing import Any, NamedTuple
@@ -9,6 +12,9 @@ from urllib.parse import quote
 
 import httpx
 from flask import current_app
+
+from dev.certificates import CertificateFiles
+from dev.settings import REPOSITORY_DIRECTORY
 
 EMULATOR_HOST = "127.0.0.1"
 ACCOUNT_PASSWORD = "password"
@@ -91,3 +97,20 @@ class MailEmulator:
 def get_mail_emulator() -> MailEmulator:
     mail_emulator: MailEmulator = current_app.extensions["mail_emulator"]
     return mail_emulator
+
+
+@contextmanager
+def run_mail_emulator(certificates: CertificateFiles, profile: str | None = None) -> Iterator[MailEmulator]:
+    """Start an emulator on free ports. `profile` is an imapkit provider profile, such as gmail."""
+    command = ["node", "--import=tsx", "dev/mailEmulator/main.ts"]
+    command.append(f"--certificate={certificates.server_path}")
+    if profile:
+        command.append(f"--profile={profile}")
+    with subprocess.Popen(command, cwd=REPOSITORY_DIRECTORY, stdout=subprocess.PIPE) as process:
+        assert process.stdout
+        try:
+            yield MailEmulator(EmulatorPorts(*json.loads(process.stdout.readline()).values()))
+        finally:
+            process.terminate()
+
+

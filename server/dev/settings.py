@@ -21,6 +21,8 @@ class DevSettings(EnvironmentSettings):
     api_port: int = 5050
     metro_port: int = 8081
     dev_host: str = "127.0.0.1"
+    # When empty, the mail emulator listens on the ports that follow `api_port`.
+    emulator_ports: list[int] = []
 
     @property
     def database_name(self) -> str:

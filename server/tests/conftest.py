@@ -12,12 +12,12 @@ from courlis.core.clock import get_current_time
 from courlis.core.database import Base, db
 from dev.certificates import ensure_certificates
 from dev.factory import create_dev_app
+from dev.mail_emulator import run_mail_emulator
 from dev.settings import DevSettings
 from dev.storage import delete_environment, delete_redis_keys, ensure_database
 from tests.support.clients import IsolatedClient, create_signed_in_client
 from tests.support.factories import UserFactory
 from tests.support.http_server import run_http_server
-from tests.support.mail_emulator import run_mail_emulator
 from tests.support.realtime import SocketRecorder
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -47,8 +47,9 @@ def server_tls_context(certificates):
 
 
 @pytest.fixture(scope="session")
-def mail_emulator(certificates):
+def mail_emulator(dev_settings, certificates):
     with run_mail_emulator(certificates) as emulator:
+        dev_settings.emulator_ports = list(emulator.ports)
         yield emulator
 
 

@@ -26,8 +26,8 @@ def is_seeded() -> bool:
     return get_marker_path().exists()
 
 
-def create_demo_account() -> User:
-    user = User(email=DEMO_EMAIL, name="Alex Vidal", company="Studio Vela")
+def create_demo_account(email: str = DEMO_EMAIL) -> User:
+    user = User(email=email, name="Alex Vidal", company="Studio Vela")
     db.session.add(user)
     db.session.commit()
     deliver_invitation(user)

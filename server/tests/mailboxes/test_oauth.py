@@ -8,10 +8,10 @@ from courlis.mailboxes.credentials import get_graph_access_token, get_imap_login
 from courlis.mailboxes.models import Mailbox
 from courlis.oauth.models import OAuthGrant
 from courlis.service_interfaces.oauth import OAuthRefusedError
+from dev.mail_emulator import run_mail_emulator
 from dev.oauth_providers import build_emulator_oauth_providers
 from tests.support.clients import create_signed_in_client
 from tests.support.factories import UserFactory, generate_address
-from tests.support.mail_emulator import run_mail_emulator
 from tests.support.oauth import authorize_account
 from tests.support.queries import count_rows, get_only_row
 from tests.support.tasks import run_queued_tasks

@@ -11,9 +11,9 @@ from courlis.mail.models import Attachment, Folder, FolderRole, MessageLocation,
 from courlis.mail.sent_copies import file_sent_copy
 from courlis.mail.thread_actions import move_threads, set_threads_starred
 from courlis.mailboxes.models import Mailbox
+from dev.mail_emulator import run_mail_emulator
 from dev.oauth_providers import build_emulator_oauth_providers
 from tests.support.factories import MailboxFactory, MessageFactory, generate_address
-from tests.support.mail_emulator import run_mail_emulator
 from tests.support.oauth import authorize_account
 from tests.support.provider_account import build_mail
 from tests.support.queries import count_rows, get_only_row

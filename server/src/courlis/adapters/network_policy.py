@@ -2,7 +2,8 @@
 
 import socket
 import ssl
-from ipaddress import IPv6Address, ip_address
+from collections.abc import Sequence
+from ipaddress import IPv4Network, IPv6Address, IPv6Network, ip_address
 
 import httpx
 
@@ -20,11 +21,12 @@ def is_public_address(address: str) -> bool:
 
 
 class PublicNetworkPolicy:
-    def __init__(self) -> None:
+    def __init__(self, allowed_networks: Sequence[IPv4Network | IPv6Network] = ()) -> None:
+        self.allowed_networks = allowed_networks
         self.tls_context = ssl.create_default_context()
 
     def is_address_allowed(self, address: str) -> bool:
-        return is_public_address(address)
+        return is_public_address(address) or any(ip_address(address) in network for network in self.allowed_networks)
 
     def resolve_host(self, host: str) -> list[str]:
         try:

@@ -35,6 +35,7 @@ def build_openapi_document(app: APIFlask) -> dict[str, Any]:
         for method, operation in document["paths"].get(path, {}).items():
             if method.upper() in (rule.methods or ()):
                 describe_operation(operation, rule.endpoint)
+                mark_uuid_parameters(operation, rule.rule)
     return document
 
 
@@ -72,3 +73,9 @@ def describe_operation(operation: dict[str, Any], endpoint: str) -> None:
         operation["x-allows-expired-plan"] = True
     if "requestBody" in operation:
         operation["requestBody"]["required"] = True
+
+
+def mark_uuid_parameters(operation: dict[str, Any], rule: str) -> None:
+    for parameter in operation.get("parameters", ()):
+        if f"<uuid:{parameter['name']}>" in rule:
+            parameter["schema"]["format"] = "uuid"

@@ -64,6 +64,9 @@ def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_pre_ping": True,
+        # A task that uses `hold_lock` needs two connections, so this allows 15 worker threads.
+        "pool_size": 5,
+        "max_overflow": 25,
         # Bound parameters hold mail content and must not appear in logged exceptions.
         "hide_parameters": True,
         "connect_args": {"options": "-c timezone=UTC -c jit=off -c default_toast_compression=lz4"},

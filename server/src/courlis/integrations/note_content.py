@@ -14,7 +14,8 @@ def escape_markdown(text: str) -> str:
 
 
 def format_message(message: Message, zone: ZoneInfo) -> str:
-    heading = f"{message.from_name or message.from_address}, {message.sent_at.astimezone(zone):%Y-%m-%d %H:%M}"
+    sender = message.from_name or message.from_address
+    heading = f"{sender}, {message.sent_at.astimezone(zone):%Y-%m-%d %H:%M}"
     return f"## {heading}\n\n{remove_quoted_text(message.body_text).strip()}"
 
 

@@ -1,7 +1,7 @@
 from urllib.parse import urlencode
 
 from apiflask import APIBlueprint
-from flask import Response, make_response
+from flask import Response
 from werkzeug.urls import iri_to_uri
 
 from courlis.core.errors import NotFoundError
@@ -33,6 +33,6 @@ def redirect_to_app(query_data: CallbackQuery) -> Response:
         result = {"error": get_refusal_code(f"{query_data.error} {query_data.error_description}")}
     deep_link = f"{flow.return_url}?{urlencode(result)}"
     # Some browsers open an app only on a tap, so the page has a button besides the redirect.
-    response = make_response(render_page("oauth/return_to_app.html", deep_link=deep_link))
+    response = render_page("oauth/return_to_app.html", deep_link=deep_link)
     response.headers["Refresh"] = f"0; url={iri_to_uri(deep_link)}"
     return response

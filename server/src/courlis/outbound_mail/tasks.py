@@ -7,6 +7,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from courlis.auth.models import User
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
+from courlis.core.locks import hold_lock
 from courlis.core.task_queue import celery, enqueue_after_commit, schedule_periodic_task
 from courlis.mail.models import MessageLocation, SendState
 from courlis.mail.sent_copies import file_sent_copy
@@ -38,6 +39,20 @@ def enqueue_due_deliveries(task_name: str, due_column: DueColumn) -> None:
         enqueue_after_commit(task_name, delivery_id)
 
 
+def enqueue_next_delivery(mailbox_id: UUID, previous_id: UUID) -> None:
+    statement = (
+        select(Delivery.id)
+        .join(Message)
+        .where(
+            Message.mailbox_id == mailbox_id,
+            Delivery.id != previous_id,
+            Delivery.due_at <= get_current_time(),
+        )
+    )
+    if delivery_id := db.session.scalar(statement.order_by(Delivery.due_at).limit(1)):
+        enqueue_after_commit("send.deliver_message", delivery_id)
+
+
 def confirm_filed_messages() -> None:
     """Mark as sent each unconfirmed message of which sync found the provider's own copy."""
     statement = (
@@ -52,8 +67,7 @@ def confirm_filed_messages() -> None:
         set_sent(delivery)
 
 
-@celery.task(name="send.deliver_message")
-def deliver_message(delivery_id: UUID) -> None:
+def deliver_if_due(delivery_id: UUID) -> None:
     delivery = lock_due_delivery(delivery_id, Delivery.due_at)
     if delivery is None:
         return
@@ -62,6 +76,22 @@ def deliver_message(delivery_id: UUID) -> None:
         set_failed(delivery, FailureReason.UNCONFIRMED)
     else:
         attempt_delivery(delivery)
+    db.session.commit()
+
+
+@celery.task(name="send.deliver_message")
+def deliver_message(delivery_id: UUID) -> None:
+    """A mailbox sends one message at a time, so that a slow provider occupies only one worker."""
+    mailbox_id = db.session.scalar(
+        select(Message.mailbox_id).join(Delivery).where(Delivery.id == delivery_id)
+    )
+    if mailbox_id is None:
+        return
+    with hold_lock("send", mailbox_id, blocking=False) as is_acquired:
+        if not is_acquired:
+            return
+        deliver_if_due(delivery_id)
+    enqueue_next_delivery(mailbox_id, delivery_id)
     db.session.commit()
 
 

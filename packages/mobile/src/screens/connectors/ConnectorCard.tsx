@@ -92,7 +92,10 @@ export function ConnectorCard({ kind }: { kind: IntegrationKind }): ReactNode {
             flex
             size="small"
             label={t(integration ? 'common:edit' : 'connectors.connect')}
-            accessibilityLabel={t(integration ? 'connectors.editNamed' : 'connectors.connectNamed', { name })}
+            accessibilityLabel={t(
+              integration ? 'connectors.editNamed' : 'connectors.connectNamed',
+              { name },
+            )}
             onPress={() => navigation.navigate('ConnectorForm', { kind })}
           />
           {integration && <DisconnectButton integration={integration} />}

@@ -14,7 +14,9 @@ export function ConnectorsSection(): ReactNode {
   return (
     <Section title={t('connectors.title')}>
       <QueryView query={query}>
-        {() => Object.values(IntegrationKind).map((kind) => <ConnectorCard key={kind} kind={kind} />)}
+        {() =>
+          Object.values(IntegrationKind).map((kind) => <ConnectorCard key={kind} kind={kind} />)
+        }
       </QueryView>
     </Section>
   );

@@ -31,7 +31,12 @@ function DriveBrowser({ onPick }: DrivePickerProps): ReactNode {
     const path = [...segments, name].join('/');
     if (isDirectory) {
       return (
-        <ListRow key={name} icon={Folder} label={name} onPress={() => setSegments([...segments, name])} />
+        <ListRow
+          key={name}
+          icon={Folder}
+          label={name}
+          onPress={() => setSegments([...segments, name])}
+        />
       );
     }
     const isUploading = upload.isPending && upload.variables === path;

@@ -57,7 +57,7 @@ export function FollowUpsView(): ReactNode {
               onPress: () =>
                 navigation.navigate('Tabs', {
                   screen: 'Inbox',
-                  params: { filter: 'awaiting_reply' },
+                  params: { filter: 'awaitingReply' },
                 }),
             }}
           />

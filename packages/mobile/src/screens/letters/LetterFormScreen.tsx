@@ -51,7 +51,9 @@ export function LetterFormScreen(props: RootScreenProps<'LetterForm'>): ReactNod
   const lettersQuery = useLetterListQuery();
   const { name = '', company = '' } = useUserQuery().data ?? {};
   if (lettersQuery.data) {
-    return <LetterForm {...props} sender={lettersQuery.data[0]?.senderAddress ?? { name, company }} />;
+    return (
+      <LetterForm {...props} sender={lettersQuery.data[0]?.senderAddress ?? { name, company }} />
+    );
   }
   return (
     <Screen header={<StackHeader isModal title={t('create')} />}>

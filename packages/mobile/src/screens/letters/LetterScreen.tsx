@@ -54,7 +54,11 @@ function DocumentRows({ letter }: { letter: LetterResponse }): ReactNode {
         onPress={() => openDocument('pdf')}
       />
       {letter.providerRef !== null && (
-        <ListRow icon={Barcode} label={t('detail.trackingNumber')} description={letter.providerRef} />
+        <ListRow
+          icon={Barcode}
+          label={t('detail.trackingNumber')}
+          description={letter.providerRef}
+        />
       )}
       <ListRow
         icon={Stamp}

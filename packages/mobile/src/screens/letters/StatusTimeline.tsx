@@ -25,7 +25,9 @@ function StepIcon({ status, at }: TimelineStep): ReactNode {
     return <Icon source={CircleDashed} color="textTertiary" />;
   }
   const isFailure = STATUS_TONES[status] === 'error';
-  return <Icon source={isFailure ? CircleX : CircleCheck} color={isFailure ? 'error' : 'primary'} />;
+  return (
+    <Icon source={isFailure ? CircleX : CircleCheck} color={isFailure ? 'error' : 'primary'} />
+  );
 }
 
 export function StatusTimeline({ letter }: { letter: LetterResponse }): ReactNode {
@@ -60,6 +62,11 @@ export function StatusTimeline({ letter }: { letter: LetterResponse }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  connector: { flex: 1, width: 1, marginVertical: spacing.xs, backgroundColor: colors.borderStrong },
+  connector: {
+    flex: 1,
+    width: 1,
+    marginVertical: spacing.xs,
+    backgroundColor: colors.borderStrong,
+  },
   stepText: { paddingBottom: spacing.lg },
 });

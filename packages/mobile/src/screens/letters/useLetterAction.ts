@@ -15,7 +15,7 @@ export function useLetterAction({ subject, contact, messages }: ThreadDetail): S
     onPress: () =>
       navigation.navigate('LetterForm', {
         subject,
-        recipient: { name: contact?.name ?? '', company: contact?.company ?? '' },
+        recipient: { name: contact?.displayName ?? '', company: contact?.company ?? '' },
         threadPdfs: messages
           .flatMap(({ attachments }) => attachments)
           .filter((attachment) => getPreviewKind(attachment) === 'pdf'),
