@@ -100,7 +100,9 @@ def get_mail_emulator() -> MailEmulator:
 
 
 @contextmanager
-def run_mail_emulator(certificates: CertificateFiles, profile: str | None = None) -> Iterator[MailEmulator]:
+def run_mail_emulator(
+    certificates: CertificateFiles, profile: str | None = None
+) -> Iterator[MailEmulator]:
     """Start an emulator on free ports. `profile` is an imapkit provider profile, such as gmail."""
     command = ["node", "--import=tsx", "dev/mailEmulator/main.ts"]
     command.append(f"--certificate={certificates.server_path}")
@@ -112,5 +114,3 @@ def run_mail_emulator(certificates: CertificateFiles, profile: str | None = None
             yield MailEmulator(EmulatorPorts(*json.loads(process.stdout.readline()).values()))
         finally:
             process.terminate()
-
-

@@ -1,4 +1,6 @@
+from dataclasses import replace
 from datetime import timedelta
+from uuid import uuid4
 
 from courlis.auth.models import User
 from courlis.core.clock import get_current_time
@@ -71,7 +73,7 @@ def seed_score_history(contact: Contact) -> None:
 def seed_crm(user: User) -> None:
     now = get_current_time()
     for record in CONTACTS:
-        ensure_contact(user.id, record, ContactSource.EMAIL)
+        ensure_contact(user.id, replace(record, id=uuid4()), ContactSource.EMAIL)
     for address, company, title, value, stage, age_in_days in DEALS:
         contact = ensure_contact(
             user.id, ContactRecord(emails=[address], company=company), ContactSource.EMAIL

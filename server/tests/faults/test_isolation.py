@@ -23,7 +23,9 @@ def test_unresponsive_provider_does_not_delay_another_users_mail(client, user, d
             post_message(slow_client, slow_mailbox)
         post_message(client, MailboxFactory(user=user), to=[recipient])
 
-        ServerProcesses(dev_settings, exit_stack).start_celery("worker --queues send --concurrency 2")
+        ServerProcesses(dev_settings, exit_stack).start_celery(
+            "worker --queues send --concurrency 2"
+        )
         wait_until(lambda: list_delivered_mail(recipient), timeout_seconds=90)
 
         timeout_count = db.session.scalar(select(func.count(Delivery.failure_reason)))

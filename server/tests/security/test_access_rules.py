@@ -55,7 +55,9 @@ def test_expired_plan_cannot_write(expired_client, operation):
 
 
 @pytest.mark.parametrize(
-    "operation", [operation for operation in PRIVATE_OPERATIONS if operation.method == "GET"], ids=str
+    "operation",
+    [operation for operation in PRIVATE_OPERATIONS if operation.method == "GET"],
+    ids=str,
 )
 def test_expired_plan_can_read(expired_client, operation):
     assert call_with_unknown_ids(expired_client, operation).status_code not in (401, 403)

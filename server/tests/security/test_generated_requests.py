@@ -13,7 +13,10 @@ from dev.sample_requests import list_id_fields
 from tests.security.conftest import create_populated_account
 from tests.support.clients import create_signed_in_client
 
-CONFIGURATION = {"seed": 1, "phases": {"examples": {"enabled": False}, "coverage": {"enabled": False}}}
+CONFIGURATION = {
+    "seed": 1,
+    "phases": {"examples": {"enabled": False}, "coverage": {"enabled": False}},
+}
 
 schema = schemathesis.openapi.from_dict(
     OPENAPI_DOCUMENT, config=schemathesis.Config.from_dict(CONFIGURATION)
@@ -44,7 +47,9 @@ def offline_app(shared_app, user_id, monkeypatch):
     def refuse_host(host):
         raise HostResolutionError(f"host {host!r} is refused")
 
-    monkeypatch.setattr(shared_app.extensions["services"].network_policy, "resolve_host", refuse_host)
+    monkeypatch.setattr(
+        shared_app.extensions["services"].network_policy, "resolve_host", refuse_host
+    )
     return shared_app
 
 

@@ -26,7 +26,9 @@ class PublicNetworkPolicy:
         self.tls_context = ssl.create_default_context()
 
     def is_address_allowed(self, address: str) -> bool:
-        return is_public_address(address) or any(ip_address(address) in network for network in self.allowed_networks)
+        return is_public_address(address) or any(
+            ip_address(address) in network for network in self.allowed_networks
+        )
 
     def resolve_host(self, host: str) -> list[str]:
         try:

@@ -1,4 +1,4 @@
-from sqlalchemy import Column, select, update
+from sqlalchemy import Column, select, tuple_, update
 
 from courlis.core.database import Base, db
 from courlis.core.encryption import EncryptedText
@@ -15,10 +15,11 @@ def list_encrypted_columns() -> list[Column[str]]:
 
 def reencrypt_column(column: Column[str]) -> int:
     """Rewrite each value in its own transaction, so that the server can keep running."""
-    (id_column,) = column.table.primary_key
-    row_ids = db.session.scalars(select(id_column).where(column.is_not(None))).all()
-    for row_id in row_ids:
-        value = db.session.scalar(select(column).where(id_column == row_id).with_for_update())
-        db.session.execute(update(column.table).where(id_column == row_id).values({column: value}))
+    key_columns = column.table.primary_key
+    keys = db.session.execute(select(*key_columns).where(column.is_not(None))).all()
+    for key in keys:
+        has_key = tuple_(*key_columns) == tuple(key)
+        value = db.session.scalar(select(column).where(has_key).with_for_update())
+        db.session.execute(update(column.table).where(has_key).values({column: value}))
         db.session.commit()
-    return len(row_ids)
+    return len(keys)

@@ -5,11 +5,13 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from courlis.core.database import db
 from courlis.core.errors import ServiceUnavailableError
+from courlis.core.rate_limits import limiter
 from courlis.core.settings import get_settings
 
 REDIS_TIMEOUT_SECONDS = 2
 
 blueprint = APIBlueprint("health", __name__, enable_openapi=False)
+limiter.exempt(blueprint)
 
 
 @blueprint.get("/health")

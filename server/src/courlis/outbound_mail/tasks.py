@@ -9,7 +9,7 @@ from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.core.locks import hold_lock
 from courlis.core.task_queue import celery, enqueue_after_commit, schedule_periodic_task
-from courlis.mail.models import MessageLocation, SendState
+from courlis.mail.models import Message, MessageLocation, SendState
 from courlis.mail.sent_copies import file_sent_copy
 from courlis.outbound_mail.attachments import delete_upload
 from courlis.outbound_mail.copies import build_sent_copy

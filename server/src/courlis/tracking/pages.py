@@ -48,6 +48,7 @@ def get_linked_attachment(token: str) -> tuple[Attachment, str]:
 
 
 @blueprint.get(f"{PIXEL_PATH}<token>.gif")
+@limiter.exempt
 def serve_pixel(token: str) -> Response:
     """Return the same image for any token. Image proxies share addresses, so there is no limit."""
     store_request(token, TrackingEventKind.OPEN)
