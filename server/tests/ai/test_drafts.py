@@ -114,3 +114,11 @@ def test_edit_made_while_the_model_runs_is_kept(client, follow_up, model):
     run_background_model_work()
 
     assert follow_up.draft_body == "My own words"
+
+
+def test_follow_up_of_an_encrypted_message_keeps_its_template(follow_up, model):
+    follow_up.message.encrypted = True
+
+    run_background_model_work()
+
+    assert (follow_up.draft_author, model.requests) == (DraftAuthor.TEMPLATE, [])

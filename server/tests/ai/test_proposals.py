@@ -143,3 +143,12 @@ def test_log_shows_what_was_read_proposed_and_confirmed(client, assistant, threa
         ("send_email", "proposed"),
         ("send_email", "confirmed"),
     ]
+
+
+def test_repeated_tool_calls_add_no_duplicate_proposals(client, assistant, thread):
+    for _ in range(2):
+        assistant.propose_email()
+        assistant.call_tool("archive_thread", threadId=thread.id)
+
+    kinds = [proposal["kind"] for proposal in list_pending_proposals(client)]
+    assert kinds == ["send_email", "archive_thread"]

@@ -1,6 +1,7 @@
 """The life of a proposal. Only `confirm_proposal` executes one."""
 
 from collections.abc import Sequence
+from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -27,6 +28,10 @@ from courlis.outbound_mail.queueing import queue_message
 
 IS_PENDING = ActionProposal.state == ProposalState.PENDING
 
+get_identity = attrgetter(
+    "kind", "assistant_token_id", "thread_id", "to", "subject", "body", "deal_id", "stage"
+)
+
 
 def record_outcome(proposal: ActionProposal, outcome: AiActivityOutcome) -> None:
     activity = AiActivity(
@@ -41,14 +46,20 @@ def record_outcome(proposal: ActionProposal, outcome: AiActivityOutcome) -> None
     emit_after_commit(proposal.user_id, ProposalsUpdatedEvent())
 
 
-def add_proposal(proposal: ActionProposal) -> None:
+def add_proposal(proposal: ActionProposal) -> ActionProposal:
+    """Store `proposal`, unless an identical one is pending: a batch would execute both."""
     acquire_transaction_lock("proposals", proposal.user_id)
-    statement = select(func.count()).where(ActionProposal.user_id == proposal.user_id, IS_PENDING)
-    if db.session.execute(statement).scalar_one() >= MAX_PENDING_COUNT:
+    statement = select(ActionProposal).where(ActionProposal.user_id == proposal.user_id, IS_PENDING)
+    pending_proposals = db.session.scalars(statement).all()
+    for pending_proposal in pending_proposals:
+        if get_identity(pending_proposal) == get_identity(proposal):
+            return pending_proposal
+    if len(pending_proposals) >= MAX_PENDING_COUNT:
         raise ConflictError("proposal_limit", f"{MAX_PENDING_COUNT} proposals are already pending")
     db.session.add(proposal)
     record_outcome(proposal, AiActivityOutcome.PROPOSED)
     db.session.flush()
+    return proposal
 
 
 def lock_proposals(user: User, condition: ColumnElement[bool]) -> Sequence[ActionProposal]:

@@ -14,16 +14,17 @@ from courlis.action_proposals.tool_schemas import (
     ToolCaller,
 )
 from courlis.ai.models import AiActivityKind
-from courlis.ai.thread_context import ThreadContext, build_thread_context, match_shared_threads
+from courlis.ai.thread_context import ThreadContext, build_thread_context, get_visible_header, match_shared_threads
 from courlis.auth.current_user import get_owned_row
 from courlis.core.database import db
 from courlis.core.pagination import PageQuery, fetch_page
 from courlis.crm.contacts import match_contact_query
 from courlis.crm.models import Contact, Deal
 from courlis.follow_ups.models import OPEN_STATES, FollowUp
-from courlis.mail.models import Thread
+from courlis.mail.models import Participant, Thread
 from courlis.mail.search import THREAD_SORT_COLUMNS, parse_search_query, search_threads
 from courlis.mail.thread_conditions import IS_IN_INBOX, IS_RETAINED
+from courlis.tracking.timeline import count_events_by_thread
 
 EXCERPT_BYTES = 450
 MAX_PARTICIPANT_COUNT = 5
@@ -34,9 +35,10 @@ def build_thread_result(thread: Thread, context: ThreadContext) -> ThreadResult:
         id=thread.id,
         subject=context.subject,
         messages=context.messages,
-        participants=thread.participants[:MAX_PARTICIPANT_COUNT],
+        participants=[Participant(name=get_visible_header(person["name"]), address=person["address"]) for person in thread.participants[:MAX_PARTICIPANT_COUNT]],
         unread=thread.unread,
         intent_score=thread.intent_score,
+        tracking=count_events_by_thread([thread.id]).get(thread.id),
     )
 
 

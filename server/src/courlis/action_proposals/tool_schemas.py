@@ -18,6 +18,7 @@ from courlis.crm.models import DealStage
 from courlis.follow_ups.models import FollowUpState
 from courlis.mail.models import Participant
 from courlis.outbound_mail.schemas import Subject
+from courlis.tracking.schemas import TrackingCountsResponse
 
 
 @dataclass(frozen=True)
@@ -77,6 +78,7 @@ class ThreadResult(ThreadContext):
     participants: list[Participant]
     unread: bool
     intent_score: int
+    tracking: TrackingCountsResponse | None = None
 
 
 class ContactResult(ApiModel):

@@ -1,5 +1,7 @@
 """Tools that prepare a change. Each docstring is the description that an assistant is given."""
 
+from collections.abc import Sequence
+
 from courlis.action_proposals.models import ActionProposal, ProposalKind
 from courlis.action_proposals.proposals import add_proposal, build_plain_message
 from courlis.action_proposals.tool_schemas import (
@@ -20,12 +22,18 @@ from courlis.mailboxes.selection import find_primary_mailbox
 from courlis.outbound_mail.drafts import save_draft
 
 
-def submit_proposal(caller: ToolCaller, proposal: ActionProposal) -> WriteResult:
-    proposal.user_id = caller.user.id
-    proposal.assistant_token_id = caller.assistant_token_id
-    proposal.assistant_label = caller.assistant_label
-    add_proposal(proposal)
-    return WriteResult(id=proposal.id, status="awaiting_user_confirmation")
+def submit_proposal(
+    caller: ToolCaller, to: Sequence[str] = (), body: str = "", **columns: object
+) -> WriteResult:
+    proposal = ActionProposal(
+        user_id=caller.user.id,
+        assistant_token_id=caller.assistant_token_id,
+        assistant_label=caller.assistant_label,
+        to=list(to),
+        body=body,
+        **columns,
+    )
+    return WriteResult(id=add_proposal(proposal).id, status="awaiting_user_confirmation")
 
 
 def get_sending_mailbox(caller: ToolCaller, arguments: EmailArguments) -> Mailbox:
@@ -57,31 +65,28 @@ def save_email_draft(caller: ToolCaller, arguments: EmailArguments) -> WriteResu
 def propose_email(caller: ToolCaller, arguments: EmailArguments) -> WriteResult:
     """Propose an email. It is sent only once the user confirms it in Courlis."""
     mailbox = get_sending_mailbox(caller, arguments)
-    proposal = ActionProposal(
-        kind=ProposalKind.SEND_EMAIL,
+    return submit_proposal(
+        caller, kind=ProposalKind.SEND_EMAIL,
         mailbox_id=mailbox.id,
         thread_id=arguments.thread_id,
         to=arguments.to,
         subject=arguments.subject,
         body=append_signature(arguments.body, mailbox),
     )
-    return submit_proposal(caller, proposal)
 
 
 def propose_archiving(caller: ToolCaller, arguments: ThreadArguments) -> WriteResult:
     """Propose to archive a thread. It moves only once the user confirms it in Courlis."""
     thread = get_owned_row(Thread, arguments.thread_id, caller.user)
     require_shared_mailbox(thread.mailbox)
-    proposal = ActionProposal(
-        kind=ProposalKind.ARCHIVE_THREAD, thread_id=thread.id, subject=thread.subject
+    return submit_proposal(
+        caller, kind=ProposalKind.ARCHIVE_THREAD, thread_id=thread.id, subject=thread.subject
     )
-    return submit_proposal(caller, proposal)
 
 
 def propose_deal_move(caller: ToolCaller, arguments: DealMoveArguments) -> WriteResult:
     """Propose a new stage for a deal. It moves only once the user confirms it in Courlis."""
     deal = get_owned_row(Deal, arguments.deal_id, caller.user)
-    proposal = ActionProposal(
-        kind=ProposalKind.MOVE_DEAL, deal_id=deal.id, stage=arguments.stage, subject=deal.title
+    return submit_proposal(
+        caller, kind=ProposalKind.MOVE_DEAL, deal_id=deal.id, stage=arguments.stage, subject=deal.title
     )
-    return submit_proposal(caller, proposal)

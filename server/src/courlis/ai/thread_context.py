@@ -1,5 +1,7 @@
 """The only way in which mail reaches a model or an assistant."""
 
+import re
+
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import undefer_group
 
@@ -17,6 +19,9 @@ MAX_BODY_LENGTH = 300_000
 MAX_HEADER_LENGTH = 200
 # The JSON keys, sender and date of one message.
 MESSAGE_OVERHEAD_BYTES = 130
+
+# Unicode tag characters mirror ASCII. No screen shows them, but a model can read them.
+TAG_CHARACTER_PATTERN = re.compile("[\U000e0000-\U000e007f]")
 
 IS_SHAREABLE_MESSAGE = ~Message.encrypted & ~Message.is_draft
 
@@ -54,13 +59,18 @@ def truncate_to_bytes(text: str, max_bytes: int) -> str:
     return encoded_text[:max_bytes].decode(errors="ignore") + "…"
 
 
+def get_visible_header(value: str) -> str:
+    return TAG_CHARACTER_PATTERN.sub("", value)[:MAX_HEADER_LENGTH]
+
+
 def get_visible_text(message: Message) -> str:
     """The app shows the HTML part when there is one, so the plain part then counts as hidden."""
     if message.body_html:
         text = convert_html_to_text(message.body_html[:MAX_BODY_LENGTH])
     else:
         text = message.body_text[:MAX_BODY_LENGTH]
-    return remove_quoted_text(text.replace("\r\n", "\n")).strip()
+    text = TAG_CHARACTER_PATTERN.sub("", text).replace("\r\n", "\n")
+    return remove_quoted_text(text).strip()
 
 
 def build_thread_context(
@@ -82,14 +92,14 @@ def build_thread_context(
         if remaining_bytes <= 0:
             break
         context = MessageContext(
-            sender=(message.from_name or message.from_address)[:MAX_HEADER_LENGTH],
+            sender=get_visible_header(message.from_name or message.from_address),
             is_from_user=message.sent_by_user,
             date=f"{message.sent_at.astimezone(thread.mailbox.user.zone_info):%A %Y-%m-%d %H:%M}",
             text=truncate_to_bytes(get_visible_text(message), remaining_bytes),
         )
         remaining_bytes -= len(context.text.encode())
         messages.append(context)
-    return ThreadContext(subject=thread.subject[:MAX_HEADER_LENGTH], messages=messages[::-1])
+    return ThreadContext(subject=get_visible_header(thread.subject), messages=messages[::-1])
 
 
 class NoReadableTextError(ConflictError):

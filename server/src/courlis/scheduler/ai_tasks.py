@@ -108,6 +108,8 @@ def analyze_next_thread(mailbox_id: UUID) -> None:
 
 
 def replace_template_draft(follow_up: FollowUp) -> None:
+    if follow_up.message.encrypted:
+        return
     draft_body = write_follow_up_draft(
         follow_up.user, follow_up.message.thread, follow_up.recipient_name, follow_up.attempt
     )

@@ -1,0 +1,94 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
+import { buildProposal } from '../../../dev/testing/fixtures/proposals';
+import { NO_RESPONSE } from '../../../dev/testing/inMemoryServer';
+import { pressButton, renderScreen } from '../../../dev/testing/renderApp';
+import type {
+  BriefingItemResponse,
+  BriefingResponse,
+  ProposalPage,
+} from '../../data/api/generated';
+
+const ITEM: BriefingItemResponse = {
+  id: '1',
+  date: '2027-01-11',
+  kind: 'hot_thread',
+  state: 'open',
+  contactId: null,
+  contactName: 'Camille Morel',
+  threadId: 'thread-1',
+  dealId: null,
+  action: 'Confirm the start date',
+  reason: 'Camille needs an answer by Friday.',
+  intentScore: 95,
+};
+
+let services: FakeServices;
+
+function serveProposals(...ids: string[]) {
+  services.server.on<ProposalPage>('GET /action-proposals', () => ({
+    items: ids.map((id) => buildProposal({ id, subject: `Subject ${id}` })),
+    nextCursor: null,
+  }));
+}
+
+function renderToday() {
+  return renderScreen(services, 'Tabs', { screen: 'Today' });
+}
+
+beforeEach(() => {
+  services = createFakeServices();
+  services.server.on<BriefingResponse>('GET /briefing', () => ({
+    items: [ITEM],
+    hotLeadCount: 1,
+    unansweredThreads: [],
+    dueActions: [],
+  }));
+});
+
+it('hides a finished item until Undo', async () => {
+  services.server.on('PATCH /briefing-items/1', () => ITEM);
+  await renderToday();
+  await pressButton('Done');
+  await screen.findByText('Nothing urgent');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText(ITEM.action)).toBeOnTheScreen();
+});
+
+it('restores an item whose dismissal fails', async () => {
+  services.server.on('PATCH /briefing-items/1', () => NO_RESPONSE);
+  await renderToday();
+
+  await pressButton('Dismiss');
+
+  await screen.findByText(/can’t be reached/);
+  expect(await screen.findByText(ITEM.action)).toBeOnTheScreen();
+});
+
+it('leaves a proposal that arrives during the batch dialog out of the batch', async () => {
+  serveProposals('a', 'b');
+  await renderToday();
+  await pressButton('Confirm all');
+  serveProposals('a', 'b', 'c');
+  services.realtime.emit('proposals:updated', {});
+  await screen.findByText('Subject c', { includeHiddenElements: true });
+
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Confirm all' }).at(-1)!);
+
+  await waitFor(() =>
+    expect(services.server.listRequests('POST /action-proposals/confirm')).toMatchObject([
+      { body: { proposalIds: ['a', 'b'] } },
+    ]),
+  );
+});
+
+it('refuses an invalid recipient in an edited proposal', async () => {
+  await renderScreen(services, 'EditProposal', { proposal: buildProposal() });
+  await fireEventAsync.changeText(screen.getByLabelText('To'), 'camille@');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Check this value.')).toBeOnTheScreen();
+});
