@@ -1,6 +1,7 @@
 """Runs the real background AI work at once, and adds an assistant with a waiting proposal."""
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 
 from courlis.ai.sentiment import find_unanalyzed_message
 from courlis.assistant_gateway.models import AssistantScope, AssistantToken
@@ -56,11 +57,21 @@ def seed_assistant(user: User) -> None:
     call_tool(token, RpcParams(name="archive_thread", arguments=paid_invoice))
 
 
+def seed_briefing(user: User) -> None:
+    """Replace the briefing that a worker may have built from the half-seeded account."""
+    statement = insert(BriefingSchedule).values(
+        user_id=user.id, timezone=user.timezone, due_at=get_current_time()
+    )
+    db.session.execute(
+        statement.on_conflict_do_update(index_elements=["user_id"], set_={"last_date": None})
+    )
+    db.session.commit()
+    build_briefing(user.id)
+
+
 def seed_ai(user: User) -> None:
     # A real model is slow, so the workers call it once the server has started.
     if isinstance(get_services().language_model, FakeLanguageModel):
         seed_model_output(user)
     seed_assistant(user)
-    db.session.add(BriefingSchedule(user=user, timezone=user.timezone, due_at=get_current_time()))
-    db.session.commit()
-    build_briefing(user.id)
+    seed_briefing(user)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 
 from courlis.action_proposals.events import ProposalsUpdatedEvent
 from courlis.action_proposals.models import ActionProposal, ProposalKind, ProposalState

@@ -14,7 +14,12 @@ from courlis.action_proposals.tool_schemas import (
     ToolCaller,
 )
 from courlis.ai.models import AiActivityKind
-from courlis.ai.thread_context import ThreadContext, build_thread_context, get_visible_header, match_shared_threads
+from courlis.ai.thread_context import (
+    ThreadContext,
+    build_thread_context,
+    get_visible_header,
+    match_shared_threads,
+)
 from courlis.auth.current_user import get_owned_row
 from courlis.core.database import db
 from courlis.core.pagination import PageQuery, fetch_page
@@ -35,10 +40,13 @@ def build_thread_result(thread: Thread, context: ThreadContext) -> ThreadResult:
         id=thread.id,
         subject=context.subject,
         messages=context.messages,
-        participants=[Participant(name=get_visible_header(person["name"]), address=person["address"]) for person in thread.participants[:MAX_PARTICIPANT_COUNT]],
+        participants=[
+            Participant(name=get_visible_header(person["name"]), address=person["address"])
+            for person in thread.participants[:MAX_PARTICIPANT_COUNT]
+        ],
         unread=thread.unread,
         intent_score=thread.intent_score,
-        tracking=count_events_by_thread([thread.id]).get(thread.id),
+        tracking=count_events_by_thread([thread.id])[thread.id],
     )
 
 

@@ -66,7 +66,8 @@ def propose_email(caller: ToolCaller, arguments: EmailArguments) -> WriteResult:
     """Propose an email. It is sent only once the user confirms it in Courlis."""
     mailbox = get_sending_mailbox(caller, arguments)
     return submit_proposal(
-        caller, kind=ProposalKind.SEND_EMAIL,
+        caller,
+        kind=ProposalKind.SEND_EMAIL,
         mailbox_id=mailbox.id,
         thread_id=arguments.thread_id,
         to=arguments.to,
@@ -88,5 +89,9 @@ def propose_deal_move(caller: ToolCaller, arguments: DealMoveArguments) -> Write
     """Propose a new stage for a deal. It moves only once the user confirms it in Courlis."""
     deal = get_owned_row(Deal, arguments.deal_id, caller.user)
     return submit_proposal(
-        caller, kind=ProposalKind.MOVE_DEAL, deal_id=deal.id, stage=arguments.stage, subject=deal.title
+        caller,
+        kind=ProposalKind.MOVE_DEAL,
+        deal_id=deal.id,
+        stage=arguments.stage,
+        subject=deal.title,
     )
