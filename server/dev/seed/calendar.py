@@ -106,7 +106,8 @@ def seed_own_events(user: User) -> None:
 
 def seed_bookings(user: User) -> None:
     page = ensure_booking_page(user)
-    page.enabled, page.slug, page.buffer_minutes, page.has_video = True, "alex-vidal", 10, True
+    page.slug = f"{user.email.partition('@')[0]}-vidal"
+    page.enabled, page.buffer_minutes, page.has_video = True, 10, True
     for day_offset, attendee, notes in BOOKINGS:
         earliest = build_details(user, "", day_offset, "14:00", 0).start
         slot = list_free_slots(page, earliest, earliest + ONE_DAY * 7)[0]

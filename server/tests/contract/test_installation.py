@@ -82,7 +82,7 @@ def api_client(app, api_url):
     with httpx.Client(base_url=f"{api_url}/api/v1", timeout=60, trust_env=False) as client:
         client.post("/auth/codes", json={"email": email}).raise_for_status()
         code = list_delivered_mail(email)[0]["Subject"][:6]
-        sign_in = {"email": email, "code": code, "device": {"deviceId": "phone"}}
+        sign_in = {"email": email, "code": code, "deviceId": "phone"}
         token = client.post("/auth/sessions", json=sign_in).raise_for_status().json()["token"]
         client.headers["Authorization"] = f"Bearer {token}"
         yield client

@@ -46,6 +46,8 @@ def create_populated_account():
     upload_file(client)
     register_passkey(client, SoftwareAuthenticator(get_settings().public_url))
     client.post("/api/v1/passkeys/challenges")
+    question = {"id": uuid4(), "text": "Who should I call today?"}
+    client.post(f"/api/v1/chat-conversations/{uuid4()}/messages", json=question)
     return Account(user.id, client)
 
 

@@ -5,6 +5,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { StackHeader } from '../../components/StackHeader';
 import { AiActivitySection } from '../assistants/AiActivitySection';
 import { AssistantTokensSection } from '../assistants/AssistantTokensSection';
+import { ConnectorsSection } from '../connectors/ConnectorsSection';
 
 export function IntegrationsScreen(): ReactNode {
   const { t } = useTranslation('assistants');
@@ -14,6 +15,7 @@ export function IntegrationsScreen(): ReactNode {
       <ScrollContent>
         <AssistantTokensSection />
         <AiActivitySection />
+        <ConnectorsSection />
       </ScrollContent>
     </Screen>
   );
