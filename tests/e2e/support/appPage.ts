@@ -1,5 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
-import { type Account, callApi } from './api';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { type Account, apiUrl, callApi } from './api';
 
 /** The app in the browser preview. Its locators skip the screens that others cover. */
 export class AppPage {
@@ -62,7 +63,7 @@ export class AppPage {
     );
   }
 
-  /** Saves `screenshots/<language>/<name>.png` once `readyLocator` is visible. */
+  /** Saves `screenshots/<language>/<name>.png` once `readyLocator` is visible. A public page must pass axe. */
   async capture(name: string, readyLocator: Locator) {
     await readyLocator.first().waitFor();
     await this.page.mouse.move(0, 0);
@@ -71,5 +72,11 @@ export class AppPage {
       path: `screenshots/${this.language}/${name}.png`,
       animations: 'disabled',
     });
+    if (this.page.url().startsWith(apiUrl)) {
+      const { violations } = await new AxeBuilder({ page: this.page }).setLegacyMode().analyze();
+      expect
+        .soft(violations.map(({ id, nodes }) => `${name}: ${id} ${nodes[0]?.html}`))
+        .toEqual([]);
+    }
   }
 }

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSummaryQuery } from '../../data/ai';
 import type { ThreadDetail } from '../../data/api/generated';
+import { SaveNoteButton } from '../connectors/SaveNoteButton';
 import { ModelAnswerView } from './ModelAnswerView';
 import { usePlanGuard } from './usePlanGuard';
 
@@ -48,6 +49,7 @@ export function SummaryCard({ thread }: { thread: ThreadDetail }): ReactNode {
                 ))}
               </Row>
             )}
+            <SaveNoteButton threadId={thread.id} summary={summary} />
           </>
         )}
       </ModelAnswerView>
