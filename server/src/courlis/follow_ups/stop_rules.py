@@ -96,9 +96,11 @@ def apply_stop_rules_for_mail(user_id: UUID, new_messages: Sequence[Message]) ->
         [message.from_address for message in new_messages]
     )
     is_queued = exists().where(Delivery.message_id == FollowUp.id, Delivery.due_at.is_not(None))
-    for follow_up in lock_follow_ups(
+    follow_ups = lock_follow_ups(
         FollowUp.user_id == user_id, is_affected, FollowUp.state.in_(OPEN_STATES) | is_queued
-    ):
+    )
+    # Withdrawing a follow-up deletes the next attempt's row by cascade, so that one goes first.
+    for follow_up in sorted(follow_ups, key=lambda follow_up: follow_up.attempt, reverse=True):
         if follow_up.state in OPEN_STATES:
             apply_stop_rules(follow_up)
         else:
