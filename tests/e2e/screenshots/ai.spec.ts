@@ -1,7 +1,7 @@
 import { createAccount, getDemoAccount } from '../support/api';
 import type { AppPage } from '../support/appPage';
 import { getEditor } from '../support/compose';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { getThreadRow } from '../support/inbox';
 
 async function openDemoThread(app: AppPage) {
@@ -23,7 +23,7 @@ test('thread summary and translation', async ({ app, page, t }) => {
   const german = page.getByRole('radio', { name: t('ai:languages.de') });
   await app.capture('ai-languages', german);
   await german.click();
-  await app.getButton(t('ai:translation.showOriginal')).scrollIntoViewIfNeeded();
+  await expect(app.getText('Druckerei')).toBeInViewport();
   await app.capture('ai-translation', app.getText('Druckerei'));
 
   const text = 'مرحبًا أليكس،\n\nيبدو العرض مناسبًا لنا. هل يمكنك البدء في أول الشهر؟ شكرًا.';

@@ -88,14 +88,16 @@ def summarize_thread(input_json: str) -> ThreadSummary:
 def analyze_sentiment(input_json: str) -> SentimentAnalysis:
     prompt_input = ThreadInput.model_validate_json(input_json)
     received = find_last_received(prompt_input.thread)
-    if not received or not (adjustment := score_intent(received.text)):
+    text = received.text if received else ""
+    evidence = find_sentence(text, REFUSAL_PATTERN, ACCEPTANCE_PATTERN, PRAISE_PATTERN)
+    if evidence is None:
         return SentimentAnalysis(sentiment="neutral", adjustment=0, reason="")
-    evidence = find_sentence(received.text, REFUSAL_PATTERN, ACCEPTANCE_PATTERN, PRAISE_PATTERN)
+    adjustment = score_intent(text)
     quotation = load_phrases(parse_language_name(prompt_input.language))["quotation"]
     return SentimentAnalysis(
-        sentiment="positive" if adjustment > 0 else "negative",
+        sentiment="negative" if adjustment < 0 else "positive",
         adjustment=adjustment,
-        reason=quotation.format(sentence=shorten_text(evidence or received.text, 120)),
+        reason=quotation.format(sentence=shorten_text(evidence, 120)),
     )
 
 

@@ -84,7 +84,7 @@ def get_first_name(name: str) -> str:
 
 
 def score_intent(text: str) -> int:
+    """Praise alone is no buying signal."""
     if refusal_count := len(REFUSAL_PATTERN.findall(text)):
         return min(refusal_count, 2) * NEGATIVE_SIGNAL_POINTS
-    signal_count = len(ACCEPTANCE_PATTERN.findall(text)) + len(PRAISE_PATTERN.findall(text))
-    return min(signal_count, 4) * POSITIVE_SIGNAL_POINTS
+    return min(len(ACCEPTANCE_PATTERN.findall(text)), 4) * POSITIVE_SIGNAL_POINTS

@@ -42,7 +42,8 @@ export function ComposeForm({
   const editorRef = useRef<EditorHandle>(null);
   const [activeFormats, setActiveFormats] = useState<TextFormat[]>([]);
   const [isSuggesting, setIsSuggesting] = useState(suggestsDraft);
-  const { scrollViewProps, handleEditorLayout, revealCursor } = useCursorScrolling();
+  const { scrollViewProps, handleEditorLayout, revealCursor, revealBelowEditor } =
+    useCursorScrolling();
 
   function handleCursorChange(offset: number, formats: TextFormat[]): void {
     revealCursor(offset);
@@ -105,7 +106,7 @@ export function ComposeForm({
             <WritingAssistant
               editorRef={editorRef}
               isSuggesting={isSuggesting}
-              onSuggestionLayout={() => scrollViewProps.ref.current?.scrollToEnd()}
+              onSuggestionLayout={revealBelowEditor}
               onCloseSuggestion={() => setIsSuggesting(false)}
             />
             <ListGroup>

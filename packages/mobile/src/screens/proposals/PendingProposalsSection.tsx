@@ -29,6 +29,7 @@ function BatchDialog({ decision, proposals, onClose }: Batch & { onClose: () => 
   return (
     <ConfirmDialog
       visible
+      destructive={false}
       title={t(`batch.${decision}Title`, { total: proposals.length })}
       message={decision === 'confirm' ? effects.join('\n') : t('batch.noEffect')}
       confirmLabel={t(`batch.${decision}`)}

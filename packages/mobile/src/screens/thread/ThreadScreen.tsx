@@ -18,6 +18,7 @@ import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeaderActions } from './ThreadHeaderActions';
 import { ThreadTags } from './ThreadTags';
 import { useMarkAsRead } from './useMarkAsRead';
+import { useTranslationScrolling } from './useTranslationScrolling';
 
 /** A reply goes to the last person who wrote, not to a bounce or an out-of-office. */
 function findReplyTarget(messages: ThreadMessage[]): ThreadMessage | undefined {
@@ -26,24 +27,27 @@ function findReplyTarget(messages: ThreadMessage[]): ThreadMessage | undefined {
 
 function ThreadContent({ thread }: { thread: ThreadDetail }): ReactNode {
   const { t } = useTranslation('inbox');
+  const { scrollViewRef, handleOverviewLayout } = useTranslationScrolling();
   const hasActivity = thread.intentScore > 0 || thread.messages.some(({ tracked }) => tracked);
   return (
-    <ScrollContent contentContainerStyle={styles.content}>
-      <Column gap="sm">
-        <Text role="heading" selectable variant="heading">
-          {thread.subject || t('noSubject')}
-        </Text>
-        <ThreadTags thread={thread} />
+    <ScrollContent ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <Column gap="md" onLayout={handleOverviewLayout}>
+        <Column gap="sm">
+          <Text role="heading" selectable variant="heading">
+            {thread.subject || t('noSubject')}
+          </Text>
+          <ThreadTags thread={thread} />
+        </Column>
+        <SubscriptionBanner thread={thread} />
+        <SummaryCard thread={thread} />
+        {hasActivity && (
+          <ActivityCard
+            events={thread.trackingEvents}
+            score={thread.intentScore}
+            scoreBreakdown={thread.scoreBreakdown}
+          />
+        )}
       </Column>
-      <SubscriptionBanner thread={thread} />
-      <SummaryCard thread={thread} />
-      {hasActivity && (
-        <ActivityCard
-          events={thread.trackingEvents}
-          score={thread.intentScore}
-          scoreBreakdown={thread.scoreBreakdown}
-        />
-      )}
       <MessageList messages={thread.messages} />
       <ThreadOutbox threadId={thread.id} />
     </ScrollContent>

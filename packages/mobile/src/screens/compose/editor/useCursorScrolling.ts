@@ -7,6 +7,8 @@ interface CursorScrolling {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   handleEditorLayout: (event: LayoutChangeEvent) => void;
   revealCursor: (cursorOffset: number) => void;
+  /** Scrolls to a view whose parent starts directly below the editor. */
+  revealBelowEditor: (event: LayoutChangeEvent) => void;
 }
 
 /** Keeps the editor's cursor above the keyboard. A scroll view does so only for native inputs. */
@@ -16,6 +18,7 @@ export function useCursorScrolling(): CursorScrolling {
     scrollOffset: 0,
     viewportHeight: 0,
     editorTop: 0,
+    editorHeight: 0,
     cursorOffset: 0,
   }).current;
 
