@@ -85,8 +85,6 @@ def seed_external_calendar(user: User) -> None:
         timezone=user.timezone,
     )
     connection = connect_caldav_account(user, login)
-    # The emulator forgets its calendars when it stops, which would cancel exported events.
-    connection.is_destination = False
     db.session.commit()
     sync_connection(connection.id)
 

@@ -55,6 +55,18 @@ def test_refused_sync_token_causes_a_full_sync(client, user, account, kind):
     assert [event["title"] for event in list_events(client)] == ["New"]
 
 
+def test_own_event_that_the_provider_lost_is_exported_again(client, user, account):
+    create_event(client)
+    sync_calendars(user)
+    account.delete_resource(*account.fetch_events())
+    db.session.scalar(select(SyncedCalendar)).sync_token = None
+
+    sync_calendars(user)
+
+    assert len(list_events(client)) == 1
+    assert list_remote_titles(account) == ["Kick-off"]
+
+
 def test_disconnecting_keeps_only_own_events(client, user, account):
     account.save_resource("lunch.ics", build_ics({}))
     create_event(client)

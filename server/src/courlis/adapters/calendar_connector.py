@@ -1,3 +1,4 @@
+import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from json import JSONDecodeError
@@ -22,6 +23,9 @@ SESSION_CLASSES: dict[CalendarKind, Callable[[httpx.Client, CalendarLogin], Cale
     CalendarKind.MICROSOFT: GraphCalendarSession,
     CalendarKind.CALDAV: CaldavSession,
 }
+
+# httpx logs each URL at the INFO level, and a CalDAV URL holds the user's address.
+logging.getLogger("httpx").setLevel(logging.WARNING)
 
 
 class HttpCalendarConnector:

@@ -38,7 +38,7 @@ class KannelSettings(EnvironmentSettings):
 class KannelSmsGateway:
     def __init__(self, settings: KannelSettings) -> None:
         self.settings = settings
-        # httpx logs each URL, and this one holds the password, the number and the text.
+        # The URL holds the password, the number and the text, and urllib never logs it.
         self.opener = build_opener(ProxyHandler({}))
 
     def build_send_url(self, recipient: str, text: str) -> str:

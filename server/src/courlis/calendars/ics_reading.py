@@ -102,4 +102,4 @@ def build_occurrence_key(component: icalendar.Component, zone: tzinfo, has_serie
     uid = read_text(component, "UID")
     if not has_series:
         return uid
-    return f"{uid}/{convert_to_instant(component['RECURRENCE-ID'].dt, zone).isoformat()}"
+    return f"{uid}/{convert_to_instant(component.decoded('RECURRENCE-ID'), zone).isoformat()}"

@@ -19,6 +19,7 @@ from courlis.calendars.models import (
     ItipMethod,
     ParticipationStatus,
 )
+from courlis.core.bulk_statements import match_any
 from courlis.core.database import db
 from courlis.core.errors import ConflictError
 from courlis.core.i18n import gettext, use_locale
@@ -42,9 +43,10 @@ def match_uid(invitation: Invitation) -> ColumnElement[bool]:
 
 
 def match_accepted_events(invitation: Invitation) -> ColumnElement[bool]:
-    if invitation.occurrence_key:
-        return Event.id == invitation.build_row_id(invitation.occurrence_key)
-    return match_uid(invitation) & (Event.organizer_email == invitation.organizer_email)
+    keys = filter(None, [invitation.occurrence_key, *invitation.occurrences])
+    is_listed = match_any(Event.id, map(invitation.build_row_id, keys))
+    is_in_series = match_uid(invitation) & (Event.organizer_email == invitation.organizer_email)
+    return is_listed if invitation.occurrence_key else is_listed | is_in_series
 
 
 def has_accepted_events(invitation: Invitation) -> bool:
@@ -95,7 +97,7 @@ def build_reply(invitation: Invitation, status: ParticipationStatus) -> str:
         ),
     )
     if invitation.occurrence_key:
-        recurrence_id = invitation.component["RECURRENCE-ID"].dt
+        recurrence_id = invitation.component.decoded("RECURRENCE-ID")
         if isinstance(recurrence_id, datetime):
             recurrence_id = convert_to_instant(recurrence_id, user.zone_info)
         component.add("RECURRENCE-ID", recurrence_id)

@@ -59,7 +59,9 @@ def parse_invitation(user: User, message: Message, content: bytes) -> Invitation
     component = min(calendar.events, key=lambda event: "RECURRENCE-ID" in event)
     if not 0 <= component.sequence <= MAX_SEQUENCE:
         raise ValueError(f"SEQUENCE must be between 0 and {MAX_SEQUENCE}")
-    organizer = component["ORGANIZER"]
+    organizer = component.organizer
+    if organizer is None:
+        raise ValueError("ORGANIZER is required")
     now, zone = get_current_time(), user.zone_info
     first_details = read_details(component, zone)
     uid = str(component["UID"])

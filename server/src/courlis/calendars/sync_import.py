@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import asdict
 from datetime import datetime, timedelta
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import uuid5
 
 from sqlalchemy import delete, select
@@ -31,6 +31,12 @@ FUTURE_WINDOW = timedelta(days=400)
 FULL_SYNC_INTERVAL = timedelta(days=14)
 
 IS_EXTERNAL = Event.source == EventSource.EXTERNAL
+
+
+class MissingCopy(NamedTuple):
+    event: Event
+    # False when a full listing only lacks the copy.
+    is_reported_deleted: bool
 
 
 def get_sync_window(anchor: datetime) -> TimeRange:
@@ -97,10 +103,10 @@ def link_copy(calendar: SyncedCalendar, event: Event, copy: RemoteEvent) -> None
 
 def reconcile_own_events(
     calendar: SyncedCalendar, events: Sequence[Event], items: dict[str, RemoteEvent], is_full: bool
-) -> list[Event]:
+) -> list[MissingCopy]:
     """Update `events` from their copies in `items`, and return those whose copy is missing."""
     items_by_uid = {uid: item for item in items.values() for uid in item.uids}
-    missing_events = []
+    missing_copies = []
     for event in events:
         copy = items_by_uid.get(event.uid) or items.get(event.external_id or "")
         if copy and copy.occurrences and not copy.is_recurring:
@@ -108,8 +114,8 @@ def reconcile_own_events(
             if event.calendar is calendar:
                 apply_remote_details(event, next(iter(copy.occurrences.values())))
         elif event.calendar is calendar and (copy or is_full):
-            missing_events.append(event)
-    return missing_events
+            missing_copies.append(MissingCopy(event, is_reported_deleted=copy is not None))
+    return missing_copies
 
 
 def build_external_rows(
@@ -159,7 +165,7 @@ def store_external_rows(calendar: SyncedCalendar, rows: list[dict[str, Any]]) ->
     )
 
 
-def import_calendar(session: CalendarSession, calendar: SyncedCalendar) -> list[Event]:
+def import_calendar(session: CalendarSession, calendar: SyncedCalendar) -> list[MissingCopy]:
     """Apply the calendar's changes, and return the own events that it no longer lists."""
     changes, is_full = fetch_changes(session, calendar)
     calendar.sync_token = changes.sync_token
@@ -168,7 +174,7 @@ def import_calendar(session: CalendarSession, calendar: SyncedCalendar) -> list[
     # A listing can repeat an item, and its last state is the current one.
     items = {item.external_id: item for item in changes.events}
     events = load_own_events(calendar)
-    missing_events = reconcile_own_events(calendar, events, items, is_full)
+    missing_copies = reconcile_own_events(calendar, events, items, is_full)
     own_events = {uid: event for event in events for uid in (event.uid, event.external_id) if uid}
     rows = [
         row for item in items.values() for row in build_external_rows(calendar, item, own_events)
@@ -186,15 +192,23 @@ def import_calendar(session: CalendarSession, calendar: SyncedCalendar) -> list[
     db.session.execute(stale_rows)
     store_external_rows(calendar, rows)
     emit_after_commit(calendar.user_id, CalendarUpdatedEvent())
-    return missing_events
+    return missing_copies
+
+
+def resolve_missing_copy(session: CalendarSession, missing_copy: MissingCopy) -> None:
+    event = missing_copy.event
+    if event.cancelled_at or not (event.calendar and event.external_id):
+        return
+    # An event that left the window, or moved to another calendar, is listed like a deleted one.
+    details = session.fetch_event(event.calendar.external_id, event.external_id)
+    if details or (missing_copy.is_reported_deleted and not event.needs_export):
+        apply_remote_details(event, details)
+    else:
+        # A provider that lost data must not cancel meetings, so the copy is written again.
+        event.external_id, event.needs_export = None, True
 
 
 def import_changes(session: CalendarSession, calendars: Sequence[SyncedCalendar]) -> None:
-    missing_events = [
-        event for calendar in calendars for event in import_calendar(session, calendar)
-    ]
-    # An event that left the window, or moved to another calendar, is listed like a deleted one.
-    for event in missing_events:
-        if event.calendar and event.external_id and not event.cancelled_at:
-            details = session.fetch_event(event.calendar.external_id, event.external_id)
-            apply_remote_details(event, details)
+    missing_copies = [copy for calendar in calendars for copy in import_calendar(session, calendar)]
+    for missing_copy in missing_copies:
+        resolve_missing_copy(session, missing_copy)

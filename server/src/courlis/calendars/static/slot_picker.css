@@ -6,6 +6,9 @@
   align-items: center;
   gap: 12px;
 }
+.host h1 {
+  font-size: min(28px, 6.8vw);
+}
 
 .facts {
   display: flex;
@@ -153,7 +156,7 @@ legend {
 .picker:has([name='start']:checked) #submit-button {
   position: sticky;
   bottom: max(12px, env(safe-area-inset-bottom));
-  box-shadow: 0 8px 8px 16px var(--background);
+  box-shadow: 0 12px 0 16px var(--background);
 }
 html {
   scroll-padding-bottom: 88px;
