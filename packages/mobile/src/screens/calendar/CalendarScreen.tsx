@@ -30,7 +30,7 @@ import { CalendarHeader } from './CalendarHeader';
 import { ConnectionProblemBanner } from './connections/ConnectionProblemBanner';
 import { formatIsoDate, isOnDay } from './eventTimes';
 import { AllDayEvents } from './grid/AllDayEvents';
-import { GUTTER_WIDTH, HOUR_HEIGHT } from './grid/geometry';
+import { GUTTER_WIDTH, DAY_HOUR_HEIGHT } from './grid/geometry';
 import { SwipePager } from './grid/SwipePager';
 import { TimeGrid } from './grid/TimeGrid';
 import { WeekStrip } from './grid/WeekStrip';
@@ -44,7 +44,11 @@ function ScheduleSkeleton(): ReactNode {
     <Skeleton>
       <Column gap="xxl" style={styles.skeleton}>
         {[1, 0.75, 1.5].map((hours) => (
-          <SkeletonBlock key={hours} height={hours * HOUR_HEIGHT} borderRadius={radius.control} />
+          <SkeletonBlock
+            key={hours}
+            height={hours * DAY_HOUR_HEIGHT}
+            borderRadius={radius.control}
+          />
         ))}
       </Column>
     </Skeleton>

@@ -1,7 +1,17 @@
-import { colors, Column, radius, Row, SCREEN_MARGIN, spacing, Text, Touchable } from '@courlis/ui';
+import {
+  colors,
+  Column,
+  Icon,
+  radius,
+  Row,
+  SCREEN_MARGIN,
+  spacing,
+  Text,
+  Touchable,
+} from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
+import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import type { EventResponse } from '../../../data/api/generated';
 import { getEventColors, getEventLabel, getEventTitle } from '../eventAppearance';
@@ -26,23 +36,15 @@ export function AllDayEvents({
   days: Date[];
   events: EventResponse[];
 }): ReactNode {
-  const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const allDayEvents = events.filter(({ allDay }) => allDay);
   return (
     allDayEvents.length > 0 && (
       <ScrollView style={styles.container}>
         <Row style={[styles.row, days.length === 1 && styles.dayMargin]}>
-          <Text
-            aria-hidden
-            variant="figureSmall"
-            color="textTertiary"
-            align="right"
-            maxFontSizeMultiplier={1.3}
-            style={styles.label}
-          >
-            {t('allDayShort')}
-          </Text>
+          <Column align="center" style={styles.gutter}>
+            <Icon source={Sun} size={16} color="textTertiary" />
+          </Column>
           <Column flex gap="xs">
             {allDayEvents.map((event) => (
               <Touchable
@@ -74,7 +76,7 @@ const styles = StyleSheet.create({
   },
   row: { paddingVertical: 6 },
   dayMargin: { marginRight: SCREEN_MARGIN },
-  label: { width: GUTTER_WIDTH, paddingRight: spacing.sm },
+  gutter: { width: GUTTER_WIDTH },
   bar: {
     minHeight: BAR_HEIGHT,
     justifyContent: 'center',

@@ -49,34 +49,34 @@ function WeekContent({ event, height }: { event: EventResponse; height: number }
 
 interface EventBlockProps {
   placement: EventPlacement<EventResponse>;
-  isCompact: boolean;
+  isWeek: boolean;
   now: Date;
 }
 
-export function EventBlock({ placement, isCompact, now }: EventBlockProps): ReactNode {
+export function EventBlock({ placement, isWeek, now }: EventBlockProps): ReactNode {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { event, startMinute, endMinute, columnIndex, columnCount } = placement;
-  const height = convertMinutesToHeight(endMinute - startMinute) - BLOCK_GAP;
+  const height = convertMinutesToHeight(endMinute - startMinute, isWeek) - BLOCK_GAP;
   const frame: ViewStyle = {
-    top: convertMinutesToHeight(startMinute) + BLOCK_GAP,
+    top: convertMinutesToHeight(startMinute, isWeek) + BLOCK_GAP,
     height,
     left: `${(100 * columnIndex) / columnCount}%`,
     width: `${100 / columnCount}%`,
   };
-  const Content = isCompact ? WeekContent : DayContent;
+  const Content = isWeek ? WeekContent : DayContent;
   return (
     <View style={[styles.frame, frame]}>
-      <View style={[styles.backdrop, isCompact && styles.compactBackdrop]}>
+      <View style={[styles.backdrop, isWeek && styles.compactBackdrop]}>
         <Row flex style={[styles.block, getEventColors(event)]}>
           <Touchable
             aria-label={getEventLabel(event)}
             onPress={() => navigation.navigate('Event', { eventId: event.id })}
-            style={[styles.content, isCompact && styles.compactContent]}
+            style={[styles.content, isWeek && styles.compactContent]}
           >
             <Content event={event} height={height} />
           </Touchable>
-          {!isCompact && columnCount === 1 && isBefore(now, event.end) && (
+          {!isWeek && columnCount === 1 && isBefore(now, event.end) && (
             <JoinButton
               event={event}
               label={t('join')}

@@ -14,13 +14,7 @@ import { usePullToRefresh } from '../../../components/usePullToRefresh';
 import type { EventResponse } from '../../../data/api/generated';
 import { syncCalendars } from '../../../data/calendarConnections';
 import { EventBlock } from './EventBlock';
-import {
-  convertMinutesToHeight,
-  getMinuteOfDay,
-  GUTTER_WIDTH,
-  HOUR_HEIGHT,
-  layOutDay,
-} from './geometry';
+import { convertMinutesToHeight, getMinuteOfDay, GUTTER_WIDTH, layOutDay } from './geometry';
 
 const HOUR_LABELS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`);
 const WORKDAY_START_HOUR = 9;
@@ -46,11 +40,11 @@ function getFirstVisibleHour({ days, events, now }: TimeGridProps): number {
   );
 }
 
-function NowIndicator({ now }: { now: Date }): ReactNode {
+function NowIndicator({ now, isWeek }: { now: Date; isWeek: boolean }): ReactNode {
   return (
     <View
       testID="now-indicator"
-      style={[styles.nowLine, { top: convertMinutesToHeight(getMinuteOfDay(now)) }]}
+      style={[styles.nowLine, { top: convertMinutesToHeight(getMinuteOfDay(now), isWeek) }]}
     >
       <View style={styles.nowDot} />
     </View>
@@ -62,12 +56,13 @@ export function TimeGrid(props: TimeGridProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const refreshControl = usePullToRefresh(syncCalendars);
   const isWeek = days.length > 1;
+  const hourHeight = convertMinutesToHeight(60, isWeek);
   const hasScrolled = useRef(false);
 
   function scrollToFirstHour(_width: number, contentHeight: number): void {
     if (contentHeight > 0 && !hasScrolled.current) {
       hasScrolled.current = true;
-      scrollRef.current?.scrollTo({ y: getFirstVisibleHour(props) * HOUR_HEIGHT, animated: false });
+      scrollRef.current?.scrollTo({ y: getFirstVisibleHour(props) * hourHeight, animated: false });
     }
   }
 
@@ -80,7 +75,7 @@ export function TimeGrid(props: TimeGridProps): ReactNode {
     >
       <View style={!isWeek && styles.dayMargin}>
         {HOUR_LABELS.map((label) => (
-          <Row key={label} aria-hidden align="flex-start" style={styles.hour}>
+          <Row key={label} aria-hidden align="flex-start" style={{ height: hourHeight }}>
             <Text
               variant="figureSmall"
               color="textTertiary"
@@ -100,11 +95,11 @@ export function TimeGrid(props: TimeGridProps): ReactNode {
                 <EventBlock
                   key={placement.event.id}
                   placement={placement}
-                  isCompact={isWeek}
+                  isWeek={isWeek}
                   now={now}
                 />
               ))}
-              {isSameDay(day, now) && <NowIndicator now={now} />}
+              {isSameDay(day, now) && <NowIndicator now={now} isWeek={isWeek} />}
             </View>
           ))}
         </Row>
@@ -116,7 +111,6 @@ export function TimeGrid(props: TimeGridProps): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.lg, paddingBottom: FLOATING_BUTTON_INSET },
   dayMargin: { marginRight: SCREEN_MARGIN },
-  hour: { height: HOUR_HEIGHT },
   hourLabel: { width: GUTTER_WIDTH, marginTop: -spacing.sm, paddingRight: spacing.sm },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.divider },
   columns: { position: 'absolute', top: 0, right: 0, bottom: 0, left: GUTTER_WIDTH },

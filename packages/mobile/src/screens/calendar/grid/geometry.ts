@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns';
 import { type EventTimes, getLocalInterval, isOnDay } from '../eventTimes';
 
-export const HOUR_HEIGHT = 72;
+export const DAY_HOUR_HEIGHT = 72;
+const WEEK_HOUR_HEIGHT = 52;
 export const GUTTER_WIDTH = 56;
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -20,8 +21,8 @@ export function getMinuteOfDay(date: Date): number {
   return date.getHours() * 60 + date.getMinutes();
 }
 
-export function convertMinutesToHeight(minutes: number): number {
-  return (minutes * HOUR_HEIGHT) / 60;
+export function convertMinutesToHeight(minutes: number, isWeek: boolean): number {
+  return (minutes * (isWeek ? WEEK_HOUR_HEIGHT : DAY_HOUR_HEIGHT)) / 60;
 }
 
 function clipToDay<Event extends EventTimes>(event: Event, day: Date): EventPlacement<Event> {
