@@ -44,7 +44,15 @@ export function useCursorScrolling(): CursorScrolling {
     },
     handleEditorLayout(event) {
       layout.editorTop = event.nativeEvent.layout.y;
+      layout.editorHeight = event.nativeEvent.layout.height;
       scrollToCursor();
+    },
+    revealBelowEditor({ nativeEvent: { layout: view } }) {
+      const top = layout.editorTop + layout.editorHeight + view.y;
+      const y = Math.min(top, top + view.height + CURSOR_MARGIN - layout.viewportHeight);
+      if (y > layout.scrollOffset) {
+        ref.current?.scrollTo({ y });
+      }
     },
     revealCursor(cursorOffset) {
       layout.cursorOffset = cursorOffset;
