@@ -51,6 +51,12 @@ test('upgrade prompt', async ({ app, t }) => {
   await app.capture('plans-prompt-tiers', app.getButton(t('billing:restore')));
 });
 
+test('notification offer', async ({ app, page, t }) => {
+  await page.addInitScript(() => localStorage.removeItem('storage:notificationOffer'));
+  await app.open(await getDemoAccount(), '/today');
+  await app.capture('account-notification-offer', app.getButton(t('settings:notNow')));
+});
+
 test('notifications', async ({ app, page, t }) => {
   await page.addInitScript(() => localStorage.setItem('pushPermission', 'denied'));
   await app.open(await createAccount(), '/settings/notifications');
