@@ -1,10 +1,10 @@
 import { Banner, IconButton, showSnackbar } from '@courlis/ui';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, type RefObject, useState } from 'react';
+import { type ReactNode, type RefObject, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import type { DraftContent } from '../../data/compose/draftStore';
 import type { EditorHandle } from '../compose/editor/RichTextEditor';
 import { DraftTranslation } from './DraftTranslation';
@@ -23,10 +23,30 @@ export function SuggestDraftButton({ onPress }: { onPress: () => void }): ReactN
   return <IconButton icon={Sparkles} color="ai" label={t('draft.request')} onPress={handlePress} />;
 }
 
+interface HeightObserverProps {
+  onChange: (event: LayoutChangeEvent) => void;
+  children: ReactNode;
+}
+
+/** Ignores changes of position, which typing and the keyboard cause. */
+function HeightObserver({ onChange, children }: HeightObserverProps): ReactNode {
+  const lastHeight = useRef(0);
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    const height = Math.round(event.nativeEvent.layout.height);
+    if (height !== lastHeight.current) {
+      lastHeight.current = height;
+      onChange(event);
+    }
+  }
+
+  return <View onLayout={handleLayout}>{children}</View>;
+}
+
 interface WritingAssistantProps {
   editorRef: RefObject<EditorHandle | null>;
   isSuggesting: boolean;
-  onSuggestionLayout: () => void;
+  onSuggestionLayout: (event: LayoutChangeEvent) => void;
   onCloseSuggestion: () => void;
 }
 
@@ -78,9 +98,9 @@ export function WritingAssistant({
       )}
       {!isEncrypted && !isSuggesting && <DraftTranslation onUse={replaceBody} />}
       {!isEncrypted && isSuggesting && (
-        <View onLayout={onSuggestionLayout}>
+        <HeightObserver onChange={onSuggestionLayout}>
           <SuggestedDraftCard onUse={replaceBody} onClose={onCloseSuggestion} />
-        </View>
+        </HeightObserver>
       )}
     </>
   );
