@@ -4,7 +4,7 @@ import json
 import re
 from dataclasses import dataclass
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic.alias_generators import to_snake
 from sqlalchemy import select
@@ -29,6 +29,12 @@ ID_COLUMNS = {
     "sourceMessageId": "messages.id",
     "askChatQuestion.id": "chat_messages.id",
     "resendSecureMessage.id": "messages.id",
+}
+# Besides `id`, the fields in which the client sends the id of the row to create.
+NEW_ID_FIELDS = {
+    "askChatQuestion.conversation_id",
+    "saveLetterDraft.letter_id",
+    "uploadAttachment.upload_id",
 }
 
 
@@ -75,11 +81,16 @@ def get_id_column_name(operation: Operation, field_name: str) -> str:
 
 
 def get_owned_id(user_id: UUID, operation: Operation, field_name: str) -> UUID:
-    """Return the id of the user's oldest row of the kind that `field_name` refers to."""
+    """Return the id of the user's newest row of the kind that `field_name` refers to."""
     table_name, column_name = get_id_column_name(operation, field_name).split(".")
     columns = Base.metadata.tables[table_name].columns
     statement = select(columns[column_name]).where(columns.user_id == user_id)
-    row_id: UUID | None = db.session.scalar(statement.order_by(columns.created_at).limit(1))
+    row_id: UUID | None = db.session.scalar(statement.order_by(columns.created_at.desc()).limit(1))
     if row_id is None:
         raise LookupError(f"user {user_id} has no row in {table_name}, which {operation} needs")
     return row_id
+
+
+def get_valid_id(user_id: UUID, operation: Operation, field_name: str) -> UUID:
+    is_new = field_name == "id" or f"{operation}.{field_name}" in NEW_ID_FIELDS
+    return uuid4() if is_new else get_owned_id(user_id, operation, field_name)

@@ -1,3 +1,5 @@
+from shutil import which
+
 from courlis.adapters.connectors import HttpConnectorFactory
 from courlis.adapters.mailroom import EmailMailroom
 from courlis.core.settings import Settings
@@ -11,6 +13,7 @@ from dev.fakes.language_model import FakeLanguageModel
 from dev.fakes.lookups import FakeAutoconfigClient, FakeDnsResolver
 from dev.fakes.network_policy import DevNetworkPolicy
 from dev.fakes.sms import FakeSmsGateway
+from dev.fakes.speech import FakeRecognizer, FliteSynthesizer, ToneSynthesizer
 from dev.mail_emulator import MailEmulator
 from dev.oauth_providers import build_emulator_oauth_providers
 from dev.settings import DevSettings
@@ -32,4 +35,6 @@ def build_dev_services(
         lambda: create_connector_client(dev_settings, services.network_policy)
     )
     services.language_model = services.language_model or FakeLanguageModel()
+    services.speech_recognizer = FakeRecognizer(settings)
+    services.speech_synthesizer = FliteSynthesizer() if which("flite") else ToneSynthesizer()
     return services

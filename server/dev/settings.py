@@ -54,6 +54,7 @@ def build_settings(dev_settings: DevSettings, smtp_port: int) -> Settings:
         file_store_url=str(dev_settings.data_directory / "files"),
         secret_key=SecretStr(DEV_SECRET.decode()),
         encryption_keys=[SecretStr(urlsafe_b64encode(DEV_SECRET).decode())],
+        telephony_secret=SecretStr(DEV_SECRET.decode()),
         data_region="FR",
         system_mail_sender="no-reply@courlis.example",
         system_mail_host="127.0.0.1",

@@ -11,6 +11,7 @@ from dev.seed.integrations import seed_integrations
 from dev.seed.letters import seed_letters
 from dev.seed.mail import seed_mailbox
 from dev.seed.outbound_mail import seed_outbound_mail
+from dev.seed.receptionist import seed_receptionist
 from dev.seed.sorting import seed_sorting
 from dev.seed.tracking import seed_tracking
 from dev.settings import DevSettings
@@ -36,6 +37,7 @@ def create_demo_account(email: str = DEMO_EMAIL) -> User:
     seed_tracking(user)
     seed_crm(user)
     seed_calendar(user)
+    seed_receptionist(user)
     seed_follow_ups(user)
     seed_letters(user)
     seed_integrations(user)

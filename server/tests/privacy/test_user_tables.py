@@ -11,6 +11,7 @@ TABLES_WITHOUT_USER = {
     # A sign-in code precedes its account, and is purged within an hour of its expiry.
     "email_codes",
     # A recipient's STOP applies to every account.
+    "phone_numbers",
     "sms_opt_outs",
 }
 TABLES_WITHOUT_USER_CONTENT = {

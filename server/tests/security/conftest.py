@@ -8,7 +8,7 @@ from flask.testing import FlaskClient
 from courlis.core.rate_limits import limiter
 from courlis.core.settings import get_settings
 from courlis.service_interfaces.network_policy import HostResolutionError
-from dev.api_operations import get_owned_id
+from dev.api_operations import get_valid_id
 from dev.mail_emulator import EMULATOR_HOST
 from dev.sample_requests import RequestBuilder
 from dev.seed.demo_account import create_demo_account
@@ -25,8 +25,7 @@ class Account:
     client: FlaskClient
 
     def get_id(self, operation, field_name):
-        """Return an id that is valid for this account. The `id` of a create is a new one."""
-        return uuid4() if field_name == "id" else get_owned_id(self.user_id, operation, field_name)
+        return get_valid_id(self.user_id, operation, field_name)
 
 
 def send_request(client, builder):

@@ -7,7 +7,7 @@ from collections.abc import Callable, Iterator
 from pydantic import BaseModel
 
 from courlis.service_interfaces.language_model import ModelRequest
-from dev.fakes.language_model import analysis, chat, drafts, translations
+from dev.fakes.language_model import analysis, calls, chat, drafts, translations
 
 WORD_DELAY_SECONDS = 0.02
 
@@ -18,6 +18,7 @@ RESPONDERS: dict[str, Callable[[str], BaseModel | str]] = {
     "next_action": analysis.suggest_next_action,
     "draft": drafts.write_draft,
     "translation": translations.translate_text,
+    "call_turn": calls.interpret_call_turn,
     "chat_tool_call": chat.choose_tool_call,
     "chat_action": chat.choose_action,
     "chat_answer": chat.write_answer,

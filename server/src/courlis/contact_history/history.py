@@ -1,5 +1,7 @@
 """One list, newest first, merged from each feature's rows for a contact."""
 
+from sqlalchemy import select
+
 from courlis.calendars.event_queries import select_active_events
 from courlis.calendars.models import Event
 from courlis.contact_history.schemas import HistoryEntry, HistoryEntryKind, HistoryPage
@@ -7,6 +9,7 @@ from courlis.core.pagination import PageQuery, encode_cursor, fetch_page
 from courlis.crm.models import Contact
 from courlis.mail.correspondents import select_contact_threads
 from courlis.mail.models import Thread
+from courlis.telephony.models import Call
 
 
 def list_thread_entries(contact: Contact, query: PageQuery) -> list[HistoryEntry]:
@@ -40,8 +43,23 @@ def list_event_entries(contact: Contact, query: PageQuery) -> list[HistoryEntry]
     ]
 
 
+def list_call_entries(contact: Contact, query: PageQuery) -> list[HistoryEntry]:
+    statement = select(Call).where(Call.contact_id == contact.id, Call.is_finished)
+    calls, _ = fetch_page(statement, query, [Call.started_at, Call.id])
+    return [
+        HistoryEntry(
+            kind=HistoryEntryKind.CALL,
+            id=call.id,
+            at=call.started_at,
+            title="",
+            detail=call.summary,
+        )
+        for call in calls
+    ]
+
+
 # Each source pages on (time, id), so that one cursor serves them all.
-ENTRY_SOURCES = (list_thread_entries, list_event_entries)
+ENTRY_SOURCES = (list_thread_entries, list_event_entries, list_call_entries)
 
 
 def load_history_page(contact: Contact, query: PageQuery) -> HistoryPage:

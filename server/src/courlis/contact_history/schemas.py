@@ -11,6 +11,7 @@ from courlis.tracking.schemas import ScoreComponentResponse
 class HistoryEntryKind(StrEnum):
     THREAD = "thread"
     EVENT = "event"
+    CALL = "call"
 
 
 class HistoryEntry(ApiModel):

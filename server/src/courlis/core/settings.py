@@ -78,6 +78,12 @@ class Settings(EnvironmentSettings):
         list[Literal["google", "microsoft", "imap"]], NoDecode, CommaSeparated
     ] = ["google", "microsoft", "imap"]
 
+    telephony_secret: SecretStr | None = Field(default=None, min_length=MIN_SECRET_KEY_LENGTH)
+    # French landlines and mobiles. +338 is left out, because it includes premium rates.
+    transfer_number_prefixes: Annotated[list[str], NoDecode, CommaSeparated] = [
+        f"+33{digit}" for digit in "12345679"
+    ]
+
     turn_urls: Annotated[list[str], NoDecode, CommaSeparated] = []
     turn_secret: SecretStr | None = None
 

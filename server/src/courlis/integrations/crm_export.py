@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from typing import cast
 
 from sqlalchemy import func, select
 
@@ -57,9 +58,8 @@ def list_changed_records(
         RemoteRecord.synced_version >= model.updated_at,
     )
     statement = select(model).where(model.user_id == integration.user_id, ~is_synced.exists())
-    return db.session.scalars(
-        statement.order_by(model.updated_at.desc()).limit(MAX_RECORDS_PER_RUN)
-    ).all()
+    statement = statement.order_by(model.updated_at.desc()).limit(MAX_RECORDS_PER_RUN)
+    return cast(Sequence[Contact | Deal], db.session.scalars(statement).all())
 
 
 def export_record(integration: Integration, crm: CrmConnector, record: Contact | Deal) -> None:

@@ -11,6 +11,7 @@ from courlis.adapters.mailroom import build_mailroom
 from courlis.adapters.oauth import build_oauth_providers
 from courlis.adapters.pdf_renderer import WeasyPrintRenderer
 from courlis.adapters.smtp import SmtplibConnector
+from courlis.adapters.speech import build_speech_recognizer, build_speech_synthesizer
 from courlis.adapters.stores import build_stores
 from courlis.adapters.system_mailer import SmtpSystemMailer
 from courlis.core.settings import Settings
@@ -38,4 +39,6 @@ def build_services(settings: Settings, network_policy: NetworkPolicy) -> Service
         language_model=build_language_model(),
         calendar_connector=HttpCalendarConnector(network_policy),
         sms_gateway=build_sms_gateway(),
+        speech_recognizer=build_speech_recognizer(),
+        speech_synthesizer=build_speech_synthesizer(),
     )

@@ -12,6 +12,7 @@ from courlis.service_interfaces.mail_submission import GraphMailer, SmtpConnecto
 from courlis.service_interfaces.network_policy import NetworkPolicy
 from courlis.service_interfaces.oauth import OAuthProvider, OAuthProviderName
 from courlis.service_interfaces.sms import SmsGateway
+from courlis.service_interfaces.speech import SpeechRecognizer, SpeechSynthesizer
 from courlis.service_interfaces.stores import Store, StoreName
 from courlis.service_interfaces.system_mailer import SystemMailer
 
@@ -39,6 +40,8 @@ class Services:
     language_model: LanguageModel | None
     calendar_connector: CalendarConnector
     sms_gateway: SmsGateway | None
+    speech_recognizer: SpeechRecognizer | None
+    speech_synthesizer: SpeechSynthesizer | None
 
 
 def get_services() -> Services:

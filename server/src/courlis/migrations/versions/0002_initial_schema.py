@@ -18,6 +18,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email", name=op.f("pk_email_codes")),
     )
     op.create_table(
+        "phone_numbers",
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("number", name=op.f("pk_phone_numbers")),
+    )
+    op.create_table(
         "sms_opt_outs",
         sa.Column("phone_hash", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("phone_hash", name=op.f("pk_sms_opt_outs")),
@@ -473,6 +478,33 @@ def upgrade() -> None:
         sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
     )
     op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
+    op.create_table(
+        "receptionists",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("phone_number", sa.Text(), nullable=True),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "fr", name="locale", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("greeting", sa.Text(), nullable=False),
+        sa.Column("business_hours_text", sa.Text(), nullable=False),
+        sa.Column("may_book", sa.Boolean(), nullable=False),
+        sa.Column("transfer_rules", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["phone_number"], ["phone_numbers.number"], name=op.f("fk_receptionists_phone_number")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_receptionists_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_receptionists")),
+        sa.UniqueConstraint("phone_number", name=op.f("uq_receptionists_phone_number")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_receptionists_user_id")),
+    )
+    op.create_index(op.f("ix_receptionists_user_id"), "receptionists", ["user_id"], unique=False)
     op.create_table(
         "registered_letters",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1855,6 +1887,67 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_briefing_items_user_id"), "briefing_items", ["user_id"], unique=False)
     op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("from_number", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("is_finished", sa.Boolean(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "answered",
+                "booked",
+                "voicemail",
+                "transferred",
+                name="calloutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("turns", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("dialogue_state", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("voicemail_audio_ref", sa.Text(), nullable=True),
+        sa.Column("voicemail_seconds", sa.Integer(), nullable=False),
+        sa.Column("voicemail_levels", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("voicemail_transcript", sa.Text(), nullable=True),
+        sa.Column("voicemail_mail_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_calls_contact_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_calls_event_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_calls_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+    )
+    op.create_index(op.f("ix_calls_contact_id"), "calls", ["contact_id"], unique=False)
+    op.create_index(op.f("ix_calls_event_id"), "calls", ["event_id"], unique=False)
+    op.create_index(
+        "ix_calls_unfinished",
+        "calls",
+        ["started_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_finished"),
+    )
+    op.create_index(op.f("ix_calls_user_id"), "calls", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_calls_user_id_started_at_id"),
+        "calls",
+        ["user_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calls_voicemail_mail_due_at"), "calls", ["voicemail_mail_due_at"], unique=False
+    )
+    op.create_table(
         "deliveries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -2467,6 +2560,15 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_deliveries_due_at"), table_name="deliveries")
     op.drop_table("deliveries")
+    op.drop_index(op.f("ix_calls_voicemail_mail_due_at"), table_name="calls")
+    op.drop_index(op.f("ix_calls_user_id_started_at_id"), table_name="calls")
+    op.drop_index(op.f("ix_calls_user_id"), table_name="calls")
+    op.drop_index(
+        "ix_calls_unfinished", table_name="calls", postgresql_where=sa.text("NOT is_finished")
+    )
+    op.drop_index(op.f("ix_calls_event_id"), table_name="calls")
+    op.drop_index(op.f("ix_calls_contact_id"), table_name="calls")
+    op.drop_table("calls")
     op.drop_index(op.f("ix_briefing_items_user_id"), table_name="briefing_items")
     op.drop_index(op.f("ix_briefing_items_thread_id"), table_name="briefing_items")
     op.drop_index(op.f("ix_briefing_items_deal_id"), table_name="briefing_items")
@@ -2654,6 +2756,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_registered_letters_user_id"), table_name="registered_letters")
     op.drop_index(op.f("ix_registered_letters_dispatch_due_at"), table_name="registered_letters")
     op.drop_table("registered_letters")
+    op.drop_index(op.f("ix_receptionists_user_id"), table_name="receptionists")
+    op.drop_table("receptionists")
     op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
     op.drop_table("passkeys")
     op.drop_index(op.f("ix_passkey_challenges_user_id"), table_name="passkey_challenges")
@@ -2699,4 +2803,5 @@ def downgrade() -> None:
     op.drop_table("allowance_usages")
     op.drop_table("users")
     op.drop_table("sms_opt_outs")
+    op.drop_table("phone_numbers")
     op.drop_table("email_codes")

@@ -1,0 +1,1 @@
+"""The AI phone receptionist: its settings, its dialogue, its audio and its call log."""
