@@ -1,6 +1,7 @@
 import { connectSocket } from '../../src/native/socketClient';
 import type { ConnectivityService, KeyValueStorage, Services } from '../../src/runtime/services';
 import { createFakeBillingService } from '../fakes/billing';
+import { loadBrowserAudio } from './browserAudio';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
 import { createBrowserPasskeys } from './browserPasskeys';
@@ -55,6 +56,7 @@ export function createBrowserServices(apiUrl: string): Services {
     copyText: (text) => void navigator.clipboard.writeText(text),
     shareText: (text) => navigator.clipboard.writeText(text),
     files: browserFiles,
+    loadAudio: loadBrowserAudio,
     mediaPermissions: browserPermissions,
     WebView: BrowserWebView,
     PdfView: BrowserPdfView,

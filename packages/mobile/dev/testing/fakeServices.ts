@@ -80,6 +80,13 @@ export function createFakeServices(): FakeServices {
     copyText: jest.fn(),
     shareText: jest.fn(async () => undefined),
     files: createFakeFiles(),
+    loadAudio: async () => ({
+      play: jest.fn(),
+      pause: jest.fn(),
+      seek: jest.fn(),
+      getPositionSeconds: async () => 0,
+      release: jest.fn(),
+    }),
     mediaPermissions: { request: async () => true, openSettings: jest.fn(async () => undefined) },
     WebView: FakeWebView,
     PdfView: FakePdfView,

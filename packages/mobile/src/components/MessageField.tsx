@@ -10,26 +10,32 @@ import {
 } from '@courlis/ui';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { askChatQuestionBodyTextMax } from '../../data/api/generatedSchemas';
 
 const SEND_BUTTON_SIZE = 50;
 
-interface QuestionFieldProps {
+export interface MessageFieldProps {
+  label: string;
+  sendLabel: string;
+  maxLength: number;
   isBusy: boolean;
-  /** Calls `onAccepted` once the server has the question. Until then the field keeps it. */
-  onAsk: (text: string, onAccepted: () => void) => void;
+  /** Calls `onAccepted` once the server has the text. Until then the field keeps it. */
+  onSend: (text: string, onAccepted: () => void) => void;
 }
 
-export function QuestionField({ isBusy, onAsk }: QuestionFieldProps): ReactNode {
-  const { t } = useTranslation('chat');
+export function MessageField({
+  label,
+  sendLabel,
+  maxLength,
+  isBusy,
+  onSend,
+}: MessageFieldProps): ReactNode {
   const [text, setText] = useState('');
-  const canAsk = !isBusy && text.trim() !== '';
+  const canSend = !isBusy && text.trim() !== '';
 
-  function submitQuestion(): void {
-    if (canAsk) {
-      onAsk(text, () => setText(''));
+  function submitText(): void {
+    if (canSend) {
+      onSend(text, () => setText(''));
     }
   }
 
@@ -38,20 +44,20 @@ export function QuestionField({ isBusy, onAsk }: QuestionFieldProps): ReactNode 
       <Column flex>
         <TextField
           hideLabel
-          label={t('placeholder')}
-          placeholder={t('placeholder')}
+          label={label}
+          placeholder={label}
           value={text}
-          maxLength={askChatQuestionBodyTextMax}
+          maxLength={maxLength}
           returnKeyType="send"
           onChangeText={setText}
-          onSubmitEditing={submitQuestion}
+          onSubmitEditing={submitText}
         />
       </Column>
       <Touchable
-        aria-label={t('ask')}
-        disabled={!canAsk}
-        onPress={submitQuestion}
-        style={[styles.sendButton, !canAsk && styles.disabled]}
+        aria-label={sendLabel}
+        disabled={!canSend}
+        onPress={submitText}
+        style={[styles.sendButton, !canSend && styles.disabled]}
       >
         <Icon source={ArrowUp} size={22} color="background" />
       </Touchable>

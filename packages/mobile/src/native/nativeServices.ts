@@ -6,6 +6,7 @@ import { getModel, getUniqueId } from 'react-native-device-info';
 import { trigger } from 'react-native-haptic-feedback';
 import Share from 'react-native-share';
 import type { Services } from '../runtime/services';
+import { loadAudio } from './audio';
 import { createBillingService } from './billingService';
 import { startCrashReports } from './crashReports';
 import { files } from './files';
@@ -59,6 +60,7 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildConfig): Servic
       await Share.open({ message, failOnCancel: false });
     },
     files,
+    loadAudio,
     mediaPermissions,
     WebView: NativeWebView,
     PdfView: NativePdfView,

@@ -13,6 +13,7 @@ import { followUpScreens } from './followUpScreens';
 import { inboxScreens } from './inboxScreens';
 import { letterScreens } from './letterScreens';
 import { mailboxScreens } from './mailboxScreens';
+import { receptionistScreens } from './receptionistScreens';
 import { SignedInEffects } from './SignedInEffects';
 import { MODAL_OPTIONS, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -30,6 +31,7 @@ const signedInScreens = (
     {composeScreens}
     {aiScreens}
     {letterScreens}
+    {receptionistScreens}
     <Stack.Screen name="ConnectorForm" component={ConnectorFormScreen} options={MODAL_OPTIONS} />
   </>
 );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useBriefingEvents } from '../data/briefing';
+import { useCallEvents } from '../data/calls';
 import { useCrmEvents } from '../data/crmCache';
 import { useCalendarUpdates } from '../data/events';
 import { useFollowUpEvents } from '../data/followUps';
@@ -29,6 +30,7 @@ export function SignedInEffects(): ReactNode {
   useBriefingEvents();
   useProposalEvents();
   useLetterEvents();
+  useCallEvents();
   useOnboardingRedirect();
   return null;
 }

@@ -38,6 +38,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Integrations: 'integrations',
       AiActivity: 'ai-activity',
       Compose: 'compose',
+      Receptionist: 'receptionist',
+      Call: 'calls/:callId',
       Letters: 'letters',
       Letter: 'letters/:letterId',
       Drafts: 'drafts',

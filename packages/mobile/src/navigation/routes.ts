@@ -10,6 +10,8 @@ import type {
   EventResponse,
   FollowUpResponse,
   IntegrationKind,
+  ReceptionistResponse,
+  TransferRule,
   ProposalResponse,
 } from '../data/api/generated';
 import type { LetterDocument } from '../data/letters';
@@ -72,6 +74,13 @@ export type RootStackParamList = {
   Thread: { threadId: string };
   Attachment: AttachmentReference;
   Compose: ComposeParams | undefined;
+  Receptionist: undefined;
+  ReceptionistNumber: undefined;
+  ReceptionistText: { field: 'greeting' | 'businessHoursText'; receptionist: ReceptionistResponse };
+  TransferRules: undefined;
+  TransferRule: { rules: TransferRule[]; ruleIndex: number };
+  TrialCall: undefined;
+  Call: { callId: string };
   Letters: undefined;
   Letter: { letterId: string };
   LetterDocument: { letterId: string; document: LetterDocument };

@@ -14,6 +14,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -31,9 +32,16 @@ interface EntryPresentation {
 }
 
 function useEntryPresentation({ kind, id, at, title, detail }: HistoryEntry): EntryPresentation {
-  const { t } = useTranslation(['contacts', 'inbox', 'calendar']);
+  const { t } = useTranslation(['contacts', 'inbox', 'calendar', 'receptionist']);
   const navigation = useNavigation();
   switch (kind) {
+    case 'call':
+      return {
+        icon: Phone,
+        title: t('receptionist:calls.title'),
+        detail,
+        onPress: () => navigation.navigate('Call', { callId: id }),
+      };
     case 'event':
       return {
         icon: Calendar,

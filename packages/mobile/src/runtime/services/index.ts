@@ -1,14 +1,16 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { BillingService, PasskeyService } from './account';
+import type { AudioPlayer } from './audio';
 import type { ConnectivityService, DeviceService, HapticKind, KeyValueStorage } from './device';
-import type { FileService } from './files';
+import type { FileService, LocalFile } from './files';
 import type { PermissionService } from './permissions';
 import type { PushService } from './push';
 import type { RealtimeListener } from './realtime';
 import type { DateTimePickerProps, PdfViewProps, WebViewProps } from './views';
 
 export type * from './account';
+export type * from './audio';
 export type * from './device';
 export type * from './files';
 export type * from './permissions';
@@ -37,6 +39,7 @@ export interface Services {
   copyText(text: string): void;
   shareText(text: string): Promise<void>;
   files: FileService;
+  loadAudio(file: LocalFile): Promise<AudioPlayer>;
   mediaPermissions: PermissionService;
   WebView: ComponentType<WebViewProps>;
   PdfView: ComponentType<PdfViewProps>;

@@ -92,7 +92,7 @@ export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>): Reac
   return (
     <Screen
       header={<StackHeader title={t('title')} />}
-      footer={hasActivePlan && <QuestionField isBusy={ask.isPending} onAsk={startConversation} />}
+      footer={hasActivePlan && <QuestionField isBusy={ask.isPending} onSend={startConversation} />}
     >
       <OfflineBanner />
       <ScrollContent>
@@ -100,7 +100,7 @@ export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>): Reac
           <Introduction
             topic={threadId ? 'thread' : 'mail'}
             isBusy={ask.isPending}
-            onAsk={startConversation}
+            onSend={startConversation}
           />
         ) : (
           <LockedByPlan reason="expired" />

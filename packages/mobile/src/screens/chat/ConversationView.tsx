@@ -74,7 +74,7 @@ export function ConversationView({ conversationId, onStartNew }: ConversationVie
           <IconButton icon={SquarePen} label={t('new')} onPress={onStartNew} />
         </StackHeader>
       }
-      footer={<QuestionField isBusy={isBusy} onAsk={askQuestion} />}
+      footer={<QuestionField isBusy={isBusy} onSend={askQuestion} />}
     >
       <OfflineBanner />
       <QueryView query={query}>

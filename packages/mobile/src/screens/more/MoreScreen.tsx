@@ -7,6 +7,7 @@ import { SellingSettingsRow } from '../followUps/SellingSettingsRow';
 import { LettersRow } from '../letters/LettersRow';
 import { IntegrationsRow } from '../integrations/IntegrationsRow';
 import { MailboxesRow } from '../mailboxes/MailboxesRow';
+import { ReceptionistRow } from '../receptionist/ReceptionistRow';
 import { TemplatesRow } from '../templates/TemplatesRow';
 import { AccountCard } from './AccountCard';
 import {
@@ -28,6 +29,7 @@ export function MoreScreen(): ReactNode {
         <MailboxLimitBanner />
         <Section title={t('sections.tools')}>
           <ListGroup>
+            <ReceptionistRow />
             <LettersRow />
             <IntegrationsRow />
             <TemplatesRow />

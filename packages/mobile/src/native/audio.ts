@@ -1,0 +1,21 @@
+import Sound from 'react-native-sound';
+import type { AudioPlayer, LocalFile } from '../runtime/services';
+
+function loadSound(path: string): Promise<Sound> {
+  return new Promise((resolve, reject) => {
+    const sound: Sound = new Sound(path, '', (error) => (error ? reject(error) : resolve(sound)));
+  });
+}
+
+export async function loadAudio(file: LocalFile): Promise<AudioPlayer> {
+  // In this category, the silent switch of an iPhone does not mute playback.
+  Sound.setCategory('Playback');
+  const sound = await loadSound(decodeURIComponent(file.uri.replace('file://', '')));
+  return {
+    play: (onEnd) => sound.play(onEnd),
+    pause: () => sound.pause(),
+    seek: (seconds) => sound.setCurrentTime(seconds),
+    getPositionSeconds: () => new Promise((resolve) => sound.getCurrentTime(resolve)),
+    release: () => sound.release(),
+  };
+}
