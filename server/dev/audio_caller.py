@@ -1,5 +1,6 @@
 """Plays the part of Asterisk and of a caller on an AudioSocket connection."""
 
+import random
 import socket
 import time
 from contextlib import suppress
@@ -11,6 +12,11 @@ from dev.local_servers import LOOPBACK_HOST
 
 SILENT_FRAME = bytes(FRAME_BYTES)
 REPLY_TIMEOUT_SECONDS = 60
+
+
+def generate_speech_like_noise(seconds: float) -> bytes:
+    """The voice detector ignores a pure tone, and takes loud noise for speech."""
+    return random.Random(1).randbytes(round(seconds / FRAME_SECONDS) * FRAME_BYTES)
 
 
 class AudioCaller:

@@ -37,9 +37,13 @@ CALLS = [
 ]
 
 
-def seed_receptionist(user: User) -> None:
+def seed_phone_numbers() -> None:
     for number in NUMBER_POOL:
         db.session.merge(PhoneNumber(number=number))
+
+
+def seed_receptionist(user: User) -> None:
+    seed_phone_numbers()
     receptionist = ensure_receptionist(user)
     receptionist.phone_number = db.session.scalar(select_free_numbers())
     receptionist.enabled = True

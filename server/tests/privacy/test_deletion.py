@@ -11,6 +11,7 @@ from courlis.secure_messages.models import SecureMessage
 from courlis.service_interfaces.oauth import OAuthRefusedError
 from courlis.sync.mailbox_sync import sync_mailbox_now
 from dev.seed.demo_account import create_demo_account
+from dev.seed.receptionist import seed_phone_numbers
 from tests.auth.test_sign_in import get_wrong_code, request_code, submit_code
 from tests.mailboxes.test_oauth import connect_account
 from tests.support.clients import create_signed_in_client
@@ -137,6 +138,7 @@ def test_erasure_leaves_the_mail_at_the_provider(client, mailbox, clock):
 
 def test_erasure_removes_exactly_the_rows_and_files_of_the_user(app, clock):
     MessageFactory()
+    seed_phone_numbers()
     expected_counts = count_rows_by_table()
     user = create_demo_account()
     user_directory = str(user.id)

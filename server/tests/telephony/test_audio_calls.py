@@ -1,14 +1,14 @@
-"""Calls over AudioSocket, with tones for speech."""
+"""Calls over AudioSocket, with noise for the caller's speech and tones for the receptionist's."""
 
 from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 
-from courlis.telephony.audio import BYTES_PER_SECOND, generate_tone
+from courlis.telephony.audio import BYTES_PER_SECOND
 from courlis.telephony.speech import load_prompt_audio
 from courlis.telephony.utterances import UtteranceDetector
-from dev.audio_caller import SILENT_FRAME, AudioCaller
+from dev.audio_caller import SILENT_FRAME, AudioCaller, generate_speech_like_noise
 from tests.support.calls import (
     announce_incoming_call,
     build_transfer_rule,
@@ -16,7 +16,7 @@ from tests.support.calls import (
     wait_for_logged_call,
 )
 
-SPEECH = generate_tone(frequency=220, seconds=0.6)
+SPEECH = generate_speech_like_noise(seconds=0.6)
 
 
 @pytest.fixture

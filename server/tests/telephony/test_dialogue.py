@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from courlis.calendars.models import Event
+from courlis.core.i18n import Locale
 from courlis.crm.models import Contact
 from courlis.service_interfaces.language_model import ModelTimeoutError
 from tests.support.calls import (
@@ -28,7 +29,7 @@ def test_disclosure_precedes_the_greeting(receptionist, place_call):
 
 
 def test_french_receptionist_reads_slots_in_french(receptionist, place_call):
-    receptionist.locale = "fr"
+    receptionist.locale = Locale.FR
 
     assert "jeudi 5 août à 9 h 00" in get_last_reply(place_call("Un rendez-vous jeudi matin"))
 
