@@ -17,7 +17,7 @@ def list_french_messages():
         message.id
         for catalog_path in PACKAGE_DIRECTORY.glob("*/fr.po")
         for message in read_po(catalog_path.read_bytes().splitlines(), locale="fr")
-        if message.id and message.string
+        if message.id and all(message.string if message.pluralizable else [message.string])
     }
 
 
