@@ -2,7 +2,7 @@ import { Button, colors, Sheet } from '@courlis/ui';
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import type { DateTimePickerProps } from '../runtime/services';
 
 function IosDateTimePicker({
@@ -15,6 +15,7 @@ function IosDateTimePicker({
 }: DateTimePickerProps): ReactNode {
   const { t, i18n } = useTranslation();
   const [date, setDate] = useState(value);
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Sheet visible title={title} onClose={onCancel}>
       <SystemPicker

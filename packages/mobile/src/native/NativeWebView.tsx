@@ -1,7 +1,13 @@
-import { type ComponentRef, type ReactNode, useImperativeHandle, useRef } from 'react';
+import { type ComponentRef, type ReactNode, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { WebViewProps } from '../runtime/services';
+
+const MAX_RESTART_COUNT = 5;
+
+function removeFragment(url: string): string {
+  return url.replace(/#.*/, '');
+}
 
 export function NativeWebView({
   source,
@@ -13,7 +19,17 @@ export function NativeWebView({
   ref,
 }: WebViewProps): ReactNode {
   const webViewRef = useRef<ComponentRef<typeof WebView>>(null);
-  const sourceUrl = 'uri' in source ? source.uri : 'about:blank';
+  const [restartCount, setRestartCount] = useState(0);
+  const sourceUrl = 'uri' in source ? removeFragment(source.uri) : 'about:blank';
+
+  /** The system can kill the page's process while the app is in the background. */
+  function restartPage(): void {
+    if (restartCount < MAX_RESTART_COUNT) {
+      setRestartCount(restartCount + 1);
+    } else {
+      onError?.();
+    }
+  }
 
   useImperativeHandle(ref, () => ({
     // The library's own postMessage targets `document` on Android and `window` on iOS.
@@ -27,14 +43,17 @@ export function NativeWebView({
   return (
     <View style={style}>
       <WebView
+        key={restartCount}
         ref={webViewRef}
         source={source}
         accessibilityLabel={label}
         // A URL outside the whitelist would open in the browser without reaching the handler below.
         originWhitelist={['*']}
-        onShouldStartLoadWithRequest={(request) => request.url === sourceUrl}
+        onShouldStartLoadWithRequest={(request) => removeFragment(request.url) === sourceUrl}
         onMessage={(event) => onMessage?.(event.nativeEvent.data)}
         onError={onError}
+        onContentProcessDidTerminate={restartPage}
+        onRenderProcessGone={restartPage}
         scrollEnabled={scrollEnabled}
         allowsInlineMediaPlayback
         allowsLinkPreview={false}

@@ -6,18 +6,16 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { v4 as generateUuid } from 'uuid';
 import type { FileService, LocalFile } from '../runtime/services';
+import { convertPathToUri, convertUriToPath, sanitizeFileName } from './filePaths';
 
 const { fs } = BlobUtil;
 const PICKED_DIRECTORY = `${fs.dirs.DocumentDir}/picked`;
 const DOWNLOAD_DIRECTORY = `${fs.dirs.CacheDir}/downloads`;
-
-function convertPathToUri(path: string): string {
-  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
-}
 
 /** An iOS update moves the app's container, so only the last segment of a stored URI is stable. */
 function getPickedFilePath(file: LocalFile): string {
@@ -27,6 +25,16 @@ function getPickedFilePath(file: LocalFile): string {
 async function deletePath(path: string): Promise<void> {
   if (await fs.exists(path)) {
     await fs.unlink(path);
+  }
+}
+
+async function ensurePickedDirectory(): Promise<void> {
+  if (await fs.exists(PICKED_DIRECTORY)) {
+    return;
+  }
+  await fs.mkdir(PICKED_DIRECTORY);
+  if (Platform.OS === 'ios') {
+    await BlobUtil.ios.excludeFromBackupKey(PICKED_DIRECTORY);
   }
 }
 
@@ -40,7 +48,7 @@ async function copyPickedFile(document: DocumentPickerResponse): Promise<LocalFi
     throw new Error(`The picked file could not be copied: ${copy.copyError}`);
   }
   const path = `${PICKED_DIRECTORY}/${fileName}`;
-  await fs.mv(decodeURIComponent(copy.localUri.replace(/^file:\/*/, '/')), path);
+  await fs.mv(convertUriToPath(copy.localUri), path);
   const { size } = await fs.stat(path);
   return {
     uri: convertPathToUri(path),
@@ -57,9 +65,7 @@ export const files: FileService = {
         type: pdfOnly ? types.pdf : types.allFiles,
         allowMultiSelection: multiple,
       });
-      if (!(await fs.exists(PICKED_DIRECTORY))) {
-        await fs.mkdir(PICKED_DIRECTORY);
-      }
+      await ensurePickedDirectory();
       return await Promise.all(documents.map(copyPickedFile));
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -80,7 +86,7 @@ export const files: FileService = {
   },
 
   async downloadFile({ url, headers, name, contentType }) {
-    const path = `${DOWNLOAD_DIRECTORY}/${generateUuid()}/${name.replace(/[/\\]|^\.+/g, '_')}`;
+    const path = `${DOWNLOAD_DIRECTORY}/${generateUuid()}/${sanitizeFileName(name)}`;
     const response = await BlobUtil.config({ path }).fetch('GET', url, headers);
     const { status } = response.info();
     if (status !== 200) {
