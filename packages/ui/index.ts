@@ -27,6 +27,5 @@ export * from './components/Text';
 export * from './components/TextField';
 export * from './components/Toggle';
 export * from './components/Touchable';
-export * from './components/useBottomInset';
 export * from './paperTheme';
 export * from './tokens';

@@ -6,6 +6,7 @@ import { colors, radius, spacing } from '../tokens';
 import { Button } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useKeyboardMetrics } from './useKeyboardMetrics';
 
 interface ConfirmDialogProps {
   visible: boolean;
@@ -32,6 +33,7 @@ export function ConfirmDialog({
   loading,
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
+  const keyboardHeight = useKeyboardMetrics()?.height ?? 0;
   if (!visible) {
     return null;
   }
@@ -41,6 +43,7 @@ export function ConfirmDialog({
         visible
         onDismiss={onClose}
         overlayAccessibilityLabel={t('close')}
+        style={{ paddingBottom: keyboardHeight }}
         contentContainerStyle={styles.dialog}
       >
         <Column role="alertdialog" aria-label={title} gap="md">

@@ -1,13 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  type ScrollViewProps,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, SCREEN_MARGIN, spacing } from '../tokens';
+import { KeyboardAwareView } from './KeyboardAwareView';
 import { useBottomInset } from './useBottomInset';
 
 interface ScreenProps {
@@ -25,8 +20,7 @@ export function Screen({ header, footer, isTab, children }: ScreenProps): ReactN
   const bottomInset = useBottomInset();
   const paddingBottom = isTab ? 0 : bottomInset;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardAwareView
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -39,7 +33,7 @@ export function Screen({ header, footer, isTab, children }: ScreenProps): ReactN
           {footer}
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardAwareView>
   );
 }
 

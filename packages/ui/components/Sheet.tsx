@@ -1,20 +1,13 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, motion, radius, SCREEN_MARGIN, spacing } from '../tokens';
+import { KeyboardAwareView } from './KeyboardAwareView';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
 
@@ -64,11 +57,10 @@ function SheetOverlay({
   const handleScrimPress = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
 
   return (
-    <KeyboardAvoidingView
+    <KeyboardAwareView
       aria-modal
       role="dialog"
       aria-label={title}
-      behavior="padding"
       onAccessibilityEscape={onClose}
       style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
     >
@@ -97,7 +89,7 @@ function SheetOverlay({
           {children}
         </ScrollView>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardAwareView>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { colors, radius, SCREEN_MARGIN, typography } from '../tokens';
+import { KeyboardAwareView } from './KeyboardAwareView';
 import { Text } from './Text';
 
 const DEFAULT_DURATION_MS = 5000;
@@ -45,7 +46,7 @@ export function SnackbarHost(): ReactNode {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+    <KeyboardAwareView style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={styles.layer}>
         {current && (
           <Snackbar
@@ -61,7 +62,7 @@ export function SnackbarHost(): ReactNode {
           </Snackbar>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAwareView>
   );
 }
 
