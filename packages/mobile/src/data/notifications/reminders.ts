@@ -1,7 +1,7 @@
 /** The reminders that are scheduled on the device, so that they fire while the app is closed. */
 
-import { TZDate } from '@date-fns/tz';
 import { addDays, format, parseISO, setHours, startOfDay, subMinutes } from 'date-fns';
+import { convertToInstant, convertToWallClock } from '../../i18n/timezones';
 import type { EventResponse, FollowUpResponse } from '../api/generated';
 import { useHasFeature } from '../billing';
 import { useUpcomingEventsQuery } from '../events';
@@ -13,10 +13,15 @@ const BRIEFING_HOUR = 7;
 const BRIEFING_DAY_COUNT = 14;
 const MEETING_LEAD_MINUTES = 10;
 
-function listBriefingReminders(firstDay: TZDate): Reminder[] {
+function listBriefingReminders(fromTimestamp: number, timezone: string): Reminder[] {
+  const firstDay = startOfDay(convertToWallClock(fromTimestamp, timezone));
   return Array.from({ length: BRIEFING_DAY_COUNT }, (_, dayOffset) => {
-    const at = setHours(addDays(startOfDay(firstDay), dayOffset), BRIEFING_HOUR);
-    return { subjectId: format(at, 'yyyy-MM-dd'), at, path: 'today?section=briefing' };
+    const wallClock = setHours(addDays(firstDay, dayOffset), BRIEFING_HOUR);
+    return {
+      subjectId: format(wallClock, 'yyyy-MM-dd'),
+      at: convertToInstant(wallClock, timezone),
+      path: 'today?section=briefing',
+    };
   });
 }
 
@@ -52,7 +57,7 @@ export function useReminders(): void {
   const hasActivePlan = useHasFeature('write');
   // The user is refetched when the app enters the foreground, which extends the briefing's days.
   const { data: user, dataUpdatedAt } = useUserQuery();
-  const briefings = user && listBriefingReminders(new TZDate(dataUpdatedAt, user.timezone));
+  const briefings = user && listBriefingReminders(dataUpdatedAt, user.timezone);
   useScheduledNotifications('briefing', hasActivePlan ? briefings : []);
 
   const followUps = useOpenFollowUpsQuery().data;

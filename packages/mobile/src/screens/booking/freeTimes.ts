@@ -1,7 +1,7 @@
-import { TZDate } from '@date-fns/tz';
 import { t } from 'i18next';
 import type { Slot } from '../../data/api/generated';
 import { formatTime } from '../../i18n/formats';
+import { convertToWallClock } from '../../i18n/timezones';
 import { formatIsoDate, formatLongDay } from '../calendar/eventTimes';
 
 /** The earliest hour to suggest on each of the next free days, so that the three times differ. */
@@ -26,7 +26,7 @@ function selectStarts(starts: Date[]): Date[] {
 }
 
 export function buildFreeTimesText(slots: Slot[], timezone: string): string {
-  const starts = selectStarts(slots.map(({ start }) => new TZDate(start, timezone)));
+  const starts = selectStarts(slots.map(({ start }) => convertToWallClock(start, timezone)));
   return [
     t('booking:compose.freeTimesIntroduction', { city: getTimezoneCity(timezone) }),
     ...starts.map((start) => `• ${formatLongDay(start)}, ${formatTime(start)}`),
