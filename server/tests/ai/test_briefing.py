@@ -89,6 +89,24 @@ def test_time_zone_change_does_not_build_the_same_day_again(client, user, stale_
     assert sweep_and_list_items(client, "id") == expected_ids
 
 
+def test_language_change_rewrites_the_briefing(client, user, stale_deal):
+    english_actions = sweep_and_list_items(client, "action")
+
+    user.locale = Locale.FR
+
+    [action] = sweep_and_list_items(client, "action")
+    assert action not in english_actions
+
+
+def test_language_change_keeps_a_dismissed_item_dismissed(client, user, stale_deal):
+    [item_id] = sweep_and_list_items(client, "id")
+    client.patch(f"/api/v1/briefing-items/{item_id}", json={"state": "dismissed"})
+
+    client.patch("/api/v1/user", json={"locale": "fr"})
+
+    assert sweep_and_list_items(client, "state") == ["dismissed"]
+
+
 def test_next_briefing_follows_the_new_time_zone(client, user, stale_deal, clock):
     sweep_and_get_briefing(client)
     user.timezone = "Asia/Tokyo"

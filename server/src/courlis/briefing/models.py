@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from courlis.auth.models import User, UserOwnedEntity
+from courlis.core.i18n import Locale
 from courlis.mail.models import Thread
 
 
@@ -29,6 +30,8 @@ class BriefingSchedule(UserOwnedEntity):
     # The user's time zone when `due_at` was computed.
     timezone: Mapped[str]
     last_date: Mapped[datetime.date | None]
+    # The language of the items of `last_date`.
+    locale: Mapped[Locale | None]
 
     user: Mapped[User] = relationship()
 

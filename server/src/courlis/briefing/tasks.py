@@ -8,7 +8,12 @@ from sqlalchemy.dialects.postgresql import insert
 from courlis.auth.models import User
 from courlis.briefing.events import BriefingUpdatedEvent
 from courlis.briefing.items import choose_items
-from courlis.briefing.models import BriefingItem, BriefingItemKind, BriefingSchedule
+from courlis.briefing.models import (
+    BriefingItem,
+    BriefingItemKind,
+    BriefingItemState,
+    BriefingSchedule,
+)
 from courlis.briefing.rules import get_briefing_date, get_next_briefing_time
 from courlis.briefing.wording import suggest_next_action
 from courlis.core.clock import get_current_time
@@ -41,7 +46,11 @@ def enqueue_due_briefings() -> None:
     statement = (
         update(BriefingSchedule)
         .where(BriefingSchedule.user_id == User.id, User.deleted_at.is_(None))
-        .where((BriefingSchedule.due_at <= now) | (BriefingSchedule.timezone != User.timezone))
+        .where(
+            (BriefingSchedule.due_at <= now)
+            | (BriefingSchedule.timezone != User.timezone)
+            | (BriefingSchedule.locale != User.locale)
+        )
         .values(due_at=now + RETRY_DELAY, timezone=User.timezone)
     )
     for user_id in db.session.scalars(statement.returning(BriefingSchedule.user_id)):
@@ -50,11 +59,15 @@ def enqueue_due_briefings() -> None:
 
 
 def replace_items(user: User, briefing_date: date) -> None:
+    """Replace the user's items. One that `briefing_date` already had keeps its state."""
+    statement = select(BriefingItem).filter_by(user_id=user.id, date=briefing_date)
+    states = {(item.thread_id, item.deal_id): item.state for item in db.session.scalars(statement)}
     db.session.execute(delete(BriefingItem).filter_by(user_id=user.id))
     for position, item in enumerate(choose_items(user)):
         item.user_id = user.id
         item.date = briefing_date
         item.position = position
+        item.state = states.get((item.thread_id, item.deal_id), BriefingItemState.OPEN)
         db.session.add(item)
         db.session.flush()
         if item.kind == BriefingItemKind.HOT_THREAD:
@@ -64,7 +77,7 @@ def replace_items(user: User, briefing_date: date) -> None:
 
 @celery.task(name="default.build_briefing")
 def build_briefing(user_id: UUID) -> None:
-    """Build the current day's briefing unless it exists. It does not wait for the model."""
+    """Build the current day's briefing unless it exists in the user's language."""
     statement = select(BriefingSchedule).filter_by(user_id=user_id)
     schedule = db.session.scalar(statement.with_for_update(skip_locked=True))
     if schedule is None:
@@ -74,6 +87,9 @@ def build_briefing(user_id: UUID) -> None:
     if schedule.last_date is None or schedule.last_date < briefing_date:
         replace_items(schedule.user, briefing_date)
         schedule.last_date = briefing_date
+    elif schedule.locale != schedule.user.locale:
+        replace_items(schedule.user, schedule.last_date)
+    schedule.locale = schedule.user.locale
     schedule.due_at = get_next_briefing_time(now, schedule.user.zone_info)
     db.session.commit()
 
