@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64encode
 from pathlib import Path
 
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 from pydantic_settings import SettingsConfigDict
 
 from courlis.core.database import parse_database_url
@@ -56,6 +56,8 @@ def build_settings(dev_settings: DevSettings, smtp_port: int) -> Settings:
         encryption_keys=[SecretStr(urlsafe_b64encode(DEV_SECRET).decode())],
         telephony_secret=SecretStr(DEV_SECRET.decode()),
         data_region="FR",
+        terms_url=HttpUrl("https://courlis.example/terms"),
+        privacy_policy_url=HttpUrl("https://courlis.example/privacy"),
         system_mail_sender="no-reply@courlis.example",
         system_mail_host="127.0.0.1",
         system_mail_port=smtp_port,

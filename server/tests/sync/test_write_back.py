@@ -118,6 +118,15 @@ def test_refused_move_restores_the_providers_state(account, thread):
     assert thread.folder_roles == ["inbox", "sent"]
 
 
+def test_refused_move_is_reported_to_the_user(account, thread, socket):
+    account.add_fault(command="UID MOVE", send="$TAG NO [OVERQUOTA] Full\r\n")
+
+    move_threads([thread], FolderRole.ARCHIVE)
+    account.sync_threads()
+
+    assert socket.wait_for_event("mail:refused") == {"mailboxAddress": account.address}
+
+
 def test_throttled_move_is_retried(account, thread):
     account.add_fault(command="UID MOVE", times=1, send="$TAG BAD Request is throttled.\r\n")
     move_threads([thread], FolderRole.ARCHIVE)

@@ -1,5 +1,5 @@
 import { createAccount, generateAddress, getDemoAccount } from '../support/api';
-import { postMessage, waitForOnlyMail } from '../support/compose';
+import { getFirstLink, postMessage, uploadPdf, waitForOnlyMail } from '../support/compose';
 import { test } from '../support/fixtures';
 import { createConnectedAccount } from '../support/mailbox';
 
@@ -42,4 +42,13 @@ test('consent page', async ({ app, page }) => {
   await app.capture('public-consent', page.getByRole('button'));
   await page.locator('[value=refuse]').click();
   await app.capture('public-consent-refused', page.getByRole('status'));
+});
+
+test('page of a tracked attachment', async ({ app, page }) => {
+  const account = await createConnectedAccount();
+  const recipient = generateAddress();
+  const id = await uploadPdf(account, 'Quote-0142 spring catalogue.pdf');
+  await postMessage(account, { to: [recipient], attachments: [{ id, isLink: true }] });
+  await page.goto(getFirstLink(await waitForOnlyMail(recipient)));
+  await app.capture('public-attachment', page.getByRole('heading', { name: /Quote-0142/ }));
 });

@@ -1,10 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { ParsedMail } from 'mailparser';
-import { callApi, listDeliveredMail } from './api';
+import { apiUrl, callApi, listDeliveredMail } from './api';
 import type { ConnectedAccount } from './mailbox';
 
 /** Covers the undo window and one sweep of the server's due deliveries. */
 const DELIVERY_TIMEOUT_MS = 40_000;
+const PDF_SIZE = 186_000;
 
 export function getEditor(page: Page): Locator {
   return page
@@ -19,7 +20,7 @@ export async function attachPdf(attachButton: Locator, name: string) {
   await attachButton.click();
   await (
     await chooser
-  ).setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.alloc(186_000) });
+  ).setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.alloc(PDF_SIZE) });
 }
 
 /** Waits for mail to `address` and asserts that exactly one message arrived. */
@@ -38,6 +39,20 @@ export function postMessage(account: ConnectedAccount, fields: Record<string, un
     bodyHtml: '<p>Here is the quote that we discussed.</p>',
     ...fields,
   });
+}
+
+/** Returns the id of the upload. */
+export async function uploadPdf({ token }: ConnectedAccount, name: string): Promise<string> {
+  const id = crypto.randomUUID();
+  const body = new FormData();
+  body.set('file', new Blob([Buffer.alloc(PDF_SIZE)], { type: 'application/pdf' }));
+  const response = await fetch(`${apiUrl}/api/v1/uploads/${id}?${new URLSearchParams({ name })}`, {
+    method: 'PUT',
+    headers: { Authorization: `Bearer ${token}` },
+    body,
+  });
+  expect(response.status).toBe(200);
+  return id;
 }
 
 export function getFirstLink(mail: ParsedMail): string {

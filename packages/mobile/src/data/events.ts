@@ -1,3 +1,4 @@
+import { showSnackbar } from '@courlis/ui';
 import {
   useMutation,
   type UseMutationResult,
@@ -5,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { addDays, addWeeks } from 'date-fns';
+import { t } from 'i18next';
 import {
   createEvent,
   deleteEvent,
@@ -31,6 +33,10 @@ export function refetchCalendar(): Promise<void> {
 
 export function useCalendarUpdates(): void {
   useRealtimeEvent('calendar:updated', () => void refetchCalendar());
+  useRealtimeEvent('calendar:refused', ({ title }) => {
+    showSnackbar(t('calendar:exportRefused.notice', { title }));
+    void refetchCalendar();
+  });
 }
 
 async function fetchEvents(start: Date, end: Date): Promise<EventResponse[]> {

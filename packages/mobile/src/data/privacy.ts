@@ -10,8 +10,10 @@ import { getServices } from '../runtime/services';
 import {
   deleteAccount,
   getDataExport,
+  getLegalLinks,
   getPrivacySummary,
   type LatestDataExport,
+  type LegalLinks,
   type PrivacySummary,
   sendDeletionCode,
   startDataExport,
@@ -25,6 +27,10 @@ const EXPORT_POLL_INTERVAL_MS = 1500;
 
 export function usePrivacySummaryQuery(): UseQueryResult<PrivacySummary> {
   return useQuery({ queryKey: ['privacySummary'], queryFn: () => getPrivacySummary() });
+}
+
+export function useLegalLinksQuery(): UseQueryResult<LegalLinks> {
+  return useQuery({ queryKey: ['legalLinks'], queryFn: () => getLegalLinks() });
 }
 
 export function useDataExportQuery(): UseQueryResult<LatestDataExport> {

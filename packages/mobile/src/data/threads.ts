@@ -1,3 +1,4 @@
+import { showSnackbar } from '@courlis/ui';
 import {
   type InfiniteData,
   keepPreviousData,
@@ -6,6 +7,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useCallback, useMemo } from 'react';
 import {
   getThread,
@@ -108,4 +110,7 @@ export function useThreadQuery(threadId: string): UseQueryResult<ThreadDetail> {
 export function useThreadEvents(): void {
   useRealtimeEvent('thread:updated', ({ threadIds }) => refreshThreads(threadIds));
   useRealtimeEvent('tracking:event', ({ threadId }) => refreshThreads([threadId]));
+  useRealtimeEvent('mail:refused', ({ mailboxAddress }) =>
+    showSnackbar(t('inbox:actionRefused', { mailboxAddress })),
+  );
 }

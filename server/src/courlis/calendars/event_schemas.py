@@ -83,6 +83,7 @@ class EventResponse(ApiModel):
     is_busy: bool
     is_recurring: bool
     is_editable: bool
+    is_export_refused: bool
     video_room: str | None = Field(description="The URL of the room.")
     contact_id: UUID | None
     attendee_name: str

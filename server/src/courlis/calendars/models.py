@@ -161,6 +161,8 @@ class Event(UserOwnedEntity):
     is_editable: Mapped[bool] = mapped_column(default=True)
     # A change in Courlis that no connected calendar has yet.
     needs_export: Mapped[bool] = mapped_column(default=False)
+    # The provider refused the last export, so its copy is missing or out of date.
+    is_export_refused: Mapped[bool] = mapped_column(default=False)
 
     user: Mapped[User] = relationship()
     calendar: Mapped[SyncedCalendar | None] = relationship()

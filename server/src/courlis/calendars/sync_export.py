@@ -4,8 +4,10 @@ import logging
 
 from sqlalchemy import select
 
+from courlis.calendars.events import CalendarExportRefusedEvent
 from courlis.calendars.models import CalendarConnection, Event, EventSource, SyncedCalendar
 from courlis.core.database import db
+from courlis.core.realtime import emit_after_commit
 from courlis.service_interfaces.calendars import CalendarRequestError, CalendarSession
 
 logger = logging.getLogger(__name__)
@@ -46,6 +48,15 @@ def write_event(session: CalendarSession, calendar: SyncedCalendar, event: Event
         event.calendar = calendar
 
 
+def record_refusal(calendar: SyncedCalendar, event: Event) -> None:
+    if event.source == EventSource.EXTERNAL:
+        # The next sync is a full one, which restores the provider's version.
+        calendar.sync_token = None
+    else:
+        event.is_export_refused = True
+    emit_after_commit(event.user_id, CalendarExportRefusedEvent(title=event.title))
+
+
 def export_next_event(session: CalendarSession, connection: CalendarConnection) -> bool:
     """Export one changed event, and return whether there was one."""
     destination = find_destination_calendar(connection)
@@ -57,9 +68,9 @@ def export_next_event(session: CalendarSession, connection: CalendarConnection) 
         write_event(session, calendar, event)
     except CalendarRequestError as error:
         logger.warning("The provider refused event %s: %s", event.id, error)
-        if event.source == EventSource.EXTERNAL:
-            # The next sync is a full one, which restores the provider's version.
-            calendar.sync_token = None
+        record_refusal(calendar, event)
+    else:
+        event.is_export_refused = False
     event.needs_export = False
     if event.cancelled_at and event.source == EventSource.EXTERNAL:
         db.session.delete(event)

@@ -9,6 +9,7 @@ from pydantic import (
     BeforeValidator,
     Field,
     FilePath,
+    HttpUrl,
     NonNegativeInt,
     SecretStr,
 )
@@ -58,6 +59,10 @@ class Settings(EnvironmentSettings):
 
     # Where the operator hosts PostgreSQL, Redis and the file store, as an ISO 3166-1 code.
     data_region: str | None = Field(default=None, pattern=r"^[A-Z]{2}$")
+
+    # The operator's pages, which both stores require on a subscription screen.
+    terms_url: HttpUrl | None = None
+    privacy_policy_url: HttpUrl | None = None
 
     # The iOS bundle identifier and the Android package name.
     app_id: str = "com.courlis.app"

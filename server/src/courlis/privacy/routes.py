@@ -19,7 +19,12 @@ from courlis.crm.models import Contact, Deal
 from courlis.mail.models import Message
 from courlis.privacy.deletion import close_account
 from courlis.privacy.exports import find_export, request_export
-from courlis.privacy.schemas import AccountDeletionRequest, LatestDataExport, PrivacySummary
+from courlis.privacy.schemas import (
+    AccountDeletionRequest,
+    LatestDataExport,
+    LegalLinks,
+    PrivacySummary,
+)
 from courlis.service_interfaces.services import get_services
 from courlis.service_interfaces.system_mailer import SystemMail
 from courlis.tracking.models import TrackingEvent
@@ -45,6 +50,12 @@ def get_privacy_summary() -> PrivacySummary:
         deal_count=count_owned_rows(Deal, user),
         tracking_event_count=count_owned_rows(TrackingEvent, user),
     )
+
+
+@blueprint.get("/legal-links")
+@blueprint.output(LegalLinks)
+def get_legal_links() -> LegalLinks:
+    return LegalLinks.model_validate(get_settings())
 
 
 @blueprint.get("/data-export")

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from pydantic import Field
+from pydantic import Field, HttpUrl
 
 from courlis.auth.schemas import SixDigitCode
 from courlis.core.schemas import ApiModel, RequestModel
@@ -13,6 +13,11 @@ class PrivacySummary(ApiModel):
     contact_count: int
     deal_count: int
     tracking_event_count: int
+
+
+class LegalLinks(ApiModel):
+    terms_url: HttpUrl | None
+    privacy_policy_url: HttpUrl | None
 
 
 class DataExportResponse(ApiModel):

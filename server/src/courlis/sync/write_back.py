@@ -15,6 +15,8 @@ from sqlalchemy import delete, select
 
 from courlis.core.bulk_statements import match_any, split_into_batches
 from courlis.core.database import db
+from courlis.core.realtime import emit_after_commit
+from courlis.mail.events import MailActionRefusedEvent
 from courlis.mail.locks import lock_mail_storage
 from courlis.mail.message_folders import load_folders
 from courlis.mail.models import (
@@ -163,6 +165,7 @@ def write_operations(session: ImapSession, mailbox: Mailbox) -> list[UUID]:
     for operation in ready_operations:
         for location, command in plan_operation(operation, operations[operation], folders):
             uids_by_command[command, location.folder_id].append(location.uid)
+    is_refused = False
     for (command, folder_id), uids in sorted(uids_by_command.items()):
         for batch in split_into_batches(uids, COMMAND_BATCH_SIZE):
             try:
@@ -170,6 +173,9 @@ def write_operations(session: ImapSession, mailbox: Mailbox) -> list[UUID]:
             except ImapCommandError:
                 # The operation still completes, so the message shows the provider's state.
                 logger.warning("The server refused %s in folder %s", command.action.name, folder_id)
+                is_refused = True
+    if is_refused:
+        emit_after_commit(mailbox.user_id, MailActionRefusedEvent(mailbox_address=mailbox.address))
     return [operation.id for operation in ready_operations]
 
 

@@ -12,6 +12,7 @@ import {
   useRestorePurchasesMutation,
 } from '../../data/billing';
 import { getServices } from '../../runtime/services';
+import { LegalLinks } from '../LegalLinks';
 import { QueryView } from '../QueryView';
 import { PlanComparison } from './PlanComparison';
 import { PlanOption } from './PlanOption';
@@ -112,6 +113,7 @@ export function PlanPicker({ onActivated }: { onActivated?: () => void }): React
               loading={restore.isPending}
               onPress={startRestore}
             />
+            <LegalLinks />
           </Column>
           <PlanComparison offers={offers} selectedTier={selectedTier} />
         </>

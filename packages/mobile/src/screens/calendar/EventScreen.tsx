@@ -1,5 +1,6 @@
 import {
   Avatar,
+  Banner,
   Card,
   Column,
   EmptyState,
@@ -90,6 +91,7 @@ function EventDetails({ event }: { event: EventResponse }): ReactNode {
           {!event.isBusy && <Tag label={t('free')} />}
         </Row>
       </Column>
+      {event.isExportRefused && <Banner icon={CalendarX} message={t('exportRefused.banner')} />}
       <ListGroup>
         <ListRow
           icon={Clock}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createMemoryBilling } from '../../../dev/testing/fakeAccountServices';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
 import {
@@ -28,6 +29,16 @@ it('shows the remaining allowance', async () => {
   await renderScreen(services, 'Plans');
 
   expect(await screen.findByText('12 of 20 left')).toBeOnTheScreen();
+});
+
+it('links to the operator’s terms', async () => {
+  const termsUrl = 'https://courlis.example/terms';
+  services.server.on('GET /legal-links', () => ({ termsUrl, privacyPolicyUrl: null }));
+  await renderScreen(services, 'Plans');
+
+  fireEvent.press(await screen.findByRole('link', { name: 'Terms of use' }));
+
+  expect(Linking.openURL).toHaveBeenCalledWith(termsUrl);
 });
 
 it('activates the selected tier after its purchase', async () => {

@@ -20,6 +20,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { LegalLinks } from '../../components/LegalLinks';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { StackHeader } from '../../components/StackHeader';
@@ -106,6 +107,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>): React
                 onPress={() => navigation.navigate('DeleteAccount')}
               />
             </ListGroup>
+            <LegalLinks />
           </ScrollContent>
         )}
       </QueryView>

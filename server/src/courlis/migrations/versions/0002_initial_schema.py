@@ -149,6 +149,11 @@ def upgrade() -> None:
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("timezone", sa.Text(), nullable=False),
         sa.Column("last_date", sa.Date(), nullable=True),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "fr", name="locale", native_enum=False, length=32),
+            nullable=True,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"],
@@ -1445,6 +1450,7 @@ def upgrade() -> None:
         sa.Column("is_recurring", sa.Boolean(), nullable=False),
         sa.Column("is_editable", sa.Boolean(), nullable=False),
         sa.Column("needs_export", sa.Boolean(), nullable=False),
+        sa.Column("is_export_refused", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         postgresql.ExcludeConstraint(
             (sa.column("user_id"), "="),
