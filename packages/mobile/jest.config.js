@@ -1,5 +1,6 @@
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
+  '@notifee',
   '@react-navigation',
   '@shopify',
   'lucide-react-native',
@@ -7,11 +8,23 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+function buildProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    testMatch,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['./dev/testing/jestSetup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
-  setupFilesAfterEnv: ['./dev/testing/jestSetup.ts'],
   testTimeout: 60_000,
-  transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  projects: [
+    buildProject('ios', ['**/*.test.{ts,tsx}']),
+    buildProject('android', ['**/{entryPoint,routes}.test.{ts,tsx}']),
+  ],
 };

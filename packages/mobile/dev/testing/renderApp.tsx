@@ -18,6 +18,13 @@ export async function renderSignedInApp(services: Services): Promise<void> {
   await renderApp(services);
 }
 
+export async function openScreen<Name extends keyof RootStackParamList>(
+  name: Name,
+  params?: RootStackParamList[Name],
+): Promise<void> {
+  await act(async () => navigationRef.dispatch(CommonActions.navigate(name, params)));
+}
+
 /** Renders the signed-in app and opens one of its screens. */
 export async function renderScreen<Name extends keyof RootStackParamList>(
   services: Services,
@@ -25,7 +32,7 @@ export async function renderScreen<Name extends keyof RootStackParamList>(
   params?: RootStackParamList[Name],
 ): Promise<void> {
   await renderSignedInApp(services);
-  await act(async () => navigationRef.dispatch(CommonActions.navigate(name, params)));
+  await openScreen(name, params);
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
