@@ -100,7 +100,7 @@ export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>): Reac
           <Introduction
             topic={threadId ? 'thread' : 'mail'}
             isBusy={ask.isPending}
-            onSend={startConversation}
+            onAsk={startConversation}
           />
         ) : (
           <LockedByPlan reason="expired" />
