@@ -1,27 +1,10 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
+import { BRIEFING, BRIEFING_ITEM } from '../../../dev/testing/fixtures/briefing';
 import { buildProposal } from '../../../dev/testing/fixtures/proposals';
 import { NO_RESPONSE } from '../../../dev/testing/inMemoryServer';
 import { pressButton, renderScreen } from '../../../dev/testing/renderApp';
-import type {
-  BriefingItemResponse,
-  BriefingResponse,
-  ProposalPage,
-} from '../../data/api/generated';
-
-const ITEM: BriefingItemResponse = {
-  id: '1',
-  date: '2027-01-11',
-  kind: 'hot_thread',
-  state: 'open',
-  contactId: null,
-  contactName: 'Camille Morel',
-  threadId: 'thread-1',
-  dealId: null,
-  action: 'Confirm the start date',
-  reason: 'Camille needs an answer by Friday.',
-  intentScore: 95,
-};
+import type { ProposalPage } from '../../data/api/generated';
 
 let services: FakeServices;
 
@@ -38,23 +21,18 @@ function renderToday() {
 
 beforeEach(() => {
   services = createFakeServices();
-  services.server.on<BriefingResponse>('GET /briefing', () => ({
-    items: [ITEM],
-    hotLeadCount: 1,
-    unansweredThreads: [],
-    dueActions: [],
-  }));
+  services.server.on('GET /briefing', () => BRIEFING);
 });
 
 it('hides a finished item until Undo', async () => {
-  services.server.on('PATCH /briefing-items/1', () => ITEM);
+  services.server.on('PATCH /briefing-items/1', () => BRIEFING_ITEM);
   await renderToday();
   await pressButton('Done');
   await screen.findByText('Nothing urgent');
 
   await pressButton('Undo');
 
-  expect(await screen.findByText(ITEM.action)).toBeOnTheScreen();
+  expect(await screen.findByText(BRIEFING_ITEM.action)).toBeOnTheScreen();
 });
 
 it('restores an item whose dismissal fails', async () => {
@@ -64,7 +42,7 @@ it('restores an item whose dismissal fails', async () => {
   await pressButton('Dismiss');
 
   await screen.findByText(/can’t be reached/);
-  expect(await screen.findByText(ITEM.action)).toBeOnTheScreen();
+  expect(await screen.findByText(BRIEFING_ITEM.action)).toBeOnTheScreen();
 });
 
 it('leaves a proposal that arrives during the batch dialog out of the batch', async () => {

@@ -1,22 +1,9 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
+import { PENDING_FOLLOW_UP } from '../../../dev/testing/fixtures/followUps';
 import { NO_RESPONSE } from '../../../dev/testing/inMemoryServer';
 import { pressButton, renderScreen } from '../../../dev/testing/renderApp';
-import type { FollowUpPage, FollowUpResponse } from '../../data/api/generated';
-
-const FOLLOW_UP: FollowUpResponse = {
-  id: '1',
-  threadId: 'thread-1',
-  subject: 'Packaging photos',
-  recipientName: 'Lucía Romero',
-  attempt: 1,
-  state: 'pending',
-  cancelReason: null,
-  dueAt: '2020-01-01T09:30:00Z',
-  sentAt: null,
-  draftBody: 'Any news?',
-  draftAuthor: 'template',
-};
+import type { FollowUpPage } from '../../data/api/generated';
 
 let services: FakeServices;
 
@@ -27,7 +14,7 @@ async function expectRequest(route: string, body?: unknown) {
 beforeEach(() => {
   services = createFakeServices();
   services.server.on<FollowUpPage>('GET /follow-ups', ({ query }) => ({
-    items: query.isOpen ? [FOLLOW_UP] : [],
+    items: query.isOpen ? [PENDING_FOLLOW_UP] : [],
     nextCursor: null,
   }));
 });

@@ -146,17 +146,30 @@ it('renders only the changed row again when an event moves it to the top', async
   expect(screen.getByText('Quote').props === expectedProps).toBe(true);
 });
 
-it('renders the stored threads under the offline banner after a restart', async () => {
-  await renderSignedInApp(services);
-  await waitFor(async () =>
-    expect((await services.storage.getAllKeys()).join()).toContain('"threads","list"'),
-  );
-  await cleanupAsync();
-  queryClient.clear();
-  act(() => services.setOnline(false));
+describe('after a restart', () => {
+  beforeEach(async () => {
+    await renderSignedInApp(services);
+    await waitFor(async () =>
+      expect((await services.storage.getAllKeys()).join()).toContain('"threads","list"'),
+    );
+    await cleanupAsync();
+    queryClient.clear();
+  });
 
-  await renderSignedInApp(services);
+  it('renders the stored threads before any request returns', async () => {
+    services.httpAdapter = () => new Promise(() => undefined);
 
-  expect(await screen.findByText('Quote')).toBeOnTheScreen();
-  expect(screen.getByText(/You’re offline. Showing mail from/)).toBeOnTheScreen();
+    await renderSignedInApp(services);
+
+    expect(await screen.findByText('Quote')).toBeOnTheScreen();
+  });
+
+  it('renders the stored threads under the offline banner', async () => {
+    act(() => services.setOnline(false));
+
+    await renderSignedInApp(services);
+
+    expect(await screen.findByText('Quote')).toBeOnTheScreen();
+    expect(screen.getByText(/You’re offline. Showing mail from/)).toBeOnTheScreen();
+  });
 });

@@ -1,32 +1,15 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
+import { DRAFT_LETTER } from '../../../dev/testing/fixtures/letters';
 import { ErrorReply } from '../../../dev/testing/inMemoryServer';
 import { pressButton, renderScreen } from '../../../dev/testing/renderApp';
-import type { LetterResponse } from '../../data/api/generated';
-
-const DRAFT: LetterResponse = {
-  id: '1',
-  reference: 'A1B2C3D4',
-  recipientAddress: { name: 'Paul Roy', street: '8 place Neuve', postcode: '59000', city: 'Lille' },
-  senderAddress: { name: 'Alex Vidal', street: '14 rue Verte', postcode: '75011', city: 'Paris' },
-  subject: 'Unpaid invoice',
-  text: 'Please pay invoice 12.',
-  pageCount: 1,
-  costCents: 603,
-  tariffDate: '2023-01-01',
-  status: 'draft',
-  statusChanges: [],
-  providerRef: null,
-  mailroomNote: '',
-  createdAt: '2027-01-04T09:00:00Z',
-};
 
 let services: FakeServices;
 
 beforeEach(() => {
   services = createFakeServices();
-  services.server.on('GET /letters', () => ({ items: [DRAFT], nextCursor: null }));
-  services.server.on('GET /letters/1', () => DRAFT);
+  services.server.on('GET /letters', () => ({ items: [DRAFT_LETTER], nextCursor: null }));
+  services.server.on('GET /letters/1', () => DRAFT_LETTER);
 });
 
 it('fills in the sender of the latest letter', async () => {
@@ -36,7 +19,7 @@ it('fills in the sender of the latest letter', async () => {
 });
 
 it('refuses a postcode of four digits', async () => {
-  await renderScreen(services, 'LetterForm', { letter: DRAFT });
+  await renderScreen(services, 'LetterForm', { letter: DRAFT_LETTER });
 
   await fireEventAsync.changeText(await screen.findByLabelText('Postcode'), '5900');
   await pressButton('Review');
@@ -46,7 +29,7 @@ it('refuses a postcode of four digits', async () => {
 
 it('names the cause when the server refuses the PDF', async () => {
   services.server.on('PUT /letters/1', () => new ErrorReply(422, 'pdf_encrypted'));
-  await renderScreen(services, 'LetterForm', { letter: DRAFT });
+  await renderScreen(services, 'LetterForm', { letter: DRAFT_LETTER });
 
   await pressButton('Review');
 
@@ -76,7 +59,11 @@ it('submits the cost that the user confirmed', async () => {
 });
 
 it('shows the mailroom’s reason for a returned letter', async () => {
-  const returnedLetter = { ...DRAFT, status: 'returned', mailroomNote: 'Unknown at this address' };
+  const returnedLetter = {
+    ...DRAFT_LETTER,
+    status: 'returned',
+    mailroomNote: 'Unknown at this address',
+  };
   services.server.on('GET /letters/1', () => returnedLetter);
 
   await renderScreen(services, 'Letter', { letterId: '1' });

@@ -1,4 +1,5 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
 import { buildDeal, buildPipeline } from '../../../dev/testing/fixtures/crm';
 import { ErrorReply } from '../../../dev/testing/inMemoryServer';
@@ -27,6 +28,26 @@ it('shows one total per currency', async () => {
   await openBoard();
 
   expect(screen.getAllByText('€8,400 · $500.50')).toHaveLength(2);
+});
+
+it('renders no card again during the frames of a drag', async () => {
+  await openBoard();
+  const drag = createGestureController('card-drag');
+  await act(async () => {
+    drag.begin();
+    drag.activate({ x: 50, y: 50 });
+  });
+  await screen.findByTestId('stage-tray');
+  const initialProps = screen.getAllByText('Spring catalogue').map(({ props }) => props);
+
+  for (const x of [100, 200, 300, 400]) {
+    await act(async () => drag.update({ x, y: 50 }));
+  }
+
+  const renderedTitles = screen
+    .getAllByText('Spring catalogue')
+    .filter(({ props }) => !initialProps.includes(props));
+  expect(renderedTitles.length).toBe(0);
 });
 
 it('shows an offline move at once and sends it when the network returns', async () => {
