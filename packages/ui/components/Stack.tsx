@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing } from '../tokens';
 
-export interface StackProps extends ViewProps {
+interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

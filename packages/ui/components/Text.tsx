@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 import { type ColorName, colors, type TextVariant, typography } from '../tokens';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];

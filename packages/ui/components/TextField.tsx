@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { DISABLED_OPACITY } from '../tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }

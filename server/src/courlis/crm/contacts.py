@@ -25,11 +25,6 @@ def find_contact_by_email(user_id: UUID, email: str) -> Contact | None:
     )
 
 
-def find_contact_by_phone(user_id: UUID, phone: str) -> Contact | None:
-    statement = select(Contact).where(Contact.user_id == user_id, Contact.phones.contains([phone]))
-    return db.session.scalar(statement.order_by(Contact.created_at))
-
-
 def match_contact_query(query: str) -> ColumnElement[bool]:
     """Match every word of `query`, ignoring accents and case. A national number matches E.164."""
     if PHONE_QUERY_PATTERN.fullmatch(query):

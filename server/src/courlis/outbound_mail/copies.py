@@ -2,16 +2,11 @@
 
 from html import escape
 
-from courlis.mail.models import Attachment, Message
+from courlis.mail.models import Attachment
 from courlis.outbound_mail.attachments import read_attachment
 from courlis.outbound_mail.mime import add_bcc_header, build_raw_message
 from courlis.outbound_mail.models import Delivery
 from courlis.tracking.instrumentation import add_tracking, create_attachment_link
-
-
-def list_recipient_addresses(message: Message) -> list[str]:
-    participants = [*message.to, *message.cc, *message.bcc]
-    return list(dict.fromkeys(participant["address"] for participant in participants))
 
 
 def build_link_html(attachment: Attachment) -> str:

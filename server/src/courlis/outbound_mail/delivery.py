@@ -10,14 +10,11 @@ from courlis.billing.entitlements import has_feature
 from courlis.billing.rules import Feature
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
+from courlis.mail.recipients import list_recipient_addresses
 from courlis.mail.sent_copies import record_rewritten_message_id
 from courlis.mailboxes.credentials import get_graph_access_token, get_smtp_login
 from courlis.mailboxes.models import MailboxKind
-from courlis.outbound_mail.copies import (
-    build_tracked_copy,
-    build_untracked_copy,
-    list_recipient_addresses,
-)
+from courlis.outbound_mail.copies import build_tracked_copy, build_untracked_copy
 from courlis.outbound_mail.mime import add_bcc_header, collapse_whitespace
 from courlis.outbound_mail.models import Delivery, FailureReason
 from courlis.outbound_mail.rules import get_retry_delay

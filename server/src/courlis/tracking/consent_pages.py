@@ -11,7 +11,8 @@ from courlis.core.errors import InvalidInputError, NotFoundError
 from courlis.core.i18n import gettext, use_locale
 from courlis.core.page_rendering import get_visitor_locale, render_page
 from courlis.core.rate_limits import limiter
-from courlis.tracking.consents import list_recipient_addresses, load_consents, record_consent
+from courlis.mail.recipients import list_recipient_addresses
+from courlis.tracking.consents import load_consents, record_consent
 from courlis.tracking.instrumentation import CONSENT_PATH
 from courlis.tracking.models import TrackedMessage
 

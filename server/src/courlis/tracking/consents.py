@@ -9,18 +9,8 @@ from sqlalchemy.dialects.postgresql import insert
 from courlis.auth.models import User
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
-from courlis.mail.models import Message, Participant
 from courlis.tracking.models import TrackingConsent, TrackingSettings
 from courlis.tracking.schemas import RecipientCheckResponse
-
-
-def list_recipients(message: Message) -> list[Participant]:
-    recipients = {person["address"]: person for person in [*message.bcc, *message.cc, *message.to]}
-    return list(recipients.values())
-
-
-def list_recipient_addresses(message: Message) -> list[str]:
-    return [recipient["address"] for recipient in list_recipients(message)]
 
 
 def load_consents(user_id: UUID, addresses: Iterable[str]) -> dict[str, TrackingConsent]:

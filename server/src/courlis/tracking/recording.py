@@ -9,8 +9,9 @@ from courlis.auth.models import DeviceSession
 from courlis.core.database import db
 from courlis.core.realtime import emit_after_commit
 from courlis.mail.models import Message
+from courlis.mail.recipients import list_recipient_addresses
 from courlis.mail.thread_summaries import lock_threads
-from courlis.tracking.consents import check_recipients, list_recipient_addresses
+from courlis.tracking.consents import check_recipients
 from courlis.tracking.events import TrackingRecordedEvent
 from courlis.tracking.models import (
     TrackedLink,

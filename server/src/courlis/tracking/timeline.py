@@ -9,7 +9,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 
 from courlis.core.database import db
 from courlis.mail.models import Message
-from courlis.tracking.consents import list_recipients
+from courlis.mail.recipients import list_recipients
 from courlis.tracking.models import IS_COUNTED_EVENT, TrackingEvent, TrackingEventKind
 from courlis.tracking.schemas import (
     ScoreComponentResponse,
