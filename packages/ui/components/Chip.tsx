@@ -19,13 +19,19 @@ interface ChipProps {
   icon?: IconSource;
   /** Hidden when zero. */
   count?: number;
+  /** Shares the width of a row equally with its siblings. */
+  flex?: boolean;
 }
 
-export function Chip({ label, onPress, selected, icon, count = 0 }: ChipProps): ReactNode {
+export function Chip({ label, onPress, selected, icon, count = 0, flex }: ChipProps): ReactNode {
   const color = selected ? 'primary' : 'textSecondary';
   return (
-    <Touchable aria-selected={selected} onPress={() => onPress()} style={styles.touchTarget}>
-      <Row style={[styles.chip, selected && styles.selected]}>
+    <Touchable
+      aria-selected={selected}
+      onPress={() => onPress()}
+      style={[styles.touchTarget, flex && styles.flex]}
+    >
+      <Row style={[styles.chip, flex && styles.centered, selected && styles.selected]}>
         {icon && <Icon source={icon} size={14} color={color} />}
         <Text variant="caption" color={color} style={styles.label}>
           {label}
@@ -65,6 +71,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radius.control,
   },
+  flex: { flex: 1 },
+  centered: { justifyContent: 'center', paddingHorizontal: 0 },
   selected: { borderColor: colors.primaryBorder, backgroundColor: colors.primaryFill },
   label: { flexShrink: 1 },
   bar: { flexGrow: 0, flexShrink: 0 },

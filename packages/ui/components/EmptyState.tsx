@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   primaryRing: { borderColor: colors.primaryBorder },
-  message: { maxWidth: 290 },
+  message: { maxWidth: 290, marginBottom: spacing.sm },
 });

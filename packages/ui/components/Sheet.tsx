@@ -128,5 +128,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.borderStrong,
   },
   title: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.md },
-  content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
+  content: { gap: spacing.lg, paddingHorizontal: SCREEN_MARGIN },
 });

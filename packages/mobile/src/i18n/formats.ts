@@ -71,3 +71,8 @@ export function formatFileSize(byteCount: number): string {
   }
   return t('fileSize.kilobytes', { size: formatNumber(Math.ceil(byteCount / BYTES_PER_KILOBYTE)) });
 }
+
+/** Groups the digits of a French E.164 number, and returns any other number unchanged. */
+export function formatPhoneNumber(phoneNumber: string): string {
+  return phoneNumber.replace(/^\+33(\d)(\d\d)(\d\d)(\d\d)(\d\d)$/, '+33 $1 $2 $3 $4 $5');
+}

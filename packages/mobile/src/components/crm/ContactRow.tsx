@@ -1,6 +1,7 @@
 import { Avatar, ListRow } from '@courlis/ui';
 import type { ReactNode } from 'react';
 import type { ContactSummary } from '../../data/api/generated';
+import { formatPhoneNumber } from '../../i18n/formats';
 import { ScoreBadge } from '../ScoreBadge';
 
 export function ContactRow({
@@ -11,7 +12,9 @@ export function ContactRow({
   onPress: () => void;
 }): ReactNode {
   const { displayName, company, email, phone } = contact;
-  const description = [company, email, phone].find((text) => text && text !== displayName);
+  const description = [company, email, phone && formatPhoneNumber(phone)].find(
+    (text) => text && text !== displayName,
+  );
   return (
     <ListRow
       leading={<Avatar name={displayName} />}

@@ -32,6 +32,7 @@ import { StackHeader } from '../../components/StackHeader';
 import type { EventResponse } from '../../data/api/generated';
 import { hasErrorCode } from '../../data/apiError';
 import { useDeleteEventMutation, useEventQuery } from '../../data/events';
+import { formatPhoneNumber } from '../../i18n/formats';
 import type { RootScreenProps } from '../../navigation/routes';
 import { getServices } from '../../runtime/services';
 import { EventActions } from './EventActions';
@@ -66,7 +67,7 @@ function GuestSection({ event }: { event: EventResponse }): ReactNode {
           {attendeePhone && (
             <ListRow
               icon={Phone}
-              label={attendeePhone}
+              label={formatPhoneNumber(attendeePhone)}
               onPress={() => callPhoneNumber(attendeePhone)}
             />
           )}

@@ -17,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CallOutcome, CallResponse } from '../../data/api/generated';
 import { formatDayAndTime, formatTime } from '../../i18n/formats';
-import { formatDuration, getCallerName } from './callFormats';
+import { formatCallDuration, getCallerName } from './callFormats';
 import { Voicemail } from './Voicemail';
 
 const OUTCOME_TONES: Record<CallOutcome, Tone> = {
@@ -47,11 +47,10 @@ export function CallSummary({ call, detail }: { call: CallResponse; detail: stri
 }
 
 export function CallCard({ call }: { call: CallResponse }): ReactNode {
-  const { t } = useTranslation('receptionist');
   const navigation = useNavigation();
   const result = call.appointment
     ? formatDayAndTime(call.appointment.start)
-    : t('calls.duration', { duration: formatDuration(call.durationSec) });
+    : formatCallDuration(call);
   return (
     <Card>
       <Column gap="xs">

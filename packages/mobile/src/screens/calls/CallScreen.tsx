@@ -14,7 +14,7 @@ import { useCallQuery } from '../../data/calls';
 import { formatDayAndTime } from '../../i18n/formats';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CallSummary } from './CallCard';
-import { formatDuration } from './callFormats';
+import { formatCallDuration } from './callFormats';
 import { Conversation } from './Conversation';
 import { Voicemail } from './Voicemail';
 
@@ -22,7 +22,7 @@ function CallDetails({ call }: { call: CallResponse }): ReactNode {
   const { t } = useTranslation('receptionist');
   const navigation = useNavigation();
   const { contact, appointment } = call;
-  const duration = t('calls.duration', { duration: formatDuration(call.durationSec) });
+  const duration = formatCallDuration(call);
   return (
     <ScrollContent>
       <CallSummary call={call} detail={`${formatDayAndTime(call.startedAt)} · ${duration}`} />

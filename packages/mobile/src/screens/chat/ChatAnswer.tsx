@@ -1,5 +1,8 @@
-import { colors, Column, ListGroup, ListRow, radius, Row, Tag, Text } from '@courlis/ui';
+import { colors, Column, Icon, ListGroup, ListRow, radius, Row, Tag, Text } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +15,7 @@ import { ProposalCard } from '../proposals/ProposalCard';
 
 /** Splitting by it puts each citation's number at an odd index. */
 const MARKER_PATTERN = /\[(\d+)\]/;
+const CITATION_ICONS = { thread: Mail, contact: UserRound, deal: SquareKanban };
 
 function useOpenCitation(): (citation: Citation | undefined) => void {
   const navigation = useNavigation();
@@ -80,7 +84,12 @@ export function ChatAnswer({ message, onRetry }: ChatAnswerProps): ReactNode {
           {citations.map((citation, index) => (
             <ListRow
               key={index}
-              leading={<Tag tone="ai" label={String(index + 1)} />}
+              leading={
+                <Row gap="sm">
+                  <Tag tone="ai" label={String(index + 1)} />
+                  <Icon source={CITATION_ICONS[citation.kind]} size={16} />
+                </Row>
+              }
               label={citation.title || t('inbox:noSubject')}
               detail={t(`citationKinds.${citation.kind}`)}
               chevron={false}

@@ -82,7 +82,7 @@ export function ComposeToolbar({
 const styles = StyleSheet.create({
   // Cancels most of the footer's padding, to leave more room above the keyboard.
   bar: {
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     marginHorizontal: -SCREEN_MARGIN,
     marginVertical: -spacing.sm,
   },

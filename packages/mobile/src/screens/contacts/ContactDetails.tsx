@@ -8,6 +8,7 @@ import { callPhoneNumber } from '../../components/callPhoneNumber';
 import type { ContactResponse } from '../../data/api/generated';
 import { useContactOverviewQuery } from '../../data/contacts';
 import { formatDate } from '../../i18n/formats';
+import { formatPhoneNumber } from '../../i18n/formats';
 
 /** Every address, with its owner's answer about tracking, and every phone number. */
 export function ContactDetails({ contact }: { contact: ContactResponse }): ReactNode {
@@ -44,7 +45,7 @@ export function ContactDetails({ contact }: { contact: ContactResponse }): React
         <ListRow
           key={phone}
           icon={Phone}
-          label={phone}
+          label={formatPhoneNumber(phone)}
           chevron={false}
           onPress={() => callPhoneNumber(phone)}
         />

@@ -50,6 +50,7 @@ export function SubmitLetterButton({ letter }: { letter: LetterResponse }): Reac
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
+        destructive={false}
         visible={isConfirming}
         title={t('submission.title', { recipient: company || name })}
         message={t('submission.message', { cost: formatCost(letter.costCents) })}

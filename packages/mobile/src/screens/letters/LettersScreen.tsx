@@ -2,6 +2,7 @@ import {
   Card,
   Column,
   EmptyState,
+  IconAvatar,
   IconButton,
   Row,
   Screen,
@@ -34,20 +35,23 @@ function LetterCard({ letter }: { letter: LetterResponse }): ReactNode {
   const { company, name, postcode, city } = letter.recipientAddress;
   return (
     <Card onPress={() => navigation.navigate('Letter', { letterId: letter.id })}>
-      <Column gap="xs">
-        <Row gap="sm">
-          <Text variant="bodyStrong" numberOfLines={1} flex>
-            {company || name}
+      <Row gap="md" align="flex-start">
+        <IconAvatar icon={Stamp} tone={STATUS_TONES[letter.status]} />
+        <Column gap="xs" flex>
+          <Row gap="sm">
+            <Text variant="bodyStrong" numberOfLines={1} flex>
+              {company || name}
+            </Text>
+            <Tag label={t(`statuses.${letter.status}`)} tone={STATUS_TONES[letter.status]} />
+          </Row>
+          <Text variant="bodySmall" color="textBody" numberOfLines={2}>
+            {letter.subject}
           </Text>
-          <Tag label={t(`statuses.${letter.status}`)} tone={STATUS_TONES[letter.status]} />
-        </Row>
-        <Text variant="bodySmall" color="textBody" numberOfLines={2}>
-          {letter.subject}
-        </Text>
-        <Text variant="caption" color="textTertiary">
-          {postcode} {city} · {formatDate(letter.statusChanges.at(-1)?.at ?? letter.createdAt)}
-        </Text>
-      </Column>
+          <Text variant="caption" color="textTertiary">
+            {postcode} {city} · {formatDate(letter.statusChanges.at(-1)?.at ?? letter.createdAt)}
+          </Text>
+        </Column>
+      </Row>
     </Card>
   );
 }

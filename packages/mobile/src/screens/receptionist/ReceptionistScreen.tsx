@@ -1,7 +1,8 @@
-import { Button, EmptyState, Screen } from '@courlis/ui';
+import { Button, EmptyState, Screen, spacing } from '@courlis/ui';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { LockedByPlan } from '../../components/billing/LockedByPlan';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -46,6 +47,7 @@ export function ReceptionistScreen({ navigation }: RootScreenProps<'Receptionist
               variant="ai"
               size="small"
               onPress={() => navigation.navigate('TrialCall')}
+              style={styles.trialButton}
             />
           )}
         </StackHeader>
@@ -63,3 +65,7 @@ export function ReceptionistScreen({ navigation }: RootScreenProps<'Receptionist
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  trialButton: { marginRight: spacing.sm },
+});

@@ -25,13 +25,14 @@ export function TransferHoursFields({ control }: { control: Control<TransferRule
 
   return (
     <>
-      <Row gap="sm" wrap>
+      <Row gap="xs">
         {WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
             label={formatWeekday(weekday, 'EEE')}
             selected={isSelected(weekday)}
             onPress={() => toggleWeekday(weekday)}
+            flex
           />
         ))}
       </Row>

@@ -62,6 +62,7 @@ export function TransferRuleScreen({ route }: RootScreenProps<'TransferRule'>): 
         control={control}
         name="number"
         label={t('transfers.number')}
+        placeholder={t('transfers.numberPlaceholder')}
         inputMode="tel"
         returnKeyType="done"
       />

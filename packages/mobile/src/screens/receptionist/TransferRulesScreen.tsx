@@ -10,6 +10,7 @@ import { QueryView } from '../../components/QueryView';
 import { StackHeader } from '../../components/StackHeader';
 import { updateReceptionistBodyTransferRulesMax } from '../../data/api/generatedSchemas';
 import { useReceptionistQuery } from '../../data/receptionist';
+import { formatPhoneNumber } from '../../i18n/formats';
 import { formatWeekday } from '../booking/weeklyHours';
 import type { RootScreenProps } from '../../navigation/routes';
 
@@ -56,7 +57,7 @@ export function TransferRulesScreen({ navigation }: RootScreenProps<'TransferRul
                       end,
                       days: weekdays.map((weekday) => formatWeekday(weekday, 'EEE')).join(', '),
                     })}
-                    description={number}
+                    description={formatPhoneNumber(number)}
                     onPress={() => openRule(index)}
                   />
                 ))}

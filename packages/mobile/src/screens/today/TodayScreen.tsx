@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationOffer } from '../../components/NotificationOffer';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { useBriefingQuery } from '../../data/briefing';
 import { useOpenFollowUpsQuery } from '../../data/followUps';
 import { usePendingProposalsQuery } from '../../data/proposals';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -21,8 +22,13 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
   const pendingCount = useOpenFollowUpsQuery().data?.filter(
     ({ state }) => state === 'pending',
   ).length;
-  const proposalCount = usePendingProposalsQuery().data?.length;
-  const counts = { briefing: proposalCount, followUps: pendingCount, activity: 0 };
+  const proposalCount = usePendingProposalsQuery().data?.length ?? 0;
+  const openItems = useBriefingQuery().data?.items.filter(({ state }) => state === 'open') ?? [];
+  const counts = {
+    briefing: openItems.length + proposalCount,
+    followUps: pendingCount,
+    activity: 0,
+  };
   return (
     <Screen
       isTab

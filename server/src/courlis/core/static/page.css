@@ -137,6 +137,15 @@ a {
   font: inherit;
   font-size: 16px;
 }
+.field ::file-selector-button {
+  margin-inline-end: 12px;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--primary);
+  font: inherit;
+  font-weight: 500;
+}
 .field [aria-invalid='true'] {
   border-color: var(--error);
 }
