@@ -53,6 +53,8 @@ def interpret_call_turn(input_json: str) -> Interpretation:
     intents = [intent for intent, pattern in INTENT_PATTERNS.items() if re.search(pattern, text)]
     parts = [part for part, pattern in PART_OF_DAY_PATTERNS.items() if re.search(pattern, text)]
     topics = [number for number, topic in enumerate(turn.topics, 1) if fold_text(topic) in text]
+    if "choose" in intents and not turn.options:
+        intents.remove("choose")
     intent = intents[0] if intents else "unclear"
     name = find_name(turn, intent)
     return Interpretation(
