@@ -30,6 +30,8 @@ DEALS = [
     ("nadia@clinique-des-tilleuls.example", "Les Tilleuls", "Clinic signage", 2900, "qualified", 3),
     ("margaux@les-ruchers.example", "Les Ruchers", "Online shop", 2200, "contacted", 13),
     ("lucia@casa-oliva.example", "Casa Oliva", "Packaging photos", 1500, "contacted", 5),
+    ("mathieu@brasserie-colin.example", "Brasserie Colin", "Beer cans", 2700, "new", 4),
+    ("sanne@veldkoffie.example", "Veld Koffie", "Coffee labels", 1400, "new", 3),
     ("paul@caves-dumas.example", "Caves Dumas", "Wine labels", 1800, "new", 2),
     ("priya@fernleaf.example", "Fernleaf", "Pitch deck", 2500, "new", 1),
 ]

@@ -18,7 +18,7 @@ async function openThread(app: AppPage) {
   await getThreadRow(app, SUBJECT).click();
 }
 
-test('after the trial, the AI draft button opens the upgrade prompt and the inbox stays readable', async ({
+test('acceptance 10: after the trial, the AI draft button opens the upgrade prompt and the inbox stays readable', async ({
   app,
   t,
 }) => {
@@ -36,7 +36,9 @@ test('after the trial, the AI draft button opens the upgrade prompt and the inbo
   await expect(getThreadRow(app, SUBJECT)).toBeVisible();
 });
 
-test('an English thread is translated to German and the original is kept', async ({ app }) => {
+test('acceptance 12: an English thread is translated to German and the original is kept', async ({
+  app,
+}) => {
   await openThread(app);
 
   await app.getButton('Translate').click();

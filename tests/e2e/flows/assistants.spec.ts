@@ -31,7 +31,9 @@ function callSendTool(token: string, recipient: string): Promise<Response> {
   });
 }
 
-test('a token without the send scope is refused, and its last use is updated', async ({ app }) => {
+test('acceptance 11: a token without the send scope is refused, and its last use is updated', async ({
+  app,
+}) => {
   const token = await createToken(app);
   await app.getText('Never used').waitFor();
 

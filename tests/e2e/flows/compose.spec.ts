@@ -11,7 +11,7 @@ async function writeMessage(app: AppPage, recipient: string) {
 }
 
 for (const isRestarted of [false, true]) {
-  test(`an offline send is queued, then sent once (restarted: ${isRestarted})`, async ({
+  test(`acceptance 9: an offline send is queued, then sent once (restarted: ${isRestarted})`, async ({
     app,
     page,
   }) => {

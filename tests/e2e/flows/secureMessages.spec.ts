@@ -12,7 +12,11 @@ async function submitPin(recipientPage: Page, pin: string) {
   await recipientPage.getByRole('button', { name: 'Open the message' }).click();
 }
 
-test('five wrong PINs lock a message against the correct one', async ({ app, page, context }) => {
+test('acceptance 6: five wrong PINs lock a message against the correct one', async ({
+  app,
+  page,
+  context,
+}) => {
   const recipient = generateAddress();
   await app.open(await createConnectedAccount(), `/compose?to=${recipient}&subject=Access`);
   await getEditor(page).pressSequentially(SECRET_TEXT);

@@ -34,7 +34,7 @@ test('acceptance 2: an open from another device appears live and adds 10 points'
   await getEditor(page).fill('Here is the quote.');
   await app.getButton('Send').click();
   await waitForOnlyMail(recipient);
-  await expect(app.getText('Why 0?')).toBeVisible();
+  await expect(app.getText('About the score')).toBeVisible();
 
   await openAsRecipient(app, recipient, 'Open');
 

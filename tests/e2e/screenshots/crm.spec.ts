@@ -21,7 +21,9 @@ test('pipeline and deal', async ({ app, page, t }) => {
   await app.getButton(t('pipeline:editDeal')).click();
   await app.capture('pipeline-deal-form', app.getField(t('pipeline:form.title')));
 
-  await page.goto('/pipeline?section=insights');
+  await app.getButton(t('close')).click();
+  await app.getButton(t('back')).click();
+  await app.getButton(t('pipeline:sections.insights')).click();
   await app.capture('pipeline-insights', app.getText(t('insights:valueByStage')));
 });
 

@@ -1,9 +1,10 @@
-import { createAccount } from '../support/api';
+import { callApi, createAccount } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { countDecodedFrames, createVideoMeeting, joinRoom } from '../support/video';
 
 test('video room', async ({ app, page, context, t }) => {
   const account = await createAccount();
+  await callApi(account, 'PATCH /user', { name: 'Alex Vidal' });
   const { id, videoRoom } = await createVideoMeeting(account);
   await app.open(account, `/events/${id}`);
   await app.getButton(t('calendar:joinCall')).click();

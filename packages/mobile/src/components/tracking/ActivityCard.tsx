@@ -53,7 +53,7 @@ export function ActivityCard({ events, score, scoreBreakdown }: ActivityCardProp
   const [isOpen, setIsOpen] = useState(false);
   const [selectedEvent, setSelectedEvent] = useState<TrackingEventResponse | null>(null);
   const previewCount = Math.floor(useWindowDimensions().height / SCREEN_HEIGHT_PER_EVENT);
-  const scoreQuestion = t('score.why', { score });
+  const scoreQuestion = score > 0 ? t('score.why', { score }) : t('score.about');
   return (
     <>
       <Card onPress={() => setIsOpen(true)}>

@@ -114,7 +114,7 @@ function InvitationDetails({ messageId, invitation }: InvitationProps): ReactNod
   const { start } = getLocalInterval(invitation);
   const state = getInvitationState(invitation);
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap="sm" justify="space-between" wrap>
         <Text variant="label">{t('invitation.title')}</Text>
         <Tag label={t(`invitation.states.${state}`)} tone={STATE_TONES[state]} />
@@ -171,6 +171,7 @@ export function InvitationCard({ messageId }: { messageId: string }): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  card: { marginBottom: spacing.sm },
   dateTile: {
     minWidth: 56,
     padding: spacing.sm,

@@ -82,7 +82,6 @@ export function ComposeToolbar({
 const styles = StyleSheet.create({
   // Cancels most of the footer's padding, to leave more room above the keyboard.
   bar: {
-    paddingHorizontal: spacing.xs,
     marginHorizontal: -SCREEN_MARGIN,
     marginVertical: -spacing.sm,
   },

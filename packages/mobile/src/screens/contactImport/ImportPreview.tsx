@@ -17,6 +17,7 @@ import { QueryView } from '../../components/QueryView';
 import { StackHeader } from '../../components/StackHeader';
 import type { ContactField, ContactImportReport } from '../../data/api/generated';
 import { useImportContactsMutation, useImportPreviewQuery } from '../../data/contactTransfers';
+import { formatPhoneNumber } from '../../i18n/formats';
 import type { LocalFile } from '../../runtime/services';
 import { ColumnMapping } from './ColumnMapping';
 import { ImportCounts, SkippedRows } from './ImportReport';
@@ -46,7 +47,12 @@ function SampleContacts({ report }: { report: ContactImportReport }): ReactNode 
     <Section title={t('import.preview')}>
       <ListGroup>
         {report.sampleContacts.map(({ name, emails, phones, company }, index) => {
-          const [label = '', ...details] = [name, ...emails, ...phones, company].filter(Boolean);
+          const [label = '', ...details] = [
+            name,
+            ...emails,
+            ...phones.map(formatPhoneNumber),
+            company,
+          ].filter(Boolean);
           return (
             <ListRow
               key={index}

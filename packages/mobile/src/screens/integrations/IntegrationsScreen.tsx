@@ -14,8 +14,8 @@ export function IntegrationsScreen(): ReactNode {
       <OfflineBanner />
       <ScrollContent>
         <AssistantTokensSection />
-        <AiActivitySection />
         <ConnectorsSection />
+        <AiActivitySection />
       </ScrollContent>
     </Screen>
   );

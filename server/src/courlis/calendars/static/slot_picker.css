@@ -78,7 +78,7 @@ a.month-link {
   place-items: center;
   min-height: 44px;
   border-radius: 8px;
-  color: var(--text-disabled);
+  color: var(--text-tertiary);
   text-decoration: none;
 }
 a.day {

@@ -60,6 +60,9 @@
   font-size: 28px;
   text-transform: uppercase;
 }
+.tile .initial:empty::after {
+  content: '?';
+}
 .tile figcaption {
   position: absolute;
   bottom: 8px;

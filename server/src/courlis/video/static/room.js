@@ -96,5 +96,7 @@ document.querySelector('#leave').addEventListener('click', () => {
 });
 
 ownTile.video.muted = true;
+// The app shows the meeting's title above the page.
+document.querySelector('header').hidden = options.has('name');
 form.displayName.value = options.get('name') ?? '';
 showState('preview');
