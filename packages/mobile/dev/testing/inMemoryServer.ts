@@ -1,7 +1,7 @@
 import { type AxiosAdapter, AxiosError } from 'axios';
 import type { ErrorResponse } from '../../src/data/api/generated';
 
-export interface RecordedRequest<Body = unknown> {
+interface RecordedRequest<Body = unknown> {
   /** The method and the path after `/api/v1`, such as `GET /user`. */
   route: string;
   query: Record<string, unknown>;

@@ -13,7 +13,7 @@ import { queryClient } from './queryClient';
 import { useRealtimeEvent } from './realtimeEvents';
 
 /** `deferred` is a change of plan that the store applies at the next renewal. */
-export type PurchaseOutcome = PurchaseStatus | 'deferred';
+type PurchaseOutcome = PurchaseStatus | 'deferred';
 
 const entitlementQuery = queryOptions({
   queryKey: ['entitlement'],

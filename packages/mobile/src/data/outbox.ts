@@ -39,7 +39,7 @@ const DELIVERY_REQUESTS = {
   acknowledge: acknowledgeDelivery,
 };
 
-export type DeliveryAction = keyof typeof DELIVERY_REQUESTS;
+type DeliveryAction = keyof typeof DELIVERY_REQUESTS;
 
 function getDeliveryStatus({
   message,

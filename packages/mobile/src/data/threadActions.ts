@@ -22,7 +22,7 @@ export type ThreadChange =
   | { type: 'moveToRole'; destination: DestinationRole }
   | { type: 'moveToFolder'; destination: string };
 
-export type ThreadAction = ThreadChange & { threadIds: string[] };
+type ThreadAction = ThreadChange & { threadIds: string[] };
 
 function sendThreadAction({ threadIds, ...change }: ThreadAction): Promise<void> {
   switch (change.type) {

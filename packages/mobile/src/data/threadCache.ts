@@ -7,7 +7,7 @@ import { queryClient } from './queryClient';
 /** The fields that a list row and a thread's detail share. */
 export type ThreadFields = Pick<ThreadListItem, keyof ThreadListItem & keyof ThreadDetail>;
 
-export const THREADS_QUERY_KEY = ['threads'];
+const THREADS_QUERY_KEY = ['threads'];
 export const THREAD_LIST_QUERY_KEY = [...THREADS_QUERY_KEY, 'list'];
 export const THREAD_COUNTS_QUERY_KEY = [...THREADS_QUERY_KEY, 'counts'];
 export const THREAD_DETAIL_QUERY_KEY = [...THREADS_QUERY_KEY, 'detail'];

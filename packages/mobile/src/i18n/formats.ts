@@ -1,10 +1,22 @@
 /** Dates and numbers in the interface language and the device's time zone. */
 
-import { differenceInCalendarDays, format, isThisYear, isToday, parseISO } from 'date-fns';
+import {
+  differenceInCalendarDays,
+  format,
+  formatISO,
+  isThisYear,
+  isToday,
+  parseISO,
+  setISODay,
+} from 'date-fns';
 import { t } from 'i18next';
 import { getLanguage } from '.';
+import type { MoneyTotal } from '../data/api/generated';
 
 type DateInput = Date | string;
+
+/** ISO weekday numbers, from Monday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -12,6 +24,23 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** parseISO reads a date without a time as local midnight; `new Date` reads it as UTC. */
 function toDate(input: DateInput): Date {
   return typeof input === 'string' ? parseISO(input) : input;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function formatIsoDate(day: Date): string {
+  return formatISO(day, { representation: 'date' });
+}
+
+/** "Tuesday 12 January", with the year unless it is the current one. */
+export function formatLongDay(day: Date): string {
+  return capitalizeText(format(day, isThisYear(day) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy'));
+}
+
+export function formatWeekday(weekday: number, pattern: 'EEE' | 'EEEE'): string {
+  return capitalizeText(format(setISODay(new Date(), weekday), pattern));
 }
 
 /** "09:32" */
@@ -63,6 +92,14 @@ export function formatMoney(amount: string, currency: string): string {
     currency,
     minimumFractionDigits,
   });
+}
+
+/** "€8,400 · $1,200". Currencies stand side by side and are never converted. */
+export function formatTotals(totals: MoneyTotal[]): string {
+  return totals
+    .filter(({ value }) => Number(value) > 0)
+    .map(({ value, currency }) => formatMoney(value, currency))
+    .join(' · ');
 }
 
 export function formatFileSize(byteCount: number): string {

@@ -26,7 +26,7 @@ const HAPTIC_TYPES = {
   success: 'notificationSuccess',
 } as const;
 
-export interface BuildConfig {
+interface BuildConfig {
   apiUrl: string;
   /** Crash reports are off without it. */
   sentryDsn?: string;

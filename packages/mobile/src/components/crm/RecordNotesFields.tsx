@@ -1,12 +1,12 @@
 import { Chip, IconButton, Row } from '@courlis/ui';
-import { addDays, formatISO, parseISO } from 'date-fns';
+import { addDays, parseISO } from 'date-fns';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ContactUpdate } from '../../data/api/generated';
-import { formatDate } from '../../i18n/formats';
+import { formatDate, formatIsoDate } from '../../i18n/formats';
 import { getServices } from '../../runtime/services';
 import { FormTextField } from '../FormTextField';
 
@@ -51,7 +51,7 @@ export function RecordNotesFields(): ReactNode {
           value={dateField.value ? parseISO(dateField.value) : addDays(new Date(), 1)}
           onConfirm={(date) => {
             setIsPickingDate(false);
-            dateField.onChange(formatISO(date, { representation: 'date' }));
+            dateField.onChange(formatIsoDate(date));
           }}
           onCancel={() => setIsPickingDate(false)}
         />

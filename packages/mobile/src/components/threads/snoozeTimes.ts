@@ -4,7 +4,7 @@ const MORNING_HOUR = 8;
 const EVENING_HOUR = 18;
 const LATER_TODAY_HOURS = 3;
 
-export interface SnoozePreset {
+interface SnoozePreset {
   name: 'laterToday' | 'thisEvening' | 'tomorrow' | 'nextWeek';
   time: Date;
 }

@@ -1,6 +1,7 @@
 /** The reminders that are scheduled on the device, so that they fire while the app is closed. */
 
-import { addDays, format, parseISO, setHours, startOfDay, subMinutes } from 'date-fns';
+import { addDays, parseISO, setHours, startOfDay, subMinutes } from 'date-fns';
+import { formatIsoDate } from '../../i18n/formats';
 import { convertToInstant, convertToWallClock } from '../../i18n/timezones';
 import type { EventResponse, FollowUpResponse } from '../api/generated';
 import { useHasFeature } from '../billing';
@@ -18,7 +19,7 @@ function listBriefingReminders(fromTimestamp: number, timezone: string): Reminde
   return Array.from({ length: BRIEFING_DAY_COUNT }, (_, dayOffset) => {
     const wallClock = setHours(addDays(firstDay, dayOffset), BRIEFING_HOUR);
     return {
-      subjectId: format(wallClock, 'yyyy-MM-dd'),
+      subjectId: formatIsoDate(wallClock),
       at: convertToInstant(wallClock, timezone),
       path: 'today?section=briefing',
     };

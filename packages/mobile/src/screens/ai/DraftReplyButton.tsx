@@ -4,8 +4,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { usePlanGuard } from '../../components/billing/usePlanGuard';
 import type { ThreadMessage } from '../../data/api/generated';
-import { usePlanGuard } from './usePlanGuard';
 
 const MIN_WIDTH_FOR_LABEL = 380;
 

@@ -3,6 +3,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { usePlanGuard } from '../../components/billing/usePlanGuard';
 import { useDraftTranslationQuery } from '../../data/ai';
 import type { DraftTranslationRequest } from '../../data/api/generated';
 import type { DraftContent } from '../../data/compose/draftStore';
@@ -10,7 +11,6 @@ import { LanguageSheet } from './LanguageSheet';
 import { ModelAnswerView } from './ModelAnswerView';
 import { SuggestionCard, type SuggestionHandlers } from './SuggestionCard';
 import { TranslatedText } from './TranslatedText';
-import { usePlanGuard } from './usePlanGuard';
 
 function DraftTranslationCard({
   request,

@@ -4,11 +4,11 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlanGuard } from '../../components/billing/usePlanGuard';
 import { useSummaryQuery } from '../../data/ai';
 import type { ThreadDetail } from '../../data/api/generated';
 import { SaveNoteButton } from '../connectors/SaveNoteButton';
 import { ModelAnswerView } from './ModelAnswerView';
-import { usePlanGuard } from './usePlanGuard';
 
 export function SummaryCard({ thread }: { thread: ThreadDetail }): ReactNode {
   const { t } = useTranslation('ai');

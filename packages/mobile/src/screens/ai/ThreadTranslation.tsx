@@ -2,12 +2,12 @@ import { AiCard, Button, Column, IconButton, Row } from '@courlis/ui';
 import Languages from 'lucide-react-native/icons/languages';
 import { createContext, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlanGuard } from '../../components/billing/usePlanGuard';
 import { useMessageTranslationQuery } from '../../data/ai';
 import type { ThreadMessage, TranslationLanguage } from '../../data/api/generated';
 import { LanguageSheet } from './LanguageSheet';
 import { ModelAnswerView } from './ModelAnswerView';
 import { TranslatedText } from './TranslatedText';
-import { usePlanGuard } from './usePlanGuard';
 
 /** The language into which the open thread's expanded messages are translated, if any. */
 export const ThreadLanguageContext = createContext<TranslationLanguage | undefined>(undefined);

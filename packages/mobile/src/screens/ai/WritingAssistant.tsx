@@ -5,11 +5,11 @@ import { type ReactNode, type RefObject, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
+import { usePlanGuard } from '../../components/billing/usePlanGuard';
 import type { DraftContent } from '../../data/compose/draftStore';
 import type { EditorHandle } from '../compose/editor/RichTextEditor';
 import { DraftTranslation } from './DraftTranslation';
 import { SuggestedDraftCard } from './SuggestedDraftCard';
-import { usePlanGuard } from './usePlanGuard';
 
 /** The text of a draft with a PIN must not reach the model. */
 function useIsEncrypted(): boolean {

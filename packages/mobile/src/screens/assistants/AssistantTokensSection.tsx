@@ -4,11 +4,11 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlanGuard } from '../../components/billing/usePlanGuard';
 import { QueryView } from '../../components/QueryView';
 import type { AssistantTokenResponse } from '../../data/api/generated';
 import { useAssistantTokensQuery } from '../../data/assistantTokens';
 import { formatDayAndTime } from '../../i18n/formats';
-import { usePlanGuard } from '../ai/usePlanGuard';
 
 function TokenRow({ token }: { token: AssistantTokenResponse }): ReactNode {
   const { t } = useTranslation('assistants');

@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerTrigger } from '../../components/PickerTrigger';
-import { formatIsoDate, formatLongDay } from '../calendar/eventTimes';
+import { formatIsoDate, formatLongDay } from '../../i18n/formats';
 
 export function DaysOffSection({
   daysOff,

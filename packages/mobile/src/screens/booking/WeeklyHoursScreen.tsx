@@ -19,15 +19,9 @@ import { FormScreen } from '../../components/FormScreen';
 import { PickerTrigger } from '../../components/PickerTrigger';
 import type { AvailabilityPeriod } from '../../data/api/generated';
 import { useUpdateBookingPageMutation } from '../../data/bookingPage';
-import { formatTime } from '../../i18n/formats';
+import { formatTime, formatWeekday, WEEKDAYS } from '../../i18n/formats';
 import type { RootScreenProps } from '../../navigation/routes';
-import {
-  arePeriodsOrdered,
-  buildNextPeriod,
-  END_OF_DAY,
-  formatWeekday,
-  WEEKDAYS,
-} from './weeklyHours';
+import { arePeriodsOrdered, buildNextPeriod, END_OF_DAY } from './weeklyHours';
 
 const MIDNIGHT = '00:00';
 

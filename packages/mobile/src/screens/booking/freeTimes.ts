@@ -1,8 +1,7 @@
 import { t } from 'i18next';
 import type { Slot } from '../../data/api/generated';
-import { formatTime } from '../../i18n/formats';
+import { formatIsoDate, formatLongDay, formatTime } from '../../i18n/formats';
 import { convertToWallClock } from '../../i18n/timezones';
-import { formatIsoDate, formatLongDay } from '../calendar/eventTimes';
 
 /** The earliest hour to suggest on each of the next free days, so that the three times differ. */
 const PREFERRED_HOURS = [10, 14, 16];

@@ -1,14 +1,8 @@
-import { format, setISODay } from 'date-fns';
 import { t } from 'i18next';
 import type { AvailabilityPeriod } from '../../data/api/generated';
-import { capitalizeText } from '../calendar/eventTimes';
+import { formatWeekday, WEEKDAYS } from '../../i18n/formats';
 
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const END_OF_DAY = '24:00';
-
-export function formatWeekday(weekday: number, pattern: 'EEE' | 'EEEE'): string {
-  return capitalizeText(format(setISODay(new Date(), weekday), pattern));
-}
 
 /** "Mon–Fri · 09:00 – 18:00". The hours appear only if every period has the same ones. */
 export function summarizeWeeklyHours(periods: AvailabilityPeriod[]): string {

@@ -8,7 +8,7 @@ import { usePipelineQuery } from '../../data/deals';
 import { useUpcomingEventsQuery } from '../../data/events';
 import { sumByCurrency } from '../../data/money';
 import { useUserQuery } from '../../data/user';
-import { formatTotals } from '../pipeline/formatTotals';
+import { formatTotals } from '../../i18n/formats';
 
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 18;

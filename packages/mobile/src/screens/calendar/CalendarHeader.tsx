@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PickerTrigger } from '../../components/PickerTrigger';
-import { capitalizeText } from './eventTimes';
+import { capitalizeText } from '../../i18n/formats';
 
 export function CalendarHeader({
   day,

@@ -8,7 +8,8 @@ import type {
   EventUpdate,
 } from '../../data/api/generated';
 import { CreateEventBody } from '../../data/api/generatedSchemas';
-import { type EventTimes, formatIsoDate, getLocalInterval } from './eventTimes';
+import { formatIsoDate } from '../../i18n/formats';
+import { type EventTimes, getLocalInterval } from './eventTimes';
 
 const DEFAULT_START_HOUR = 9;
 

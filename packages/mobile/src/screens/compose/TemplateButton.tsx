@@ -7,8 +7,8 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { MessageTemplateResponse } from '../../data/api/generated';
 import type { DraftContent } from '../../data/compose/draftStore';
+import { fillTemplateFields } from '../../data/compose/templateFields';
 import { useTemplateListQuery } from '../../data/messageTemplates';
-import { fillTemplateFields } from '../templates/templateFields';
 
 export function TemplateButton({ onInsert }: { onInsert: (text: string) => void }): ReactNode {
   const { t } = useTranslation('compose');

@@ -1,9 +1,9 @@
 /** What Compose starts with for a new message, a reply or a forward. */
 
 import type { MailboxResponse, Participant, ThreadMessage } from '../../data/api/generated';
+import { parseRecipients, removeDuplicates } from '../../data/compose/addresses';
 import { convertTextToHtml } from '../../data/compose/draftConversion';
 import type { ComposeMode, DraftContent } from '../../data/compose/draftStore';
-import { parseRecipients, removeDuplicates } from './recipients/addresses';
 
 export type ResponseMode = Exclude<ComposeMode, 'new'>;
 

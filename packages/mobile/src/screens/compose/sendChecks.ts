@@ -1,11 +1,11 @@
 /** What is checked on the phone, so that a message queued offline is not refused later. */
 
+import { isValidAddress } from '../../data/compose/addresses';
 import {
   type DraftContent,
   listRecipients,
   type RecipientFieldName,
 } from '../../data/compose/draftStore';
-import { isValidAddress } from './recipients/addresses';
 
 export const MAX_RECIPIENT_COUNT = 100;
 export const MAX_ATTACHMENT_MEGABYTES = 25;

@@ -10,7 +10,7 @@ const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const COLUMN_CHART_HEIGHT = 96;
 
-export interface ChartItem {
+interface ChartItem {
   label: string;
   value: number;
   valueText: string;

@@ -2,8 +2,8 @@ import type { SheetAction } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
 import Stamp from 'lucide-react-native/icons/stamp';
 import { useTranslation } from 'react-i18next';
+import { getPreviewKind } from '../../components/attachmentTypes';
 import type { ThreadDetail } from '../../data/api/generated';
-import { getPreviewKind } from '../thread/attachmentTypes';
 
 /** The entry of a thread's menu that starts a letter to its correspondent. */
 export function useLetterAction({ subject, contact, messages }: ThreadDetail): SheetAction {

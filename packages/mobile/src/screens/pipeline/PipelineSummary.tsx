@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { DealStage, StageSummary } from '../../data/api/generated';
 import { sumByCurrency } from '../../data/money';
-import { formatTotals } from './formatTotals';
+import { formatTotals } from '../../i18n/formats';
 
 export const STAGE_FILLS: Record<DealStage, ViewStyle> = {
   new: { backgroundColor: colors.textAccent, opacity: 0.3 },

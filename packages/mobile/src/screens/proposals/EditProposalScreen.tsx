@@ -7,9 +7,9 @@ import { z } from 'zod';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { UpdateProposalBody } from '../../data/api/generatedSchemas';
+import { parseRecipients } from '../../data/compose/addresses';
 import { useUpdateProposalMutation } from '../../data/proposals';
 import type { RootScreenProps } from '../../navigation/routes';
-import { parseRecipients } from '../compose/recipients/addresses';
 
 const formSchema = UpdateProposalBody.extend({
   to: z

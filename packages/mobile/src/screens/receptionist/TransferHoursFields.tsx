@@ -4,9 +4,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TimeOfDayRow } from '../../components/TimeOfDayRow';
 import type { TransferRule } from '../../data/api/generated';
-import { formatWeekday } from '../booking/weeklyHours';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+import { formatWeekday, WEEKDAYS } from '../../i18n/formats';
 
 export function TransferHoursFields({ control }: { control: Control<TransferRule> }): ReactNode {
   const { t } = useTranslation('receptionist');

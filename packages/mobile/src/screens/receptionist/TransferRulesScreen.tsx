@@ -10,8 +10,7 @@ import { QueryView } from '../../components/QueryView';
 import { StackHeader } from '../../components/StackHeader';
 import { updateReceptionistBodyTransferRulesMax } from '../../data/api/generatedSchemas';
 import { useReceptionistQuery } from '../../data/receptionist';
-import { formatPhoneNumber } from '../../i18n/formats';
-import { formatWeekday } from '../booking/weeklyHours';
+import { formatPhoneNumber, formatWeekday } from '../../i18n/formats';
 import type { RootScreenProps } from '../../navigation/routes';
 
 export function TransferRulesScreen({ navigation }: RootScreenProps<'TransferRules'>): ReactNode {

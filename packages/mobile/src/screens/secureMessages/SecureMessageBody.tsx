@@ -5,11 +5,11 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { buildMessagePage } from '../../components/webView/messagePage';
+import { MessageWebView } from '../../components/webView/MessageWebView';
 import type { SecureMessageResponse, ThreadMessage } from '../../data/api/generated';
 import { useSecureMessageQuery, useShareSecureFileMutation } from '../../data/secureMessages';
 import { formatFileSize } from '../../i18n/formats';
-import { buildMessagePage } from '../thread/messagePage';
-import { MessageWebView } from '../thread/MessageWebView';
 import { SecureAccessCard } from './SecureAccessCard';
 
 const THEMED_PRESENTATION = { isDesigned: false, styleSheet: '' };

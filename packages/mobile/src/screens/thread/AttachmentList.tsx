@@ -7,11 +7,11 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
+import { getPreviewKind } from '../../components/attachmentTypes';
 import type { MessageAttachment } from '../../data/api/generated';
 import { useShareAttachmentMutation } from '../../data/threadMessages';
 import { formatFileSize } from '../../i18n/formats';
 import { useSaveToDriveAction } from '../connectors/connectorActions';
-import { getPreviewKind } from './attachmentTypes';
 
 /** A smaller image in the body is a logo or an icon, which nobody wants to save. */
 const MIN_LISTED_INLINE_BYTES = 100_000;

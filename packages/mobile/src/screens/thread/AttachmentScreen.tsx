@@ -1,10 +1,10 @@
 import { IconButton } from '@courlis/ui';
 import type { ReactNode } from 'react';
+import { getPreviewKind } from '../../components/attachmentTypes';
 import { FilePreviewScreen } from '../../components/FilePreviewScreen';
 import { useAttachmentFileQuery } from '../../data/threadMessages';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useSaveToDriveAction } from '../connectors/connectorActions';
-import { getPreviewKind } from './attachmentTypes';
 
 export function AttachmentScreen({ route }: RootScreenProps<'Attachment'>): ReactNode {
   const attachment = route.params;

@@ -6,11 +6,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { buildMessagePage } from '../../components/webView/messagePage';
+import { MessageWebView } from '../../components/webView/MessageWebView';
 import type { BodyPresentation, ThreadMessage } from '../../data/api/generated';
 import { useInlineImagesQuery } from '../../data/threadMessages';
 import { AttachmentList } from './AttachmentList';
-import { buildMessagePage } from './messagePage';
-import { MessageWebView } from './MessageWebView';
 
 interface MessageBodyProps {
   message: ThreadMessage;

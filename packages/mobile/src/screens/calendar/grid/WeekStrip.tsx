@@ -3,7 +3,8 @@ import { format, isSameDay, isWeekend } from 'date-fns';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EventResponse } from '../../../data/api/generated';
-import { formatLongDay, isOnDay } from '../eventTimes';
+import { formatLongDay } from '../../../i18n/formats';
+import { isOnDay } from '../eventTimes';
 import { GUTTER_WIDTH } from './geometry';
 
 interface WeekStripProps {

@@ -17,7 +17,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Participant } from '../../../data/api/generated';
-import { isValidAddress } from './addresses';
+import { isValidAddress } from '../../../data/compose/addresses';
 
 const AVATAR_SIZE = 24;
 

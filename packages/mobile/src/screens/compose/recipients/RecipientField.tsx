@@ -4,11 +4,11 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Participant } from '../../../data/api/generated';
+import { isValidAddress, parseRecipients, removeDuplicates } from '../../../data/compose/addresses';
 import type { DraftContent, RecipientFieldName } from '../../../data/compose/draftStore';
 import { useAddressSuggestions } from '../../../data/recipients';
 import { FieldRow, fieldStyles } from '../FieldRow';
 import { findRecipientError, MAX_RECIPIENT_COUNT } from '../sendChecks';
-import { isValidAddress, parseRecipients, removeDuplicates } from './addresses';
 import { RecipientChip } from './RecipientChip';
 
 interface RecipientFieldProps {

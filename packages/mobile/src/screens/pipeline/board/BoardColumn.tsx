@@ -10,7 +10,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import type { DealResponse, PipelineColumn, PipelineDeal } from '../../../data/api/generated';
-import { formatTotals } from '../formatTotals';
+import { formatTotals } from '../../../i18n/formats';
 import { DealCard } from './DealCard';
 import {
   type BoardLayout,

@@ -6,7 +6,7 @@ export const GAP = spacing.sm;
 export const COLUMN_GAP = spacing.md;
 export const COLUMN_HEADER_HEIGHT = 32;
 export const TRAY_HEIGHT = 108;
-export const TRAY_COLUMN_COUNT = 3;
+const TRAY_COLUMN_COUNT = 3;
 
 const EDGE_SIZE = 44;
 

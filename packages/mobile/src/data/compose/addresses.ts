@@ -1,4 +1,4 @@
-import type { Participant } from '../../../data/api/generated';
+import type { Participant } from '../api/generated';
 
 // Looser than zod's pattern, which refuses valid addresses such as reply+a=b@example.com.
 const ADDRESS_PATTERN = /^[^\s@<>,;]+@([^\s@<>,;.]+\.)+[^\s@<>,;.]{2,}$/;

@@ -1,4 +1,4 @@
-import type { AttachmentReference } from '../../data/threadMessages';
+import type { AttachmentReference } from '../data/threadMessages';
 
 /** Reads the extension too, because many clients label every file `application/octet-stream`. */
 export function getPreviewKind({ name, contentType }: AttachmentReference): 'pdf' | 'image' | null {

@@ -1,4 +1,4 @@
-import type { Participant } from '../../data/api/generated';
+import type { Participant } from '../api/generated';
 
 /** The field as each interface language writes it, with the space before it. */
 const FIRST_NAME_FIELD_PATTERN = /( ?)\{(?:first[ _]name|pr[ée]nom)\}/gi;

@@ -4,8 +4,8 @@ import { colors, spacing } from '@courlis/ui';
 import { PixelRatio, Platform } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
-import { THEMED_PAGE_CSS } from '../../components/webView/pageStyles';
 import type { BodyPresentation, InlineImage } from '../../data/api/generated';
+import { THEMED_PAGE_CSS } from './pageStyles';
 
 const pageEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('height'), height: z.number().nonnegative() }),
@@ -18,7 +18,7 @@ const pageEventSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-export type PageEvent = z.infer<typeof pageEventSchema>;
+type PageEvent = z.infer<typeof pageEventSchema>;
 
 export function parsePageEvent(data: string): PageEvent | undefined {
   return pageEventSchema.safeParse(JSON.parse(data)).data;
