@@ -1,6 +1,8 @@
 """Routes the real connectors' requests for two `.example` hosts to in-process servers."""
 
+from collections.abc import Iterable
 from pathlib import Path
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 import httpx
 
@@ -32,7 +34,14 @@ def create_drive_transport(directory: Path) -> httpx.WSGITransport:
         "simple_dc": {"user_mapping": {"*": {DRIVE_USERNAME: {"password": CONNECTOR_SECRET}}}},
         "logging": {"enable": False},
     }
-    return httpx.WSGITransport(WsgiDAVApp(configuration))
+    drive_app: WSGIApplication = WsgiDAVApp(configuration)
+
+    def call_drive(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        # WSGI requires the path's bytes as Latin-1, and httpx passes decoded text.
+        environ["PATH_INFO"] = environ["PATH_INFO"].encode().decode("latin-1")
+        return drive_app(environ, start_response)
+
+    return httpx.WSGITransport(call_drive)
 
 
 def create_connector_client(

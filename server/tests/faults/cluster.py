@@ -1,3 +1,5 @@
+from contextlib import suppress
+
 import psutil
 from redis import Redis
 
@@ -58,7 +60,8 @@ class Cluster:
     def kill_worker_processes(self):
         for worker in self.workers:
             for child in psutil.Process(worker.pid).children():
-                child.kill()
+                with suppress(psutil.NoSuchProcess):
+                    child.kill()
 
     def terminate_database_connections(self):
         with connect_to_maintenance_database(self.dev_settings) as connection:
