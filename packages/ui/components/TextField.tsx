@@ -52,6 +52,7 @@ export function TextField({
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const isVerbatim = secureTextEntry || props.inputMode === 'email' || props.inputMode === 'url';
   return (
     <Column style={styles.field}>
       {!hideLabel && (
@@ -65,6 +66,8 @@ export function TextField({
       >
         {icon && <Icon source={icon} size={18} color="textTertiary" />}
         <Input
+          autoCapitalize={isVerbatim ? 'none' : 'sentences'}
+          autoCorrect={!isVerbatim}
           {...props}
           aria-label={label}
           secureTextEntry={secureTextEntry && !isRevealed}

@@ -14,8 +14,6 @@ import { useConnectIntegrationMutation, useIntegration } from '../../data/integr
 import type { RootScreenProps } from '../../navigation/routes';
 import { CONNECTORS } from './connectorKinds';
 
-const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
-
 const formSchema = ConnectIntegrationBody.extend({
   url: z
     .string()
@@ -44,7 +42,6 @@ export function ConnectorFormScreen({ route }: RootScreenProps<'ConnectorForm'>)
     >
       <Text color="textSecondary">{t(`connectors.instructions.${kind}`)}</Text>
       <FormTextField
-        {...VERBATIM_INPUT_PROPS}
         control={control}
         name="url"
         label={t('connectors.form.url')}
@@ -53,14 +50,13 @@ export function ConnectorFormScreen({ route }: RootScreenProps<'ConnectorForm'>)
       />
       {!isCrm && (
         <FormTextField
-          {...VERBATIM_INPUT_PROPS}
+          inputMode="email"
           control={control}
           name="username"
           label={t('connectors.form.username')}
         />
       )}
       <FormTextField
-        {...VERBATIM_INPUT_PROPS}
         secureTextEntry
         control={control}
         name="secret"

@@ -7,12 +7,6 @@ import { FormTextField } from '../../components/FormTextField';
 import { TlsMode } from '../../data/api/generated';
 import type { ImapForm, PROTOCOLS } from './useImapForm';
 
-const VERBATIM_INPUT = {
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  returnKeyType: 'done',
-} as const;
-
 interface ServerFieldsProps {
   control: ImapForm['control'];
   protocol: (typeof PROTOCOLS)[number];
@@ -35,7 +29,7 @@ export function ServerFields({ control, protocol }: ServerFieldsProps): ReactNod
             label={t('servers.host', labelValues)}
             placeholder={`${protocol}.example.com`}
             inputMode="url"
-            {...VERBATIM_INPUT}
+            returnKeyType="done"
           />
         </Column>
         <Column style={styles.port}>
@@ -44,7 +38,7 @@ export function ServerFields({ control, protocol }: ServerFieldsProps): ReactNod
             name={`${protocol}Port`}
             label={t('servers.port', labelValues)}
             inputMode="numeric"
-            {...VERBATIM_INPUT}
+            returnKeyType="done"
           />
         </Column>
       </Row>
@@ -54,7 +48,7 @@ export function ServerFields({ control, protocol }: ServerFieldsProps): ReactNod
         label={t('servers.username', labelValues)}
         placeholder={t('servers.usernamePlaceholder')}
         inputMode="email"
-        {...VERBATIM_INPUT}
+        returnKeyType="done"
       />
       <Row gap="sm">
         {Object.values(TlsMode).map((tlsMode) => (

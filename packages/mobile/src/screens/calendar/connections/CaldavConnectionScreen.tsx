@@ -16,9 +16,7 @@ import type { RootScreenProps } from '../../../navigation/routes';
 
 export const ICLOUD_SERVER_URL = 'https://caldav.icloud.com/';
 
-const IDENTIFIER_FIELD_PROPS = {
-  autoCapitalize: 'none',
-  autoCorrect: false,
+const NEXT_KEY_PROPS = {
   returnKeyType: 'next',
   submitBehavior: 'submit',
 } as const;
@@ -68,7 +66,7 @@ export function CaldavConnectionScreen({
         {formState.errors.root && <ErrorBanner error={connection.error} />}
         {!isIcloud && (
           <FormTextField
-            {...IDENTIFIER_FIELD_PROPS}
+            {...NEXT_KEY_PROPS}
             control={control}
             name="serverUrl"
             label={t('caldav.server')}
@@ -78,7 +76,7 @@ export function CaldavConnectionScreen({
           />
         )}
         <FormTextField
-          {...IDENTIFIER_FIELD_PROPS}
+          {...NEXT_KEY_PROPS}
           control={control}
           name="username"
           label={t(isIcloud ? 'caldav.appleAccount' : 'caldav.username')}
@@ -92,7 +90,7 @@ export function CaldavConnectionScreen({
           label={t('caldav.password')}
           hint={t(isIcloud ? 'caldav.icloudPasswordHint' : 'caldav.passwordHint')}
           secureTextEntry
-          autoCapitalize="none"
+
           autoComplete="current-password"
           returnKeyType="go"
           onSubmitEditing={() => void submitForm()}
