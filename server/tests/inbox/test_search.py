@@ -25,6 +25,7 @@ def quote_thread(mailbox):
         "SIGNE",
         "hélène",
         "helene@atelier.example",
+        "helene@atel",
         "paul",
         "maq",
         "coeur",
@@ -53,6 +54,13 @@ def test_query_finds_the_thread(client, mailbox, quote_thread, query):
 )
 def test_query_does_not_find_the_thread(client, quote_thread, query):
     assert list_subjects(client, q=query) == []
+
+
+def test_phrase_does_not_match_other_words_with_equal_hashes(client, mailbox, monkeypatch):
+    monkeypatch.setattr(search, "crc32", lambda _word: 0)
+    create_indexed_thread(mailbox, body_text="Voici la maquette")
+
+    assert list_subjects(client, q='"maquette voici"') == []
 
 
 def test_search_excludes_mail_of_other_users(client):

@@ -1,18 +1,18 @@
 import pytest
 
 from courlis.mail.models import MessageKind
-from courlis.mail.search import build_search_vector
+from courlis.mail.search import build_search_columns
 from tests.support.factories import MailboxFactory, MessageFactory
 from tests.support.sending import post_message
 
 
 def receive_message(mailbox, name, address, **fields):
-    search_vector = build_search_vector("", f"{name} {address}", [], "", [])
+    search_columns = build_search_columns("", f"{name} {address}", [], "", [])
     MessageFactory(
         thread__mailbox=mailbox,
         from_name=name,
         from_address=address,
-        search_vector=search_vector,
+        **search_columns,
         **fields,
     )
 

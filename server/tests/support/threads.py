@@ -2,7 +2,7 @@
 
 from courlis.core.database import db
 from courlis.mail.models import Attachment, Folder
-from courlis.mail.search import build_search_vector
+from courlis.mail.search import build_search_columns
 from tests.support.factories import MessageFactory, ThreadFactory
 
 
@@ -17,8 +17,8 @@ def create_indexed_thread(
     mailbox, subject="Hello", sender="", recipient="", body_text="", file_name="", **thread_fields
 ):
     thread = ThreadFactory(mailbox=mailbox, subject=subject, **thread_fields)
-    search_vector = build_search_vector(subject, sender, [recipient], body_text, [file_name])
-    message = MessageFactory(thread=thread, body_text=body_text, search_vector=search_vector)
+    search_columns = build_search_columns(subject, sender, [recipient], body_text, [file_name])
+    message = MessageFactory(thread=thread, body_text=body_text, **search_columns)
     if file_name:
         message.attachments.append(
             Attachment(user_id=thread.user_id, name=file_name, content_type="text/plain", size=1)

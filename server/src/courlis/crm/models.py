@@ -43,8 +43,10 @@ class CrmRecord(UserOwnedEntity):
 class Contact(CrmRecord):
     __tablename__ = "contacts"
     __table_args__ = (
-        Index(None, "emails", postgresql_using="gin"),
-        Index(None, "phones", postgresql_using="gin"),
+        # With fastupdate, every lookup would scan the entries that an import left pending.
+        Index(None, "emails", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+        Index(None, "phones", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+        Index(None, "user_id", "next_action_date", postgresql_where="next_action_date IS NOT NULL"),
         Index(None, "user_id", "sort_name", "id"),
         Index(None, "user_id", "intent_score", "id"),
         Index(None, "user_id", "updated_at"),

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from courlis.core.bulk_statements import match_any, split_into_batches
 from courlis.core.database import db
 from courlis.core.text import fold_text
 from courlis.inbox.thread_schemas import SearchMatch
@@ -15,6 +16,7 @@ from courlis.mail.search import CJK_RANGES, WORD_PATTERN, SearchQuery, select_ma
 MAX_SCANNED_LENGTH = 4000
 EXCERPT_LENGTH = 120
 LEADING_WORD_COUNT = 2
+FOLDING_BATCH_SIZE = 25
 CJK_PATTERN = re.compile(f"[{CJK_RANGES}]")
 
 
@@ -29,10 +31,11 @@ def compile_query_pattern(query: SearchQuery) -> re.Pattern[str]:
 
 
 def find_matching_items(items: list[str], pattern: re.Pattern[str]) -> Iterator[str]:
-    """Yield the single-line `items` that match. Folding them together is far faster than singly."""
-    folded_text = fold_text("\n".join(items))
-    for match in pattern.finditer(folded_text):
-        yield items[folded_text.count("\n", 0, match.start())]
+    """Yield the single-line `items` that match. They are folded lazily, a batch at a time."""
+    for batch in split_into_batches(items, FOLDING_BATCH_SIZE):
+        folded_text = fold_text("\n".join(batch))
+        for match in pattern.finditer(folded_text):
+            yield batch[folded_text.count("\n", 0, match.start())]
 
 
 def build_excerpt(body_text: str, pattern: re.Pattern[str]) -> str | None:
@@ -69,7 +72,7 @@ def build_search_matches(threads: Sequence[Thread], query: SearchQuery) -> dict[
     )
     rows = db.session.execute(
         select(Thread.id, matching_body.scalar_subquery()).where(
-            Thread.id.in_([thread.id for thread in threads])
+            match_any(Thread.id, (thread.id for thread in threads))
         )
     )
     bodies = {thread_id: body_text or "" for thread_id, body_text in rows}

@@ -30,7 +30,7 @@ from courlis.mail.message_bodies import PartContents, assemble_body, decode_part
 from courlis.mail.message_kinds import classify_headers, classify_report
 from courlis.mail.models import MessageKind, Participant
 from courlis.mail.plain_text import build_snippet
-from courlis.mail.search import build_search_vector
+from courlis.mail.search import SearchColumns, build_search_columns
 from courlis.mail.sent_copies import COURLIS_ID_HEADER
 from courlis.service_interfaces.imap import BodyPart
 
@@ -74,7 +74,7 @@ class MessageColumns(TypedDict):
 class ParsedMessage:
     columns: MessageColumns
     attachments: list[AttachmentColumns]
-    search_vector: str
+    search_columns: SearchColumns
     courlis_message_id: str | None
     header_digest: str
     # Covers the headers too. Senders reuse and omit Message-ID, so that alone is no identity.
@@ -86,9 +86,9 @@ class ParsedMessage:
         return [*self.columns["reference_ids"], *([own_id] if own_id else [])]
 
 
-def index_message(columns: MessageColumns, attachments: list[AttachmentColumns]) -> str:
+def index_message(columns: MessageColumns, attachments: list[AttachmentColumns]) -> SearchColumns:
     recipients = (*columns["to"], *columns["cc"], *columns["bcc"])
-    return build_search_vector(
+    return build_search_columns(
         columns["subject"],
         f"{columns['from_name']} {columns['from_address']}",
         [f"{person['name']} {person['address']}" for person in recipients],
@@ -186,7 +186,7 @@ def parse_message(
     return ParsedMessage(
         columns=columns,
         attachments=attachments,
-        search_vector=index_message(columns, attachments),
+        search_columns=index_message(columns, attachments),
         courlis_message_id=headers.get(COURLIS_ID_HEADER.lower()),
         header_digest=compute_digest(headers, {}, []),
         content_digest=compute_digest(headers, contents, attachments),

@@ -181,6 +181,8 @@ class Message(UserOwnedEntity):
     # As received. It is sanitised when it is read.
     body_html: Mapped[str] = mapped_column(default="", deferred_group="body")
     search_vector: Mapped[str] = mapped_column(TSVECTOR, default="", deferred=True)
+    # One byte for each indexed word, in order. Unlike the vector, it usually fits in the row.
+    word_hashes: Mapped[bytes] = mapped_column(default=b"", deferred=True)
 
     kind: Mapped[MessageKind] = mapped_column(default=MessageKind.HUMAN)
     # The values of the List-Unsubscribe and List-Unsubscribe-Post headers.

@@ -9,9 +9,11 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from datetime import datetime
 from operator import add
+from typing import TypedDict
 from uuid import UUID
+from zlib import crc32
 
-from sqlalchemy import ColumnElement, Select, cast, select
+from sqlalchemy import ColumnElement, Select, and_, cast, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from courlis.core.pagination import PageQuery, decode_cursor, fetch_page
@@ -43,6 +45,11 @@ FLAG_COLUMNS = {
 }
 
 
+class SearchColumns(TypedDict):
+    search_vector: str
+    word_hashes: bytes
+
+
 @dataclass
 class SearchQuery:
     # Conditions in tsquery syntax that one message must all satisfy.
@@ -50,6 +57,8 @@ class SearchQuery:
     # Keys of FLAG_COLUMNS.
     flags: list[str] = field(default_factory=list)
     words: list[str] = field(default_factory=list)
+    # The complete lexemes of each clause that requires adjacent words.
+    phrases: list[list[str]] = field(default_factory=list)
 
 
 def split_words(text: str) -> list[str]:
@@ -62,14 +71,19 @@ def build_field_lexemes(field_name: str, words: list[str]) -> list[str]:
     return [f"_{field_name}_{word}" for word in words[:MAX_FIELD_WORD_COUNT]]
 
 
-def build_search_vector(
+def hash_words(words: list[str]) -> bytes:
+    """Return one byte for each word. Its high bit is set, so it is never a LIKE wildcard."""
+    return bytes([crc32(word.encode()) & 0xFF | 0x80 for word in words])
+
+
+def build_search_columns(
     subject: str,
     sender: str,
     recipients: Iterable[str],
     body_text: str,
     attachment_names: Iterable[str],
-) -> str:
-    """Return the value of `Message.search_vector` in tsvector syntax.
+) -> SearchColumns:
+    """Return the values of the Message columns that search reads.
 
     `sender` and each item of `recipients` hold a display name and an address, in any format.
     """
@@ -80,7 +94,10 @@ def build_search_vector(
         *build_field_lexemes("subject", split_words(subject)),
         *split_words(" ".join([subject, sender, recipient_text, *attachment_names, body_text])),
     ]
-    return " ".join([*map(add, lexemes, POSITION_SUFFIXES), *set(lexemes[MAX_POSITION:])])
+    entries = [*map(add, lexemes, POSITION_SUFFIXES), *set(lexemes[MAX_POSITION:])]
+    return SearchColumns(
+        search_vector=" ".join(entries), word_hashes=hash_words(lexemes[:MAX_POSITION])
+    )
 
 
 def parse_search_query(query_text: str) -> SearchQuery:
@@ -94,11 +111,30 @@ def parse_search_query(query_text: str) -> SearchQuery:
             lexemes = build_field_lexemes(term["field"].lower(), words) if term["field"] else words
             query.clauses.append(" <-> ".join(lexemes) + (":*" if term["text"] else ""))
             query.words.extend(words)
+            if len(lexemes) > 1:
+                query.phrases.append(lexemes[:-1] if term["text"] else lexemes)
     return query
 
 
+def match_tsquery(tsquery: str) -> ColumnElement[bool]:
+    return Message.search_vector.bool_op("@@")(cast(tsquery, TSQUERY))
+
+
+def match_word_hashes(words: list[str]) -> ColumnElement[bool]:
+    return Message.word_hashes.bool_op("LIKE")(b"%" + hash_words(words) + b"%")
+
+
 def build_match_condition(query: SearchQuery) -> ColumnElement[bool]:
-    return Message.search_vector.bool_op("@@")(cast(" & ".join(query.clauses), TSQUERY))
+    tsquery = " & ".join(query.clauses)
+    if not query.phrases:
+        return match_tsquery(tsquery)
+    # The GIN index has no positions: for a phrase it would read the vector of every message that
+    # has all the words. So it is given the words alone, and the hashes are compared first.
+    return and_(
+        *map(match_word_hashes, query.phrases),
+        match_tsquery(tsquery.replace("<->", "&")),
+        match_tsquery(tsquery).is_(True),
+    )
 
 
 def select_matching_message_id(query: SearchQuery) -> Select[UUID]:

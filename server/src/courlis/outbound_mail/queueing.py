@@ -12,7 +12,7 @@ from courlis.core.errors import ConflictError
 from courlis.core.file_store import save_file
 from courlis.mail.models import Attachment, Message, Thread
 from courlis.mail.plain_text import build_snippet, convert_html_to_text
-from courlis.mail.search import build_search_vector
+from courlis.mail.search import build_search_columns
 from courlis.outbound_mail.bodies import build_quote_html, sanitize_body_html
 from courlis.outbound_mail.mime import collapse_whitespace
 from courlis.outbound_mail.models import Delivery
@@ -92,13 +92,15 @@ def set_message_body(message: Message, authored_html: str, quote_html: str = "")
     message.body_html = authored_html + quote_html
     message.body_text = convert_html_to_text(message.body_html)
     message.snippet = build_snippet(convert_html_to_text(authored_html))
-    message.search_vector = build_search_vector(
+    search_columns = build_search_columns(
         message.subject,
         f"{message.from_name} {message.from_address}",
         [f"{person['name']} {person['address']}" for person in message.to + message.cc],
         message.body_text,
         [attachment.name for attachment in message.attachments],
     )
+    message.search_vector = search_columns["search_vector"]
+    message.word_hashes = search_columns["word_hashes"]
 
 
 def store_content(message: Message, outgoing: OutgoingMessage) -> None:

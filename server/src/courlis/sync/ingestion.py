@@ -48,8 +48,8 @@ def build_message_row(copy: MessageCopy) -> dict[str, object]:
     )
     return {
         **columns,
+        **copy.parsed.search_columns,
         "provider_id": copy.provider_id,
-        "search_vector": copy.parsed.search_vector,
         "is_unlinked_reply": is_response and not columns["reference_ids"] and not copy.is_draft,
         "is_draft": copy.is_draft,
         "sent_by_user": copy.sent_by_user,

@@ -208,10 +208,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
     )
     op.create_index(
-        op.f("ix_contacts_emails"), "contacts", ["emails"], unique=False, postgresql_using="gin"
+        op.f("ix_contacts_emails"),
+        "contacts",
+        ["emails"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
-        op.f("ix_contacts_phones"), "contacts", ["phones"], unique=False, postgresql_using="gin"
+        op.f("ix_contacts_phones"),
+        "contacts",
+        ["phones"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(op.f("ix_contacts_user_id"), "contacts", ["user_id"], unique=False)
     op.create_index(
@@ -219,6 +229,13 @@ def upgrade() -> None:
         "contacts",
         ["user_id", "intent_score", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_contacts_user_id_next_action_date"),
+        "contacts",
+        ["user_id", "next_action_date"],
+        unique=False,
+        postgresql_where="next_action_date IS NOT NULL",
     )
     op.create_index(
         op.f("ix_contacts_user_id_sort_name_id"),
@@ -1524,6 +1541,7 @@ def upgrade() -> None:
         sa.Column("body_text", sa.Text(), nullable=False),
         sa.Column("body_html", sa.Text(), nullable=False),
         sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("word_hashes", sa.LargeBinary(), nullable=False),
         sa.Column(
             "kind",
             sa.Enum(
@@ -2791,10 +2809,25 @@ def downgrade() -> None:
     op.drop_table("data_exports")
     op.drop_index(op.f("ix_contacts_user_id_updated_at"), table_name="contacts")
     op.drop_index(op.f("ix_contacts_user_id_sort_name_id"), table_name="contacts")
+    op.drop_index(
+        op.f("ix_contacts_user_id_next_action_date"),
+        table_name="contacts",
+        postgresql_where="next_action_date IS NOT NULL",
+    )
     op.drop_index(op.f("ix_contacts_user_id_intent_score_id"), table_name="contacts")
     op.drop_index(op.f("ix_contacts_user_id"), table_name="contacts")
-    op.drop_index(op.f("ix_contacts_phones"), table_name="contacts", postgresql_using="gin")
-    op.drop_index(op.f("ix_contacts_emails"), table_name="contacts", postgresql_using="gin")
+    op.drop_index(
+        op.f("ix_contacts_phones"),
+        table_name="contacts",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(
+        op.f("ix_contacts_emails"),
+        table_name="contacts",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.drop_table("contacts")
     op.drop_index(op.f("ix_briefing_schedules_user_id"), table_name="briefing_schedules")
     op.drop_index(op.f("ix_briefing_schedules_due_at"), table_name="briefing_schedules")
