@@ -35,9 +35,11 @@ def list_unanswered_threads(user: User) -> Sequence[Thread]:
         .join_from(Deal, Contact)
         .where(Deal.user_id == user.id, Deal.closed_at.is_(None))
     )
+    # IS TRUE makes PostgreSQL hash the addresses once, where a join rescans them for each thread.
+    has_open_deal = Thread.correspondent_address.in_(addresses).is_(True)
     statement = (
         select(Thread)
-        .where(Thread.user_id == user.id, Thread.correspondent_address.in_(addresses))
+        .where(Thread.user_id == user.id, has_open_deal)
         .where(IS_IN_INBOX, Thread.snoozed_until.is_(None))
         .where(Thread.listed_at > get_current_time() - UNANSWERED_MAX_AGE)
         .where(IS_LAST_HUMAN_MESSAGE_FROM_USER.is_(False))

@@ -6,7 +6,7 @@ from io import TextIOWrapper
 from typing import IO
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from courlis.core.database import db
 from courlis.crm.models import Contact, Deal
@@ -36,34 +36,19 @@ def write_csv(output: IO[bytes], headers: Sequence[str], rows: Iterable[Sequence
 
 
 def write_contacts_csv(user_id: UUID, output: IO[bytes]) -> None:
-    statement = select(Contact).where(Contact.user_id == user_id).order_by(Contact.sort_name)
-    rows = (
-        (
-            contact.name,
-            VALUE_SEPARATOR.join(contact.emails),
-            VALUE_SEPARATOR.join(contact.phones),
-            contact.company,
-            contact.job_title,
-            contact.notes,
-            contact.intent_score,
-            contact.do_not_contact,
-        )
-        for contact in db.session.scalars(statement, execution_options=BATCH_OPTIONS)
+    statement = select(
+        Contact.name.label("Name"),
+        func.array_to_string(Contact.emails, VALUE_SEPARATOR).label("Email"),
+        func.array_to_string(Contact.phones, VALUE_SEPARATOR).label("Phone"),
+        Contact.company.label("Company"),
+        Contact.job_title.label("Job title"),
+        Contact.notes.label("Notes"),
+        Contact.intent_score.label("Intent score"),
+        Contact.do_not_contact.label("Do not contact"),
     )
-    write_csv(
-        output,
-        (
-            "Name",
-            "Email",
-            "Phone",
-            "Company",
-            "Job title",
-            "Notes",
-            "Intent score",
-            "Do not contact",
-        ),
-        rows,
-    )
+    statement = statement.where(Contact.user_id == user_id).order_by(Contact.sort_name)
+    rows = db.session.execute(statement, execution_options=BATCH_OPTIONS)
+    write_csv(output, list(rows.keys()), rows)
 
 
 def write_deals_csv(user_id: UUID, output: IO[bytes]) -> None:

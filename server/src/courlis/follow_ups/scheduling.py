@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from courlis.core.clock import get_current_time
+from courlis.core.bulk_statements import match_any
 from courlis.core.database import db
 from courlis.core.errors import ConflictError
 from courlis.follow_ups.draft_templates import build_template_draft
@@ -21,7 +22,7 @@ from courlis.mail.thread_summaries import lock_threads
 
 def load_open_follow_ups(thread_ids: Collection[UUID]) -> dict[UUID, FollowUp]:
     statement = select(FollowUp).where(
-        FollowUp.thread_id.in_(thread_ids), FollowUp.state.in_(OPEN_STATES)
+        match_any(FollowUp.thread_id, thread_ids), FollowUp.state.in_(OPEN_STATES)
     )
     return {follow_up.thread_id: follow_up for follow_up in db.session.scalars(statement)}
 

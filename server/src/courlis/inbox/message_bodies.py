@@ -6,6 +6,7 @@ from html import unescape
 from urllib.parse import unquote
 
 from jinja2.utils import urlize
+from markupsafe import escape
 
 from courlis.inbox.thread_schemas import BodyPresentation
 from courlis.mail.html_quotes import remove_quoted_nodes
@@ -23,6 +24,7 @@ MAX_INLINE_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_INLINE_IMAGE_COUNT = 20
 # SVG is absent because it can hold script.
 RASTER_IMAGE_TYPES = {f"image/{name}" for name in ("bmp", "gif", "jpeg", "jpg", "png", "webp")}
+POSSIBLE_LINK_PATTERN = re.compile(r"[.:@]\S")
 
 # These patterns read the sanitiser's output, whose quoting and case are normalised.
 CONTENT_ID_PATTERN = re.compile(r' src="(cid:([^"]+))"', re.IGNORECASE)
@@ -44,8 +46,15 @@ class RenderedBody:
     is_simplified: bool = False
 
 
+def convert_line_to_html(line: str) -> str:
+    """`urlize` tries several patterns on every word, so a line with no link is only escaped."""
+    if POSSIBLE_LINK_PATTERN.search(line):
+        return urlize(line, rel="noopener noreferrer")
+    return str(escape(line))
+
+
 def convert_text_to_html(text: str) -> str:
-    linked_text = urlize(text.strip(), rel="noopener noreferrer")
+    linked_text = "\n".join(map(convert_line_to_html, text.strip().split("\n")))
     return f'<div dir="auto" style="white-space:pre-wrap">{linked_text}</div>'
 
 
