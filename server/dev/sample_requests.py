@@ -1,7 +1,7 @@
 """The smallest valid request of an operation, built from its schemas."""
 
-from collections.abc import Callable
-from dataclasses import dataclass
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass, field
 from datetime import timedelta
 from functools import cache
 from typing import Any
@@ -53,9 +53,10 @@ class RequestBuilder:
     operation: Operation
     get_id: Callable[[str], UUID]
     is_optional_field_included: Callable[[str], bool] = lambda _field_name: False
+    field_values: Mapping[str, object] = field(default_factory=FIELD_VALUES.copy)
 
     def is_included(self, field_name: str, is_required: bool) -> bool:
-        has_value = f"{self.operation}.{field_name}" in FIELD_VALUES
+        has_value = f"{self.operation}.{field_name}" in self.field_values
         return is_required or has_value or self.is_optional_field_included(field_name)
 
     def build_object(self, schema: Schema, prefix: str) -> dict[str, object]:
@@ -66,8 +67,8 @@ class RequestBuilder:
         }
 
     def build_value(self, schema: Schema, field_name: str) -> object:
-        if f"{self.operation}.{field_name}" in FIELD_VALUES:
-            return FIELD_VALUES[f"{self.operation}.{field_name}"]
+        if f"{self.operation}.{field_name}" in self.field_values:
+            return self.field_values[f"{self.operation}.{field_name}"]
         match schema:
             case {"$ref": reference}:
                 schemas = OPENAPI_DOCUMENT["components"]["schemas"]
