@@ -1,7 +1,10 @@
+import gc
+
 from apiflask import APIFlask
 from flask import request
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail
+from sqlalchemy.orm import configure_mappers
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from courlis.application.error_handlers import register_error_handlers
@@ -70,4 +73,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     init_realtime(app, settings)
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    configure_mappers()
+    # A full collection would otherwise pause a request or a task to traverse every loaded module.
+    gc.freeze()
     return app

@@ -34,6 +34,8 @@ class ApiModel(BaseModel):
         validate_by_name=True,
         serialize_by_alias=True,
         from_attributes=True,
+        # A worker uses few of the models, and each validator takes memory and start-up time.
+        defer_build=True,
     )
 
 

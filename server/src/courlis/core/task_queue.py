@@ -4,14 +4,11 @@ A task is named `<queue>.<action>`, such as `sync.sync_mailbox`, and the prefix 
 Tasks take ids and are idempotent.
 """
 
-import gc
 from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task
-from celery.signals import worker_init
 from flask import Flask
-from sqlalchemy.orm import configure_mappers
 
 from courlis.core.after_commit import run_after_commit
 from courlis.core.settings import Settings
@@ -30,13 +27,6 @@ class AppContextTask(Task):  # type: ignore[type-arg]
 
 
 celery = Celery("courlis", task_cls=AppContextTask)
-
-
-@worker_init.connect
-def prepare_worker(**_details: object) -> None:
-    """Set up the ORM once for all processes, and exempt loaded modules from garbage collection."""
-    configure_mappers()
-    gc.freeze()
 
 
 def init_task_queue(app: Flask, settings: Settings) -> None:

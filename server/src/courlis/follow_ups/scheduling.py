@@ -6,8 +6,8 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from courlis.core.clock import get_current_time
 from courlis.core.bulk_statements import match_any
+from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.core.errors import ConflictError
 from courlis.follow_ups.draft_templates import build_template_draft

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from courlis.core.clock import get_current_time
 from courlis.core.bulk_statements import match_any
+from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.mail.models import Message, MessageKind, SendState, Thread
 from courlis.mail.thread_summaries import emit_threads_updated, lock_threads
@@ -31,7 +31,9 @@ IS_DELIVERED_MESSAGE = Message.send_state.is_(None) | (Message.send_state == Sen
 
 def load_reply_times(thread_ids: Collection[UUID]) -> dict[UUID, datetime | None]:
     statement = select(Message.thread_id, Message.sent_at, Message.sent_by_user).where(
-        match_any(Message.thread_id, thread_ids), Message.kind == MessageKind.HUMAN, IS_DELIVERED_MESSAGE
+        match_any(Message.thread_id, thread_ids),
+        Message.kind == MessageKind.HUMAN,
+        IS_DELIVERED_MESSAGE,
     )
     messages_by_thread = defaultdict(list)
     for thread_id, sent_at, sent_by_user in db.session.execute(statement):
@@ -62,7 +64,9 @@ def load_factor_times(
 
 
 def load_thread_scores(thread_ids: Collection[UUID]) -> dict[UUID, ThreadScore]:
-    rows = db.session.scalars(select(ThreadScore).where(match_any(ThreadScore.thread_id, thread_ids)))
+    rows = db.session.scalars(
+        select(ThreadScore).where(match_any(ThreadScore.thread_id, thread_ids))
+    )
     return {row.thread_id: row for row in rows}
 
 

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import contains_eager, joinedload
 
+from courlis.core.bulk_statements import match_any
 from courlis.core.database import db
 from courlis.mail.models import Message
 from courlis.mail.recipients import list_recipients
@@ -75,7 +76,7 @@ def count_events_by_thread(thread_ids: Collection[UUID]) -> dict[UUID, TrackingC
     statement = (
         select(Message.thread_id, TrackingEvent.kind, func.count())
         .join_from(TrackingEvent, Message)
-        .where(Message.thread_id.in_(thread_ids), IS_COUNTED_EVENT)
+        .where(match_any(Message.thread_id, thread_ids), IS_COUNTED_EVENT)
         .group_by(Message.thread_id, TrackingEvent.kind)
     )
     counts: dict[UUID, Counter[TrackingEventKind]] = defaultdict(Counter)
