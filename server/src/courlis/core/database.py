@@ -1,5 +1,6 @@
 """The SQLAlchemy base class, the session and engine configuration."""
 
+import sys
 from datetime import datetime
 from enum import StrEnum
 from pathlib import Path
@@ -69,7 +70,12 @@ def init_database(app: Flask, database_url: str) -> None:
         "max_overflow": 25,
         # Bound parameters hold mail content and must not appear in logged exceptions.
         "hide_parameters": True,
-        "connect_args": {"options": "-c timezone=UTC -c jit=off -c default_toast_compression=lz4"},
+        "connect_args": {
+            "options": "-c timezone=UTC -c jit=off -c default_toast_compression=lz4",
+            # Only bulk writes are prepared. A prepared query keeps the plan chosen while its table
+            # was small, which makes an initial sync quadratic.
+            "prepare_threshold": sys.maxsize,
+        },
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
