@@ -13,6 +13,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+/** Library components that set state from their own timers, which no test can wrap in act(). */
+const SELF_UPDATING_COMPONENT_PATTERN =
+  /BottomTabView|FlashList|ViewHolderCollection|VirtualizedList/;
+
+const logError = console.error;
+console.error = (message, ...values) => {
+  const isActWarning = String(message).includes('not wrapped in act');
+  if (!isActWarning || !SELF_UPDATING_COMPONENT_PATTERN.test(values[0])) {
+    logError(message, ...values);
+  }
+};
+
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 

@@ -94,6 +94,10 @@ const RESPONSES_BY_PATH = {
     stages: [{ stage: 'new', dealCount: 1, totals: TOTALS }],
     wonByMonth: [{ month: DATE, totals: TOTALS }],
   } satisfies Api.InsightsResponse,
+  '/legal-links': {
+    privacyPolicyUrl: 'https://courlis.example/privacy',
+    termsUrl: 'https://courlis.example/terms',
+  } satisfies Api.LegalLinks,
   '/letters/1': DRAFT_LETTER,
   '/notification-preferences': {
     mutedCategories: [],
@@ -134,4 +138,9 @@ export function serveSampleAccount(server: InMemoryServer): void {
   for (const [path, response] of Object.entries(RESPONSES_BY_PATH)) {
     server.on(`GET ${path}`, () => response);
   }
+  server.on<Api.TrialTurnResponse>('POST /receptionist/trial-turns', () => ({
+    state: '',
+    step: 'request',
+    text: 'Hello.',
+  }));
 }
