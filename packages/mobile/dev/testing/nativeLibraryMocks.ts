@@ -31,6 +31,7 @@ jest.mock('../../src/native/specs/NativeStoreBilling', () => ({
 }));
 
 // The app calls none of these while it starts.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-pdf', () => 'Pdf');
