@@ -52,7 +52,7 @@ for (const [screenName, path] of Object.entries(PATHS_BY_SCREEN)) {
     await app.capture(`states-${screenName}-error`, app.getButton(t('retry')));
 
     await app.setOffline(true);
-    await page.reload();
+    await app.getButton(t('retry')).first().click();
     await app.capture(`states-${screenName}-offline`, app.getText(t('offline.message')));
   });
 }

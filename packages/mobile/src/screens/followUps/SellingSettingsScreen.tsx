@@ -1,12 +1,4 @@
-import {
-  ListGroup,
-  Screen,
-  ScrollContent,
-  Section,
-  Skeleton,
-  SkeletonLines,
-  ToggleRow,
-} from '@courlis/ui';
+import { ListGroup, Screen, ScrollContent, Section, ToggleRow } from '@courlis/ui';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -17,12 +9,6 @@ import { StackHeader } from '../../components/StackHeader';
 import { useFollowUpSettings } from '../../data/followUps';
 import { useTrackingSettings } from '../../data/tracking';
 
-const SKELETON = (
-  <Skeleton>
-    <SkeletonLines />
-  </Skeleton>
-);
-
 export function SellingSettingsScreen(): ReactNode {
   const { t } = useTranslation('followUps');
   const followUpSettings = useFollowUpSettings();
@@ -30,36 +16,36 @@ export function SellingSettingsScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('settings.title')} />}>
       <OfflineBanner />
-      <ScrollContent>
-        <Section title={t('settings.tracking')} footnote={t('settings.consentFootnote')}>
-          <QueryView query={trackingSettings.query} skeleton={SKELETON}>
-            {({ requiresConsent }) => (
-              <ListGroup>
-                <ToggleRow
-                  icon={ShieldCheck}
-                  label={t('settings.consent')}
-                  value={requiresConsent}
-                  onChange={(value) => trackingSettings.save({ requiresConsent: value })}
-                />
-              </ListGroup>
-            )}
-          </QueryView>
-        </Section>
-        <Section title={t('settings.followUps')} footnote={t('settings.autoSendFootnote')}>
-          <QueryView query={followUpSettings.query} skeleton={SKELETON}>
+      <QueryView query={trackingSettings.query}>
+        {({ requiresConsent }) => (
+          <QueryView query={followUpSettings.query}>
             {({ autoSend }) => (
-              <ListGroup>
-                <ToggleRow
-                  icon={Send}
-                  label={t('settings.autoSend')}
-                  value={autoSend}
-                  onChange={(value) => followUpSettings.save({ autoSend: value })}
-                />
-              </ListGroup>
+              <ScrollContent>
+                <Section title={t('settings.tracking')} footnote={t('settings.consentFootnote')}>
+                  <ListGroup>
+                    <ToggleRow
+                      icon={ShieldCheck}
+                      label={t('settings.consent')}
+                      value={requiresConsent}
+                      onChange={(value) => trackingSettings.save({ requiresConsent: value })}
+                    />
+                  </ListGroup>
+                </Section>
+                <Section title={t('settings.followUps')} footnote={t('settings.autoSendFootnote')}>
+                  <ListGroup>
+                    <ToggleRow
+                      icon={Send}
+                      label={t('settings.autoSend')}
+                      value={autoSend}
+                      onChange={(value) => followUpSettings.save({ autoSend: value })}
+                    />
+                  </ListGroup>
+                </Section>
+              </ScrollContent>
             )}
           </QueryView>
-        </Section>
-      </ScrollContent>
+        )}
+      </QueryView>
     </Screen>
   );
 }
