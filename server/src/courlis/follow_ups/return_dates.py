@@ -4,9 +4,6 @@ import re
 from collections.abc import Iterator
 from contextlib import suppress
 from datetime import date, timedelta
-from typing import Literal
-
-from babel.dates import get_day_names, get_month_names
 
 from courlis.core.i18n import Locale
 from courlis.core.text import fold_text
@@ -17,18 +14,27 @@ MAX_ABSENCE = timedelta(days=400)
 # A date without a year that is further away is the past start of the absence.
 MAX_YEARLESS_ABSENCE = timedelta(days=200)
 
-NAME_WIDTHS: tuple[Literal["wide", "abbreviated"], ...] = ("wide", "abbreviated")
-MONTH_NUMBERS = {
-    fold_text(name).rstrip("."): number
-    for locale in Locale
-    for width in NAME_WIDTHS
-    for number, name in get_month_names(width, locale=locale).items()
-}
-WEEKDAY_NUMBERS = {
-    name.lower(): number
-    for locale in Locale
-    for number, name in get_day_names(locale=locale).items()
-}
+# Reading the names from Babel would load 6 MB of locale data into every process.
+MONTH_NAMES = (
+    ("january", "jan", "janvier", "janv"),
+    ("february", "feb", "fevrier", "fevr"),
+    ("march", "mar", "mars"),
+    ("april", "apr", "avril", "avr"),
+    ("may", "mai"),
+    ("june", "jun", "juin"),
+    ("july", "jul", "juillet", "juil"),
+    ("august", "aug", "aout"),
+    ("september", "sep", "septembre", "sept"),
+    ("october", "oct", "octobre"),
+    ("november", "nov", "novembre"),
+    ("december", "dec", "decembre"),
+)
+WEEKDAY_NAMES = (
+    ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"),
+    ("lundi", "mardi", "mercredi", "jeudi", "vendredi", "samedi", "dimanche"),
+)
+MONTH_NUMBERS = {name: number for number, names in enumerate(MONTH_NAMES, 1) for name in names}
+WEEKDAY_NUMBERS = {name: number for names in WEEKDAY_NAMES for number, name in enumerate(names)}
 
 DAY = r"(?P<day>\d{1,2})(?:er|st|nd|rd|th)?"
 MONTH = rf"(?P<month>{'|'.join(MONTH_NUMBERS)})\b\.?"
