@@ -20,6 +20,8 @@ from courlis.sync.mailbox_state import (
 from courlis.sync.mailbox_sync import connect_to_mailbox
 
 REFRESH_INTERVAL_SECONDS = 2
+# After a restart, hundreds of simultaneous TLS handshakes would exceed the login timeout.
+MAX_STARTS_PER_REFRESH = 50
 STOP_CHECK_INTERVAL_SECONDS = 5
 MIN_RECONNECT_SECONDS = 1
 MAX_RECONNECT_SECONDS = 900
@@ -84,10 +86,10 @@ def watch_mailboxes(app: Flask, stop_event: Event) -> None:
             mailbox_ids = set(watchers)
         for mailbox_id in watchers.keys() - mailbox_ids:
             watchers.pop(mailbox_id).stop_event.set()
-        for mailbox_id in mailbox_ids:
-            if mailbox_id not in watchers or not watchers[mailbox_id].is_alive():
-                watchers[mailbox_id] = InboxWatcher(app, mailbox_id)
-                watchers[mailbox_id].start()
+        watched_ids = {mailbox_id for mailbox_id, watcher in watchers.items() if watcher.is_alive()}
+        for mailbox_id in list(mailbox_ids - watched_ids)[:MAX_STARTS_PER_REFRESH]:
+            watchers[mailbox_id] = InboxWatcher(app, mailbox_id)
+            watchers[mailbox_id].start()
         stop_event.wait(REFRESH_INTERVAL_SECONDS)
     for watcher in watchers.values():
         watcher.stop_event.set()
