@@ -59,6 +59,7 @@ describe('a pending follow-up', () => {
 
 it('switches auto-send back off when saving fails', async () => {
   services.server.on('GET /follow-up-settings', () => ({ autoSend: false }));
+  services.server.on('GET /tracking/settings', () => ({ requiresConsent: false }));
   services.server.on('PUT /follow-up-settings', () => NO_RESPONSE);
   await renderScreen(services, 'SellingSettings');
 
