@@ -10,7 +10,7 @@ from dev.typed_calls import send_typed_turn, start_typed_call
 # The French regulator reserves 01 99 00 and 06 39 98 for fiction.
 NUMBER_POOL = [f"+3319900{suffix}" for suffix in range(4217, 4267)]
 WORKING_HOURS = {"weekdays": [1, 2, 3, 4, 5], "start": "09:00", "end": "18:00"}
-# The caller's number, the call's age in minutes and its length in seconds, and what the caller says.
+# The caller's number, the age in minutes, the duration in seconds and the caller's utterances.
 CALLS = [
     ("", 1500, 34, ["What are your opening hours?", "No, thank you."]),
     ("+33639980103", 130, 125, ["Good morning, could I speak to Alex?"]),
