@@ -33,6 +33,7 @@ def test_no_private_network_is_allowed_by_default():
         ("encryption_keys", ""),
         ("encryption_keys", urlsafe_b64encode(DEV_SECRET).decode()),
         ("public_url", "http://courlis.example"),
+        ("data_region", None),
         ("data_region", "US"),
     ],
 )

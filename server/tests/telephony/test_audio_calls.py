@@ -1,5 +1,6 @@
 """Calls over AudioSocket, with noise for the caller's speech and tones for the receptionist's."""
 
+from datetime import timedelta
 from unittest.mock import Mock
 from uuid import uuid4
 
@@ -104,6 +105,15 @@ def test_unanswered_transfer_goes_to_voicemail(port, client, receptionist):
     caller = start_call(port, call_id)
     caller.press_key("3")
     caller.wait_for_hang_up()
+
+    leave_message_and_hang_up(start_call(port, call_id))
+
+    assert wait_for_logged_call(client)["outcome"] == "voicemail"
+
+
+def test_last_minutes_of_a_call_are_left_for_voicemail(port, client, clock):
+    call_id = announce_incoming_call()
+    clock.shift(timedelta(minutes=12))
 
     leave_message_and_hang_up(start_call(port, call_id))
 

@@ -2,7 +2,16 @@ from datetime import date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Date, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    Date,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 from typing_extensions import TypedDict
@@ -239,6 +248,8 @@ class CalendarMail(UserOwnedEntity):
 
     __tablename__ = "calendar_mails"
 
+    # The order of sending, so that a cancellation follows its invitation.
+    position: Mapped[int] = mapped_column(BigInteger, Identity())
     # None sends it from the operator's address.
     mailbox_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("mailboxes.id", ondelete="SET NULL"), index=True

@@ -69,7 +69,7 @@ def claim_due_mail() -> CalendarMail | None:
     return db.session.scalar(
         select(CalendarMail)
         .where(CalendarMail.due_at <= get_current_time())
-        .order_by(CalendarMail.created_at)
+        .order_by(CalendarMail.position)
         .limit(1)
         .with_for_update(skip_locked=True)
     )

@@ -39,7 +39,8 @@ def normalize_transfer_number(text: str, country: str) -> str:
     if number is None:
         raise InvalidInputError("transfer_number_invalid", "number must be a possible phone number")
     # A transfer to a receptionist could loop.
-    if not is_transfer_allowed(number) or db.session.get(PhoneNumber, number):
+    pool_number = db.session.get(PhoneNumber, number)
+    if pool_number or not is_transfer_allowed(number):
         raise InvalidInputError("transfer_number_refused", "The operator does not allow number")
     return number
 
