@@ -1,0 +1,61 @@
+"""`revision_0002.sql.gz` is a `pg_dump --data-only --column-inserts` of the demo account."""
+
+import gzip
+from pathlib import Path
+
+import pytest
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+from flask import Flask
+from flask_migrate import upgrade
+from sqlalchemy import inspect, select, text
+
+from courlis.core.database import Base, db, init_database
+from dev.storage import delete_environment, ensure_database
+
+DUMP_PATH = Path(__file__).with_name("revision_0002.sql.gz")
+
+
+def count_rows_by_table():
+    return {
+        name: db.session.scalar(text(f"SELECT count(*) FROM {name}"))
+        for name in inspect(db.engine).get_table_names()
+    }
+
+
+@pytest.fixture(scope="module")
+def original_row_counts(migrated_app, dev_settings):
+    """Loads the dump at its own revision, then upgrades to the latest one."""
+    settings = dev_settings.with_database_suffix("upgrade")
+    ensure_database(settings)
+    app = Flask(__name__)
+    app.extensions["settings"] = migrated_app.extensions["settings"]
+    init_database(app, settings.database_url)
+    with app.app_context():
+        upgrade(revision="0002")
+        db.session.connection().connection.execute(gzip.decompress(DUMP_PATH.read_bytes()))
+        db.session.execute(text("RESET ALL"))
+        row_counts = count_rows_by_table()
+        db.session.commit()
+        upgrade()
+        yield row_counts
+    delete_environment(settings)
+
+
+def test_migrations_match_the_models(original_row_counts):
+    context = MigrationContext.configure(db.session.connection())
+
+    assert compare_metadata(context, Base.metadata) == []
+
+
+def test_upgrade_keeps_every_row(original_row_counts):
+    assert count_rows_by_table().items() >= original_row_counts.items()
+
+
+def test_models_can_read_every_upgraded_row(original_row_counts):
+    read_counts = {
+        table.name: len(db.session.execute(select(table)).all())
+        for table in Base.metadata.sorted_tables
+    }
+
+    assert read_counts.items() <= count_rows_by_table().items()
