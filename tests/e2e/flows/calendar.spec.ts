@@ -3,6 +3,7 @@ import { callApi, createAccount, generateAddress, listDeliveredMail } from '../s
 import { waitForOnlyMail } from '../support/compose';
 import { expect, test } from '../support/fixtures';
 import { createConnectedAccount } from '../support/mailbox';
+import { grantAccess } from '../support/oauth';
 
 test('a guest is invited to a new event and told when it is deleted', async ({ app }) => {
   const guest = generateAddress();
@@ -35,16 +36,11 @@ test('a horizontal drag shows the next day', async ({ app, page }) => {
   await expect(app.getButton(/^Friday 5 March/)).toHaveAttribute('aria-selected', 'true');
 });
 
-test('a Google calendar connects through the consent page', async ({ app, context }) => {
+test('a Google calendar connects through the consent page', async ({ app }) => {
   const account = await createAccount();
   await app.open(account, '/calendar-connections');
 
-  const [consentPage] = await Promise.all([
-    context.waitForEvent('page'),
-    app.getButton(/Google/).click(),
-  ]);
-  await consentPage.getByText(account.email).first().click();
-  await consentPage.getByRole('button', { name: 'Allow' }).click();
+  const consentPage = await grantAccess(app.getButton(/Google/), account.email);
 
   await expect(consentPage.getByText('Up to date')).toBeVisible();
 });

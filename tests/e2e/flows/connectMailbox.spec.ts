@@ -2,6 +2,7 @@ import { apiUrl, createAccount, deliverMail, generateAddress } from '../support/
 import type { AppPage } from '../support/appPage';
 import { expect, test } from '../support/fixtures';
 import { listMailboxes } from '../support/mailbox';
+import { grantAccess } from '../support/oauth';
 
 const RAW_MESSAGE =
   'From: Camille <camille@lenne.example>\r\nSubject: Spring catalogue\r\n\r\nHello';
@@ -48,20 +49,12 @@ test('a new user signs in with the dev console’s code, connects and sees their
   await expect(app.getText('Spring catalogue')).toBeVisible();
 });
 
-test('a Google account connects through the consent page and the deep link', async ({
-  app,
-  context,
-}) => {
+test('a Google account connects through the consent page and the deep link', async ({ app }) => {
   const account = await createAccount();
   await deliverMail(account.email, RAW_MESSAGE);
   await app.open(account, '/connect');
 
-  const [consentPage] = await Promise.all([
-    context.waitForEvent('page'),
-    app.getButton(/Gmail/).click(),
-  ]);
-  await consentPage.getByText(account.email).first().click();
-  await consentPage.getByRole('button', { name: 'Allow' }).click();
+  const consentPage = await grantAccess(app.getButton(/Gmail/), account.email);
 
   await expect(consentPage.getByText('Spring catalogue')).toBeVisible();
 });
