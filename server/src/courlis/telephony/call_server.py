@@ -78,7 +78,11 @@ class CallServer:
     ) -> None:
         with closing(writer):
             try:
-                _, payload = await asyncio.wait_for(read_frame(reader), CALL_ID_TIMEOUT_SECONDS)
+                frame_type, payload = await asyncio.wait_for(
+                    read_frame(reader), CALL_ID_TIMEOUT_SECONDS
+                )
+                if frame_type != FrameType.CALL_ID:
+                    return
                 if call := await asyncio.to_thread(self.find_waiting_call, UUID(bytes=payload)):
                     await self.run_call(call, CallerLine(reader, writer))
             except Exception:
