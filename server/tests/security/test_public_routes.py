@@ -1,4 +1,5 @@
 import re
+from uuid import uuid4
 
 import pytest
 
@@ -9,6 +10,12 @@ from courlis.core.route_access import API_PREFIX, is_anonymous_allowed
 UNLIMITED_PATH_PATTERN = re.compile(r"^/(dev/|health|ready)|/static/|\.gif$")
 
 
+def build_matching_path(pattern):
+    path = re.sub(r"<uuid:\w+>", str(uuid4()), pattern)
+    path = re.sub(r"<any\((\w+)[^>]+>", r"\1", path)
+    return re.sub("<[^>]+>", "0", path)
+
+
 @pytest.fixture
 def public_responses(shared_app, monkeypatch):
     """The response of each route that needs no session, to a request with unknown parameters."""
@@ -17,7 +24,7 @@ def public_responses(shared_app, monkeypatch):
     for rule in shared_app.url_map.iter_rules():
         is_public = not rule.rule.startswith(API_PREFIX) or is_anonymous_allowed(rule.endpoint)
         if is_public and not UNLIMITED_PATH_PATTERN.search(rule.rule):
-            path = re.sub(r"<(?:any\((\w+))?[^>]+>", lambda match: match[1] or "0", rule.rule)
+            path = build_matching_path(rule.rule)
             method = min(rule.methods - {"HEAD", "OPTIONS"})
             with shared_app.app_context(), shared_app.test_request_context(path, method=method):
                 response = shared_app.full_dispatch_request()
