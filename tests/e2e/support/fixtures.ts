@@ -31,6 +31,8 @@ export const test = baseTest.extend<Fixtures>({
 
     await use(new AppPage(page, language));
 
+    // A refetch can still be inside a route handler when the test ends.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(uncaughtErrors).toEqual([]);
   },
 });
