@@ -5,7 +5,7 @@ from uuid import UUID
 
 from flask_socketio import ConnectionRefusedError, emit, join_room
 from pydantic import ValidationError
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
@@ -77,7 +77,12 @@ def renew_participant() -> None:
 
 @socketio.on("disconnect", NAMESPACE)
 def leave_video_room(_reason: str) -> None:
-    if participant := db.session.get(VideoParticipant, get_socket_id()):
-        db.session.delete(participant)
-        db.session.commit()
+    # The room's deletion or a reconnection can delete the row at the same time.
+    participant = db.session.execute(
+        delete(VideoParticipant)
+        .filter_by(socket_id=get_socket_id())
+        .returning(VideoParticipant.client_id, VideoParticipant.room_id)
+    ).first()
+    db.session.commit()
+    if participant:
         emit("left", str(participant.client_id), to=str(participant.room_id))
