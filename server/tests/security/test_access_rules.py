@@ -24,12 +24,13 @@ def expired_client(shared_app):
     return create_signed_in_client(UserFactory(expired=True))
 
 
-def test_only_sign_in_and_public_booking_need_no_token():
+def test_only_sign_in_legal_links_and_public_booking_need_no_token():
     assert {str(operation) for operation in OPERATIONS if not operation.requires_token} == {
         "sendSignInCode",
         "signInWithCode",
         "startPasskeySignIn",
         "signInWithPasskey",
+        "getLegalLinks",
         "listPublicSlots",
         "createPublicBooking",
     }

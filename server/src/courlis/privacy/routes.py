@@ -13,7 +13,7 @@ from courlis.core.errors import InvalidInputError, NotFoundError
 from courlis.core.file_store import open_file
 from courlis.core.i18n import gettext, use_locale
 from courlis.core.rate_limits import limiter
-from courlis.core.route_access import API_PREFIX, allow_expired_plan
+from courlis.core.route_access import API_PREFIX, allow_anonymous, allow_expired_plan
 from courlis.core.settings import get_settings
 from courlis.crm.models import Contact, Deal
 from courlis.mail.models import Message
@@ -53,6 +53,7 @@ def get_privacy_summary() -> PrivacySummary:
 
 
 @blueprint.get("/legal-links")
+@allow_anonymous
 @blueprint.output(LegalLinks)
 def get_legal_links() -> LegalLinks:
     return LegalLinks.model_validate(get_settings())
