@@ -21,6 +21,7 @@ from courlis.core.realtime import init_realtime
 from courlis.core.route_access import is_anonymous_allowed, is_api_request, is_expired_plan_allowed
 from courlis.core.settings import Settings
 from courlis.core.task_queue import init_task_queue
+from courlis.mailboxes.removal import hide_removed_mail
 from courlis.service_interfaces.services import Services
 
 # An upload route raises its own limit with `limit_request_size`.
@@ -40,6 +41,7 @@ def enforce_api_access() -> None:
     if is_anonymous_allowed(request.endpoint):
         return
     authenticate_request()
+    hide_removed_mail(get_current_user())
     if request.method not in ("GET", "HEAD") and not is_expired_plan_allowed(request.endpoint):
         require_feature(get_current_user(), Feature.WRITE)
 

@@ -24,6 +24,7 @@ from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.core.rate_limits import limiter
 from courlis.core.settings import get_settings
+from courlis.mailboxes.removal import hide_removed_mail
 
 SERVER_INFO = {"name": "Courlis", "version": "1"}
 SERVER_DESCRIPTION = {
@@ -82,6 +83,7 @@ def dispatch_method(token: AssistantToken, message: RpcRequest) -> dict[str, Any
 @limiter.limit("120 per minute", key_func=lambda: hash_secret(get_bearer_secret()))
 def handle_mcp_message() -> ResponseReturnValue:
     token = authenticate_assistant()
+    hide_removed_mail(token.user)
     message = parse_rpc_request(request.get_data())
     if message.id is None:
         return "", HTTPStatus.ACCEPTED

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy import BigInteger, ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from courlis.core.clock import get_current_time
@@ -38,6 +38,8 @@ class User(Entity):
     paid_until: Mapped[datetime | None]
     # Set when the user confirms deletion. From then on nothing acts for this user.
     deleted_at: Mapped[datetime | None]
+    # Mirrors `Mailbox.is_removed`, so that a request needs no query to know.
+    has_removed_mailbox: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     @property
     def plan(self) -> Plan:

@@ -11,6 +11,7 @@ from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.core.errors import ApiError
 from courlis.core.task_queue import celery, enqueue_after_commit, schedule_periodic_task
+from courlis.mailboxes.removal import hide_removed_mail
 from courlis.service_interfaces.language_model import ModelTimeoutError
 
 ANSWER_TIMEOUT = timedelta(minutes=5)
@@ -22,6 +23,7 @@ def answer_question(answer_id: UUID) -> None:
     answer = db.session.scalar(statement.with_for_update(skip_locked=True))
     if answer is None:
         return
+    hide_removed_mail(answer.conversation.user)
     answer.state = ChatMessageState.STREAMING
     # The user can delete the conversation while the model runs.
     with suppress(ObjectDeletedError, StaleDataError):

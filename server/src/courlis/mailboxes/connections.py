@@ -1,6 +1,4 @@
-"""Connecting, reconnecting and removing a mailbox."""
-
-from sqlalchemy import select
+"""Connecting and reconnecting a mailbox."""
 
 from courlis.auth.current_user import lock_user
 from courlis.auth.models import User
@@ -8,7 +6,11 @@ from courlis.core.database import db
 from courlis.mailboxes.credentials import get_imap_login, get_smtp_login
 from courlis.mailboxes.models import Mailbox, MailboxKind, MailboxStatus
 from courlis.mailboxes.schemas import MailboxConnectionRequest
-from courlis.mailboxes.selection import ensure_primary_mailbox, require_mailbox_capacity
+from courlis.mailboxes.selection import (
+    ensure_primary_mailbox,
+    require_mailbox_capacity,
+    select_mailboxes,
+)
 from courlis.mailboxes.sync_requests import request_sync
 from courlis.mailboxes.verification import verify_imap_login, verify_smtp_login
 from courlis.oauth.flows import complete_flow
@@ -83,9 +85,7 @@ def connect_with_oauth(user: User, result: OAuthResult) -> Mailbox:
 def save_mailbox(user: User, candidate: Mailbox) -> Mailbox:
     """Add `candidate`, or reconnect the user's mailbox that has the same address."""
     lock_user(user)
-    mailbox = db.session.scalar(
-        select(Mailbox).where(Mailbox.user_id == user.id, Mailbox.address == candidate.address)
-    )
+    mailbox = db.session.scalar(select_mailboxes(user).where(Mailbox.address == candidate.address))
     if mailbox:
         replace_connection(mailbox, candidate)
     else:
@@ -105,12 +105,3 @@ def replace_connection(mailbox: Mailbox, candidate: Mailbox) -> None:
         setattr(mailbox, column.key, getattr(candidate, column.key))
     mailbox.status = MailboxStatus.SYNCING
     mailbox.failing_since = None
-
-
-def remove_mailbox(mailbox: Mailbox) -> None:
-    """Delete the mailbox and its stored mail. The mail at the provider is untouched."""
-    user = mailbox.user
-    if mailbox.oauth_grant_id:
-        release_grant(mailbox.oauth_grant_id)
-    db.session.delete(mailbox)
-    ensure_primary_mailbox(user)

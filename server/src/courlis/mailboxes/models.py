@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from courlis.auth.models import User, UserOwnedEntity
@@ -26,7 +26,10 @@ class MailboxStatus(StrEnum):
 
 class Mailbox(UserOwnedEntity):
     __tablename__ = "mailboxes"
-    __table_args__ = (UniqueConstraint("user_id", "address"),)
+    __table_args__ = (
+        Index(None, "user_id", "address", unique=True, postgresql_where="NOT is_removed"),
+        Index("ix_mailboxes_removed", "id", postgresql_where="is_removed"),
+    )
 
     kind: Mapped[MailboxKind]
     address: Mapped[str]
@@ -36,6 +39,8 @@ class Mailbox(UserOwnedEntity):
     is_primary: Mapped[bool] = mapped_column(default=False)
     # An inactive mailbox keeps its mail but neither syncs nor sends.
     is_active: Mapped[bool] = mapped_column(default=True)
+    # A removed mailbox is hidden, with its mail, until a task has deleted them.
+    is_removed: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     imap_host: Mapped[str]
     imap_port: Mapped[int]

@@ -10,10 +10,10 @@ from courlis.core.route_access import API_PREFIX, allow_expired_plan
 from courlis.mailboxes.connections import (
     connect_with_oauth,
     connect_with_password,
-    remove_mailbox,
 )
 from courlis.mailboxes.discovery import discover_provider
 from courlis.mailboxes.models import Mailbox
+from courlis.mailboxes.removal import remove_mailbox
 from courlis.mailboxes.schemas import (
     MailboxConnectionRequest,
     MailboxPage,
@@ -92,11 +92,7 @@ def update_mailbox(mailbox_id: UUID, json_data: MailboxUpdate) -> MailboxRespons
 @allow_expired_plan
 @blueprint.output({}, HTTPStatus.NO_CONTENT)
 def delete_mailbox(mailbox_id: UUID) -> str:
-    mailbox = get_owned_row(Mailbox, mailbox_id, get_current_user())
-    # This stops a running sync, whose overlapping batches would keep the deletion waiting.
-    mailbox.is_active = False
-    db.session.commit()
-    remove_mailbox(mailbox)
+    remove_mailbox(get_owned_row(Mailbox, mailbox_id, get_current_user()))
     db.session.commit()
     return ""
 

@@ -15,7 +15,7 @@ from courlis.mailboxes.models import Mailbox
 def select_mailboxes(user: User) -> Select[Mailbox]:
     return (
         select(Mailbox)
-        .where(Mailbox.user_id == user.id)
+        .where(Mailbox.user_id == user.id, ~Mailbox.is_removed)
         .order_by(Mailbox.is_active.desc(), Mailbox.is_primary.desc(), Mailbox.created_at)
     )
 
