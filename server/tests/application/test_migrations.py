@@ -11,6 +11,8 @@ from flask_migrate import upgrade
 from sqlalchemy import inspect, select, text
 
 from courlis.core.database import Base, db, init_database
+from courlis.mail.models import Message
+from courlis.mail.search import parse_search_query, select_matching_messages
 from dev.storage import delete_environment, ensure_database
 
 DUMP_PATH = Path(__file__).with_name("revision_0002.sql.gz")
@@ -59,3 +61,10 @@ def test_models_can_read_every_upgraded_row(original_row_counts):
     }
 
     assert read_counts.items() <= count_rows_by_table().items()
+
+
+def test_upgraded_message_is_found_by_its_subject(original_row_counts):
+    message = db.session.scalar(select(Message).order_by(Message.id).limit(1))
+    query = parse_search_query(f'subject:"{message.subject}"')
+
+    assert message in db.session.scalars(select_matching_messages(message.user_id, query)).all()

@@ -1,6 +1,6 @@
 import pytest
 
-from courlis.mail import search
+from courlis.mail import search, search_index
 from tests.support.factories import MailboxFactory
 from tests.support.threads import create_indexed_thread, fetch_thread_page, list_subjects
 
@@ -57,7 +57,7 @@ def test_query_does_not_find_the_thread(client, quote_thread, query):
 
 
 def test_phrase_does_not_match_other_words_with_equal_hashes(client, mailbox, monkeypatch):
-    monkeypatch.setattr(search, "crc32", lambda _word: 0)
+    monkeypatch.setattr(search_index, "crc32", lambda _word: 0)
     create_indexed_thread(mailbox, body_text="Voici la maquette")
 
     assert list_subjects(client, q='"maquette voici"') == []

@@ -1,7 +1,7 @@
 import pytest
 
-from courlis.mail.models import MessageKind
-from courlis.mail.search import build_search_columns
+from courlis.mail.models import MessageKind, SearchEntry
+from courlis.mail.search_index import build_search_columns
 from tests.support.factories import MailboxFactory, MessageFactory
 from tests.support.sending import post_message
 
@@ -12,7 +12,7 @@ def receive_message(mailbox, name, address, **fields):
         thread__mailbox=mailbox,
         from_name=name,
         from_address=address,
-        **search_columns,
+        search_entry=SearchEntry(user_id=mailbox.user_id, **search_columns),
         **fields,
     )
 

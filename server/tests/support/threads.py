@@ -1,8 +1,8 @@
 """Rows and requests for the tests of thread lists."""
 
 from courlis.core.database import db
-from courlis.mail.models import Attachment, Folder
-from courlis.mail.search import build_search_columns
+from courlis.mail.models import Attachment, Folder, SearchEntry
+from courlis.mail.search_index import build_search_columns
 from tests.support.factories import MessageFactory, ThreadFactory
 
 
@@ -18,7 +18,8 @@ def create_indexed_thread(
 ):
     thread = ThreadFactory(mailbox=mailbox, subject=subject, **thread_fields)
     search_columns = build_search_columns(subject, sender, [recipient], body_text, [file_name])
-    message = MessageFactory(thread=thread, body_text=body_text, **search_columns)
+    search_entry = SearchEntry(user_id=thread.user_id, **search_columns)
+    message = MessageFactory(thread=thread, body_text=body_text, search_entry=search_entry)
     if file_name:
         message.attachments.append(
             Attachment(user_id=thread.user_id, name=file_name, content_type="text/plain", size=1)

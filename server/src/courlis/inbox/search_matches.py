@@ -11,7 +11,8 @@ from courlis.core.database import db
 from courlis.core.text import fold_text
 from courlis.inbox.thread_schemas import SearchMatch
 from courlis.mail.models import Attachment, Message, Thread
-from courlis.mail.search import CJK_RANGES, WORD_PATTERN, SearchQuery, select_matching_message_id
+from courlis.mail.search import SearchQuery, select_matching_message_id
+from courlis.mail.search_index import CJK_RANGES, WORD_PATTERN
 
 MAX_SCANNED_LENGTH = 4000
 EXCERPT_LENGTH = 120

@@ -30,7 +30,7 @@ from courlis.mail.message_bodies import PartContents, assemble_body, decode_part
 from courlis.mail.message_kinds import classify_headers, classify_report
 from courlis.mail.models import MessageKind, Participant
 from courlis.mail.plain_text import build_snippet
-from courlis.mail.search import SearchColumns, build_search_columns
+from courlis.mail.search_index import SearchColumns, build_search_columns
 from courlis.mail.sent_copies import COURLIS_ID_HEADER
 from courlis.service_interfaces.imap import BodyPart
 

@@ -151,7 +151,6 @@ class Message(UserOwnedEntity):
         ),
         Index("ix_messages_expunged", "mailbox_id", postgresql_where=text("is_expunged")),
         Index("ix_messages_unlinked", "mailbox_id", postgresql_where=text("is_unlinked_reply")),
-        Index(None, "user_id", "search_vector", postgresql_using="gin"),
     )
 
     mailbox_id: Mapped[UUID] = mapped_column(ForeignKey("mailboxes.id", ondelete="CASCADE"))
@@ -180,9 +179,6 @@ class Message(UserOwnedEntity):
     body_text: Mapped[str] = mapped_column(default="", deferred_group="body")
     # As received. It is sanitised when it is read.
     body_html: Mapped[str] = mapped_column(default="", deferred_group="body")
-    search_vector: Mapped[str] = mapped_column(TSVECTOR, default="", deferred=True)
-    # One byte for each indexed word, in order. Unlike the vector, it usually fits in the row.
-    word_hashes: Mapped[bytes] = mapped_column(default=b"", deferred=True)
 
     kind: Mapped[MessageKind] = mapped_column(default=MessageKind.HUMAN)
     # The values of the List-Unsubscribe and List-Unsubscribe-Post headers.
@@ -212,6 +208,26 @@ class Message(UserOwnedEntity):
         cascade="all, delete-orphan",
         passive_deletes=True,
     )
+    search_entry: Mapped["SearchEntry"] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True
+    )
+
+
+class SearchEntry(Base):
+    """The words of a message. In their own table, a change of flag does not index them again."""
+
+    __tablename__ = "search_entries"
+    __table_args__ = (Index(None, "user_id", "search_vector", postgresql_using="gin"),)
+
+    # The check is deferred, because sync inserts an entry before its message.
+    message_id: Mapped[UUID] = mapped_column(
+        ForeignKey("messages.id", ondelete="CASCADE", deferrable=True, initially="DEFERRED"),
+        primary_key=True,
+    )
+    user_id: Mapped[UUID]
+    search_vector: Mapped[str] = mapped_column(TSVECTOR)
+    # One byte for each indexed word, in order. Unlike the vector, it usually fits in the row.
+    word_hashes: Mapped[bytes]
 
 
 class MessageLocation(Base):

@@ -1,38 +1,22 @@
-"""Full-text search of messages, ignoring case and accents.
-
-Words are split and folded here rather than by PostgreSQL's parser, so that indexing, querying and
-highlighting share one definition of a word.
-"""
+"""Full-text search of messages, ignoring case and accents."""
 
 import re
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 from datetime import datetime
-from operator import add
-from typing import TypedDict
 from uuid import UUID
-from zlib import crc32
 
 from sqlalchemy import ColumnElement, Select, and_, cast, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from courlis.core.pagination import PageQuery, decode_cursor, fetch_page
-from courlis.core.text import fold_text
-from courlis.mail.models import Message, Thread
+from courlis.mail.models import Message, SearchEntry, Thread
+from courlis.mail.search_index import build_field_lexemes, hash_words, split_words
 
-# Keeps a vector below PostgreSQL's limit of 1 MB.
-MAX_INDEXED_CHARACTERS = 150_000
-MAX_FIELD_WORD_COUNT = 300
-MAX_POSITION = 16_383
 SCANNED_THREAD_COUNTS = (80, 1200)
 # Below this share of matching threads, the GIN index is faster than a longer scan.
 MIN_SCAN_MATCH_RATE = 0.1
 THREAD_SORT_COLUMNS = (Thread.listed_at, Thread.id)
-
-# Chinese and Japanese have no spaces, so each of their characters is a word.
-CJK_RANGES = r"\u3040-\u30ff\u3400-\u9fff"
-WORD_PATTERN = re.compile(rf"[^\W_{CJK_RANGES}]{{1,64}}|[{CJK_RANGES}]")
-POSITION_SUFFIXES = [f":{position}" for position in range(1, MAX_POSITION + 1)]
 
 TERM_PATTERN = re.compile(
     r'(?:(?P<field>from|to|subject):\s*)?(?:["“«](?P<phrase>[^"”»]*)["”»]?|(?P<text>\S*))',
@@ -45,11 +29,6 @@ FLAG_COLUMNS = {
 }
 
 
-class SearchColumns(TypedDict):
-    search_vector: str
-    word_hashes: bytes
-
-
 @dataclass
 class SearchQuery:
     # Conditions in tsquery syntax that one message must all satisfy.
@@ -59,45 +38,6 @@ class SearchQuery:
     words: list[str] = field(default_factory=list)
     # The complete lexemes of each clause that requires adjacent words.
     phrases: list[list[str]] = field(default_factory=list)
-
-
-def split_words(text: str) -> list[str]:
-    # Folding can lengthen the text, so the limit applies on both sides of it.
-    return WORD_PATTERN.findall(fold_text(text[:MAX_INDEXED_CHARACTERS])[:MAX_INDEXED_CHARACTERS])
-
-
-def build_field_lexemes(field_name: str, words: list[str]) -> list[str]:
-    """Return the lexemes that an operator such as `from:` matches. No word has an underscore."""
-    return [f"_{field_name}_{word}" for word in words[:MAX_FIELD_WORD_COUNT]]
-
-
-def hash_words(words: list[str]) -> bytes:
-    """Return one byte for each word. Its high bit is set, so it is never a LIKE wildcard."""
-    return bytes([crc32(word.encode()) & 0xFF | 0x80 for word in words])
-
-
-def build_search_columns(
-    subject: str,
-    sender: str,
-    recipients: Iterable[str],
-    body_text: str,
-    attachment_names: Iterable[str],
-) -> SearchColumns:
-    """Return the values of the Message columns that search reads.
-
-    `sender` and each item of `recipients` hold a display name and an address, in any format.
-    """
-    recipient_text = " ".join(recipients)
-    lexemes = [
-        *build_field_lexemes("from", split_words(sender)),
-        *build_field_lexemes("to", split_words(recipient_text)),
-        *build_field_lexemes("subject", split_words(subject)),
-        *split_words(" ".join([subject, sender, recipient_text, *attachment_names, body_text])),
-    ]
-    entries = [*map(add, lexemes, POSITION_SUFFIXES), *set(lexemes[MAX_POSITION:])]
-    return SearchColumns(
-        search_vector=" ".join(entries), word_hashes=hash_words(lexemes[:MAX_POSITION])
-    )
 
 
 def parse_search_query(query_text: str) -> SearchQuery:
@@ -117,11 +57,11 @@ def parse_search_query(query_text: str) -> SearchQuery:
 
 
 def match_tsquery(tsquery: str) -> ColumnElement[bool]:
-    return Message.search_vector.bool_op("@@")(cast(tsquery, TSQUERY))
+    return SearchEntry.search_vector.bool_op("@@")(cast(tsquery, TSQUERY))
 
 
 def match_word_hashes(words: list[str]) -> ColumnElement[bool]:
-    return Message.word_hashes.bool_op("LIKE")(b"%" + hash_words(words) + b"%")
+    return SearchEntry.word_hashes.bool_op("LIKE")(b"%" + hash_words(words) + b"%")
 
 
 def build_match_condition(query: SearchQuery) -> ColumnElement[bool]:
@@ -137,11 +77,21 @@ def build_match_condition(query: SearchQuery) -> ColumnElement[bool]:
     )
 
 
+def select_matching_messages(user_id: UUID, query: SearchQuery) -> Select[Message]:
+    """Select all the user's matching messages, through the GIN index."""
+    return (
+        select(Message)
+        .join(Message.search_entry)
+        .where(SearchEntry.user_id == user_id, build_match_condition(query))
+    )
+
+
 def select_matching_message_id(query: SearchQuery) -> Select[UUID]:
     """Select the newest matching message of the enclosing statement's thread."""
     # IS TRUE hides the condition from the GIN index, which would be scanned once for each thread.
     return (
         select(Message.id)
+        .join(Message.search_entry)
         .where(Message.thread_id == Thread.id, build_match_condition(query).is_(True))
         .order_by(Message.sent_at.desc())
         .limit(1)
@@ -175,8 +125,8 @@ def search_threads(
             break
 
     matches = (
-        select(Message.thread_id)
-        .where(Message.user_id == user_id, build_match_condition(query))
+        select_matching_messages(user_id, query)
+        .with_only_columns(Message.thread_id)
         .cte("matches")
         .prefix_with("MATERIALIZED")
     )

@@ -9,12 +9,8 @@ from sqlalchemy import Select, select
 
 from courlis.core.database import db
 from courlis.mail.models import Message, MessageKind, Participant
-from courlis.mail.search import (
-    SearchQuery,
-    build_field_lexemes,
-    build_match_condition,
-    split_words,
-)
+from courlis.mail.search import SearchQuery, select_matching_messages
+from courlis.mail.search_index import build_field_lexemes, split_words
 
 MAX_SUGGESTION_COUNT = 6
 # Bounds the work for a short prefix, which matches much of a large mailbox.
@@ -23,11 +19,9 @@ MAX_SCANNED_MESSAGE_COUNT = 2000
 SENT_MESSAGE_WEIGHT = 5
 
 
-def select_matches(user_id: UUID, field_name: str, words: list[str]) -> Select[UUID]:
+def select_matches(user_id: UUID, field_name: str, words: list[str]) -> Select[Message]:
     clauses = [f"{lexeme}:*" for lexeme in build_field_lexemes(field_name, words)]
-    return select(Message.id).where(
-        Message.user_id == user_id, build_match_condition(SearchQuery(clauses))
-    )
+    return select_matching_messages(user_id, SearchQuery(clauses))
 
 
 def list_weighted_participants(

@@ -10,9 +10,9 @@ from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.core.errors import ConflictError
 from courlis.core.file_store import save_file
-from courlis.mail.models import Attachment, Message, Thread
+from courlis.mail.models import Attachment, Message, SearchEntry, Thread
 from courlis.mail.plain_text import build_snippet, convert_html_to_text
-from courlis.mail.search import build_search_columns
+from courlis.mail.search_index import build_search_columns
 from courlis.outbound_mail.bodies import build_quote_html, sanitize_body_html
 from courlis.outbound_mail.mime import collapse_whitespace
 from courlis.outbound_mail.models import Delivery
@@ -99,8 +99,7 @@ def set_message_body(message: Message, authored_html: str, quote_html: str = "")
         message.body_text,
         [attachment.name for attachment in message.attachments],
     )
-    message.search_vector = search_columns["search_vector"]
-    message.word_hashes = search_columns["word_hashes"]
+    message.search_entry = SearchEntry(user_id=message.user_id, **search_columns)
 
 
 def store_content(message: Message, outgoing: OutgoingMessage) -> None:

@@ -8,18 +8,18 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Column, ColumnElement, ForeignKey, LargeBinary, Table, or_, select
-from sqlalchemy.dialects.postgresql import TSVECTOR
 
 from courlis.core.database import Base
 from courlis.core.encryption import EncryptedText
 
 USERS_TABLE_NAME = "users"
-# These hold credentials of operations in progress, or the export itself.
+# These hold credentials of operations in progress, the search index or the export itself.
 UNEXPORTED_TABLE_NAMES = {
     "data_exports",
     "oauth_access_tokens",
     "oauth_flows",
     "passkey_challenges",
+    "search_entries",
     "socket_connections",
 }
 SECRET_COLUMN_PATTERN = re.compile(r"(^|_)(token|secret|password|hash)$")
@@ -63,6 +63,6 @@ def list_exported_tables() -> list[Table]:
 def is_exported_column(column: Column[Any]) -> bool:
     if isinstance(column.type, EncryptedText):
         return f"{column.table.name}.{column.name}" in ENCRYPTED_CONTENT_COLUMNS
-    if isinstance(column.type, LargeBinary | TSVECTOR):
+    if isinstance(column.type, LargeBinary):
         return False
     return not SECRET_COLUMN_PATTERN.search(column.name)

@@ -1,10 +1,10 @@
 """Storing a batch of downloaded messages, in the caller's transaction."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import selectinload
 
 from courlis.ai.sentiment import request_analysis
@@ -14,7 +14,7 @@ from courlis.follow_ups.stop_rules import apply_stop_rules_for_mail
 from courlis.mail.correspondents import record_correspondents, update_bounced_addresses
 from courlis.mail.header_threading import assign_threads
 from courlis.mail.locks import lock_mail_storage
-from courlis.mail.models import Attachment, Folder, Message, MessageLocation
+from courlis.mail.models import Attachment, Folder, Message, MessageLocation, SearchEntry
 from courlis.mail.subject_threading import link_replies_by_subject
 from courlis.mail.subjects import build_subject_key, has_reply_prefix
 from courlis.mail.thread_summaries import AUTOMATIC_RESPONSE_KINDS, refresh_threads
@@ -48,7 +48,6 @@ def build_message_row(copy: MessageCopy) -> dict[str, object]:
     )
     return {
         **columns,
-        **copy.parsed.search_columns,
         "provider_id": copy.provider_id,
         "is_unlinked_reply": is_response and not columns["reference_ids"] and not copy.is_draft,
         "is_draft": copy.is_draft,
@@ -56,6 +55,27 @@ def build_message_row(copy: MessageCopy) -> dict[str, object]:
         "unread": copy.flags.unread,
         "starred": copy.flags.starred,
     }
+
+
+def insert_search_entries(
+    mailbox: Mailbox, messages: Sequence[DownloadedMessage]
+) -> dict[int, UUID]:
+    """Index each message under a new id, and return the ids by UID."""
+    message_ids = {message.uid: uuid4() for message in messages}
+    rows = [
+        {"message_id": message_ids[message.uid], "user_id": mailbox.user_id}
+        | message.parsed.search_columns
+        for message in messages
+    ]
+    insert_rows(SearchEntry, rows)
+    return message_ids
+
+
+def delete_search_entries(message_ids: Collection[UUID]) -> None:
+    if message_ids:
+        db.session.execute(
+            delete(SearchEntry).where(match_any(SearchEntry.message_id, message_ids))
+        )
 
 
 def insert_messages(
@@ -125,6 +145,8 @@ def ingest_messages(
     mailbox: Mailbox, folder: Folder, messages: Sequence[DownloadedMessage]
 ) -> None:
     """Store the new messages and give every message its location. Stored content never changes."""
+    # Indexing is the slowest write. Before the lock, a backfill's batches do it in parallel.
+    new_ids_by_uid = insert_search_entries(mailbox, messages)
     lock_mail_storage(mailbox.id)
     label_resolver = LabelResolver(folder)
     copies = [
@@ -139,8 +161,9 @@ def ingest_messages(
         if copy.provider_id in message_ids:
             known_copies.append(copy)
         else:
-            message_ids[copy.provider_id] = uuid4()
-            new_copies[message_ids[copy.provider_id]] = copy
+            message_ids[copy.provider_id] = new_ids_by_uid[copy.uid]
+            new_copies[new_ids_by_uid[copy.uid]] = copy
+    delete_search_entries([new_ids_by_uid[copy.uid] for copy in known_copies])
     changed_thread_ids = insert_messages(mailbox, new_copies, outgoing_messages)
     location_rows = [
         {"folder_id": folder.id, "uid": copy.uid, "message_id": message_ids[copy.provider_id]}
