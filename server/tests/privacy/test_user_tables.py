@@ -19,6 +19,7 @@ TABLES_WITHOUT_USER_CONTENT = {
     "oauth_access_tokens",
     "oauth_flows",
     "passkey_challenges",
+    "search_entries",
     "socket_connections",
 }
 
