@@ -48,7 +48,10 @@ def load_first_deals(deal_filter: ColumnElement[bool], query: PipelineQuery) -> 
         matches = select(Deal.id, rank.label("rank")).where(deal_filter).subquery()
         is_listed = Deal.id.in_(select(matches.c.id).where(matches.c.rank <= query.limit))
         return db.session.scalars(select(Deal).where(is_listed).order_by(Deal.position)).all()
-    statement = select(Deal).where(deal_filter, Deal.position < query.limit)
+    # Naming every stage lets the index find the top of each column.
+    statement = select(Deal).where(
+        deal_filter, Deal.stage.in_(DealStage), Deal.position < query.limit
+    )
     return db.session.scalars(statement.order_by(Deal.position)).all()
 
 
