@@ -116,3 +116,9 @@ def test_deletion_closes_the_video_room(client):
     client.delete(f"/api/v1/events/{event['id']}")
 
     assert client.get(event["videoRoom"]).status_code == 404
+
+
+def test_listed_event_equals_its_detail(client):
+    event = create_event(client, hasVideo=True, attendeeEmail=generate_address())
+
+    assert list_events(client) == [client.get(f"/api/v1/events/{event['id']}").json]

@@ -59,9 +59,11 @@ def change_event(event: Event, values: Mapping[str, object], has_video: bool | N
     if has_new_attendee:
         mail_attendee(event, MailReason.CANCELLED)
         event.booking_token = event.booking_token and generate_booking_token()
+        event.attendee_status = None
     # The owner may overlap their own events, so only a booked slot has a reservation.
     if (values.get("start", event.start), values.get("end", event.end)) != (event.start, event.end):
         event.reserved_until = None
+        event.attendee_status = None
     for column_name, value in values.items():
         setattr(event, column_name, value)
     set_video_room(event, event.room is not None if has_video is None else has_video)

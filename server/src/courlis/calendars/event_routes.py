@@ -6,7 +6,7 @@ from apiflask import APIBlueprint
 from courlis.auth.current_user import get_current_user, get_owned_row, get_user_limit_key
 from courlis.calendars.event_changes import cancel_event
 from courlis.calendars.event_editing import create_manual_event, edit_event, require_editable
-from courlis.calendars.event_queries import list_events_in_range
+from courlis.calendars.event_queries import load_event_page
 from courlis.calendars.event_schemas import (
     EventCreate,
     EventPage,
@@ -38,10 +38,7 @@ def get_active_event(event_id: UUID, for_update: bool = False) -> Event:
 @blueprint.output(EventPage)
 def list_events(query_data: TimeRangeQuery) -> EventPage:
     """Return every event that overlaps the range, in one page."""
-    events = list_events_in_range(get_current_user(), *query_data.get_range())
-    return EventPage(
-        items=[EventResponse.model_validate(event) for event in events], next_cursor=None
-    )
+    return load_event_page(get_current_user(), *query_data.get_range())
 
 
 @blueprint.post("/events")

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, AwareDatetime, Field
 
-from courlis.calendars.models import EventSource
+from courlis.calendars.models import AttendeeStatus, EventSource
 from courlis.core.clock import get_current_time
 from courlis.core.errors import InvalidInputError
 from courlis.core.pagination import Page
@@ -89,6 +89,7 @@ class EventResponse(ApiModel):
     attendee_name: str
     attendee_email: str | None
     attendee_phone: str | None
+    attendee_status: AttendeeStatus | None = Field(description="Null until the attendee answers.")
     external_id: str | None
     calendar_kind: CalendarKind | None
 

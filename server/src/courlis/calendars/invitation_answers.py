@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, delete, exists, select
 
 from courlis.calendars.attendee_mail import queue_calendar_mail
-from courlis.calendars.event_queries import list_events_in_range
+from courlis.calendars.event_queries import select_events_in_range
 from courlis.calendars.events import CalendarUpdatedEvent
 from courlis.calendars.ics_reading import convert_to_instant
 from courlis.calendars.ics_writing import build_address, build_calendar, build_component
@@ -55,9 +55,9 @@ def has_accepted_events(invitation: Invitation) -> bool:
 
 def list_conflicting_titles(invitation: Invitation) -> list[str]:
     details = invitation.details
-    events = (
-        [] if details.all_day else list_events_in_range(invitation.user, details.start, details.end)
-    )
+    if details.all_day:
+        return []
+    events = db.session.scalars(select_events_in_range(invitation.user, details.start, details.end))
     return [
         event.title
         for event in events

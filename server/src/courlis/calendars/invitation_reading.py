@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID, uuid5
 
 import icalendar
+from sqlalchemy import select
 
 from courlis.auth.models import User
 from courlis.calendars.ics_reading import (
@@ -18,14 +19,18 @@ from courlis.calendars.ics_reading import (
 from courlis.calendars.models import ItipMethod
 from courlis.calendars.sync_import import get_sync_window
 from courlis.core.clock import get_current_time
+from courlis.core.database import db
 from courlis.core.schemas import normalize_recipient_address
 from courlis.mail.attachment_content import stream_attachment
-from courlis.mail.models import Message
+from courlis.mail.models import Attachment, Message
 from courlis.service_interfaces.calendars import EventDetails
 
 CALENDAR_CONTENT_TYPES = ("text/calendar", "application/ics")
 MAX_SEQUENCE = 2**31 - 1
 MAX_INVITATION_BYTES = 512 * 1024
+IS_CALENDAR_ATTACHMENT = Attachment.content_type.in_(CALENDAR_CONTENT_TYPES) & (
+    Attachment.size <= MAX_INVITATION_BYTES
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -86,17 +91,17 @@ def parse_invitation(user: User, message: Message, content: bytes) -> Invitation
     )
 
 
+def fetch_calendar_content(message: Message) -> bytes | None:
+    statement = select(Attachment).filter_by(message_id=message.id).where(IS_CALENDAR_ATTACHMENT)
+    attachment = db.session.scalar(statement.order_by(Attachment.position).limit(1))
+    return b"".join(stream_attachment(attachment)) if attachment else None
+
+
 def find_invitation(user: User, message: Message) -> Invitation | None:
     """Return None unless `message` was received and has a well-formed request or cancellation."""
-    attachments = [
-        attachment
-        for attachment in message.attachments
-        if attachment.content_type in CALENDAR_CONTENT_TYPES
-        and attachment.size <= MAX_INVITATION_BYTES
-    ]
-    if message.sent_by_user or not attachments:
+    content = None if message.sent_by_user else fetch_calendar_content(message)
+    if content is None:
         return None
-    content = b"".join(stream_attachment(attachments[0]))
     try:
         invitation = parse_invitation(user, message, content)
     except MALFORMED_DATA_ERRORS:

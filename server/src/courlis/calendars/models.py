@@ -55,6 +55,12 @@ class ParticipationStatus(StrEnum):
     DECLINED = "declined"
 
 
+class AttendeeStatus(StrEnum):
+    ACCEPTED = "accepted"
+    DECLINED = "declined"
+    TENTATIVE = "tentative"
+
+
 class WeeklyPeriod(TypedDict):
     # 1 is Monday and 7 is Sunday.
     weekday: int
@@ -123,6 +129,7 @@ class Event(UserOwnedEntity):
         Index(None, "user_id", "end", "start"),
         Index(None, "calendar_id", "external_id"),
         Index("ix_events_needs_export", "user_id", postgresql_where="needs_export"),
+        Index("ix_events_with_attendee", "end", postgresql_where="attendee_email IS NOT NULL"),
     )
 
     source: Mapped[EventSource]
@@ -150,6 +157,10 @@ class Event(UserOwnedEntity):
     # None means the user's own.
     attendee_locale: Mapped[Locale | None]
     attendee_timezone: Mapped[str | None]
+    # None until the attendee answers the invitation for the current time.
+    attendee_status: Mapped[AttendeeStatus | None]
+    # The attendee's messages that have been checked for an answer.
+    processed_reply_ids: Mapped[list[UUID]] = mapped_column(default=list, server_default="{}")
     # The iCalendar ORGANIZER and SEQUENCE of the event's invitations.
     organizer_email: Mapped[str | None]
     sequence: Mapped[int] = mapped_column(default=0)

@@ -1,3 +1,4 @@
+import logging
 from datetime import timedelta
 from uuid import UUID
 
@@ -5,13 +6,18 @@ from sqlalchemy import delete, select
 
 from courlis.calendars.connection_sync import sync_connection
 from courlis.calendars.connections import list_user_connections
+from courlis.calendars.guest_replies import process_reply, select_unprocessed_replies
 from courlis.calendars.models import CalendarConnection, Event
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
+from courlis.core.errors import ApiError
 from courlis.core.task_queue import celery, enqueue_after_commit, schedule_periodic_task
+from courlis.mail.models import Message
 
 SYNC_INTERVAL = timedelta(minutes=2)
 CANCELLED_EVENT_RETENTION = timedelta(days=30)
+
+logger = logging.getLogger(__name__)
 
 
 @celery.task(name="sync.sync_calendar_connection")
@@ -47,5 +53,25 @@ def delete_cancelled_events() -> None:
     db.session.commit()
 
 
+@celery.task(name="default.enqueue_guest_replies")
+def enqueue_guest_replies() -> None:
+    statement = select_unprocessed_replies().with_only_columns(Event.id).distinct()
+    for event_id in db.session.scalars(statement):
+        enqueue_after_commit("sync.process_guest_replies", event_id)
+    db.session.commit()
+
+
+@celery.task(name="sync.process_guest_replies")
+def process_guest_replies(event_id: UUID) -> None:
+    statement = select_unprocessed_replies().where(Event.id == event_id).order_by(Message.sent_at)
+    for event, message in db.session.execute(statement).all():
+        try:
+            process_reply(event, message)
+        except ApiError as error:
+            logger.warning("Reply %s will be read again after %s", message.id, error.code)
+        db.session.commit()
+
+
+schedule_periodic_task("default.enqueue_guest_replies", timedelta(minutes=1))
 schedule_periodic_task("default.queue_due_calendar_syncs", timedelta(seconds=30))
 schedule_periodic_task("default.delete_cancelled_events", timedelta(hours=6))
