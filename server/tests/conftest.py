@@ -6,7 +6,7 @@ import pytest
 import time_machine
 from flask_migrate import upgrade
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import text
+from sqlalchemy import event, text
 
 from courlis.core.clock import get_current_time
 from courlis.core.database import Base, db
@@ -53,12 +53,19 @@ def mail_emulator(dev_settings, certificates):
         yield emulator
 
 
+def disable_synchronous_commit(connection, _record):
+    """No test stops PostgreSQL, so a commit need not wait for the disk."""
+    connection.execute("SET synchronous_commit = off")
+    connection.commit()
+
+
 @pytest.fixture(scope="session")
 def migrated_app(dev_settings, mail_emulator):
     app = create_dev_app(dev_settings, mail_emulator)
     app.config["PROPAGATE_EXCEPTIONS"] = True
     app.test_client_class = IsolatedClient
     with app.app_context():
+        event.listen(db.engine, "connect", disable_synchronous_commit)
         upgrade()
     return app
 

@@ -17,6 +17,9 @@ class ForwardingHandler(BaseRequestHandler):
     def handle(self):
         with socket.create_connection(self.server.upstream_address) as upstream, suppress(OSError):
             destinations = {self.request: upstream, upstream: self.request}
+            for connection in destinations:
+                # Nagle's algorithm would hold each small chunk for a delayed ACK of 40 ms.
+                connection.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, True)
             remaining_count = self.server.choose_chunk_limit()
             while remaining_count > 0:
                 (source, *_), _, _ = select.select(destinations, [], [])

@@ -6,15 +6,18 @@ from flask import current_app
 
 from courlis.core.database import db
 
-POLL_INTERVAL_SECONDS = 0.02
+MIN_POLL_INTERVAL_SECONDS = 0.02
+# A long wait polls less often, which leaves the CPU to the work that it waits for.
+POLL_INTERVAL_RATIO = 0.02
 
 
 def wait_until(get_value, timeout_seconds=20):
     """Return the first truthy result of `get_value`."""
-    deadline = time.monotonic() + timeout_seconds
+    start_time = time.monotonic()
     while not (value := get_value()):
-        assert time.monotonic() < deadline, f"The condition was false for {timeout_seconds} s"
-        time.sleep(POLL_INTERVAL_SECONDS)
+        elapsed_seconds = time.monotonic() - start_time
+        assert elapsed_seconds < timeout_seconds, f"The condition was false for {timeout_seconds} s"
+        time.sleep(max(MIN_POLL_INTERVAL_SECONDS, elapsed_seconds * POLL_INTERVAL_RATIO))
     return value
 
 
