@@ -33,6 +33,12 @@ def test_primary_mailbox_receives_the_transcript_and_the_audio(client, call, mai
     assert audio == client.get(f"/api/v1/calls/{call.id}/voicemail").data
 
 
+def test_mail_is_from_the_receptionist(call, mailbox):
+    run_task("default.deliver_voicemails")
+
+    assert list_delivered_mail(mailbox.address)[0]["From"].startswith("Receptionist <")
+
+
 def test_failed_transcription_still_delivers_the_audio(call, mailbox, services):
     services.speech_recognizer = None
 

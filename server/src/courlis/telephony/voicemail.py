@@ -56,6 +56,7 @@ def send_voicemail_mail(call: Call, wav: bytes) -> None:
         ]
         mail = SystemMail(
             recipient=mailbox.address if mailbox else call.user.email,
+            sender_name=gettext("Receptionist"),
             subject=gettext("Voicemail: {caller}").format(caller=get_caller_label(call)),
             text="\n\n".join(filter(None, paragraphs)),
             attachments=[SystemMailAttachment("voicemail.wav", "audio/wav", wav)],
