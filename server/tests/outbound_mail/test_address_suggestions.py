@@ -2,6 +2,7 @@ import pytest
 
 from courlis.mail.models import MessageKind, SearchEntry
 from courlis.mail.search_index import build_search_columns
+from tests.support.crm import ContactFactory
 from tests.support.factories import MailboxFactory, MessageFactory
 from tests.support.sending import post_message
 
@@ -34,6 +35,18 @@ def test_matching_recipient_ranks_above_a_sender(client, mailbox):
     post_message(client, mailbox, to=["paula@b.example", "yanis@b.example"])
 
     assert list_suggested_addresses(client, "pau") == ["paula@b.example", "paul@a.example"]
+
+
+def test_contact_without_mail_is_suggested(client, user):
+    ContactFactory(user_id=user.id, name="Hélène Martin", emails=["hm@atelier.example"])
+
+    assert list_suggested_addresses(client, "hele") == ["hm@atelier.example"]
+
+
+def test_contact_of_another_user_is_not_suggested(client):
+    ContactFactory(user_id=MailboxFactory().user_id, name="Hélène Martin")
+
+    assert list_suggested_addresses(client, "hele") == []
 
 
 def test_newsletter_sender_is_not_suggested(client, mailbox):

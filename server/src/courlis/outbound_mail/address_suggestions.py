@@ -1,13 +1,15 @@
-"""Address completion from the people with whom the user has exchanged mail."""
+"""Address completion from the user's contacts and correspondents."""
 
 from collections import Counter
 from collections.abc import Iterator
-from itertools import islice
+from itertools import chain, islice
 from uuid import UUID
 
 from sqlalchemy import Select, select
 
 from courlis.core.database import db
+from courlis.crm.contacts import match_contact_query
+from courlis.crm.models import Contact
 from courlis.mail.models import Message, MessageKind, Participant
 from courlis.mail.search import SearchQuery, select_matching_messages
 from courlis.mail.search_index import build_field_lexemes, split_words
@@ -17,6 +19,7 @@ MAX_SUGGESTION_COUNT = 6
 MAX_SCANNED_MESSAGE_COUNT = 2000
 # Someone to whom the user wrote is likelier than someone who only wrote to them.
 SENT_MESSAGE_WEIGHT = 5
+MAX_SCANNED_CONTACT_COUNT = 200
 
 
 def select_matches(user_id: UUID, field_name: str, words: list[str]) -> Select[Message]:
@@ -24,7 +27,7 @@ def select_matches(user_id: UUID, field_name: str, words: list[str]) -> Select[M
     return select_matching_messages(user_id, SearchQuery(clauses))
 
 
-def list_weighted_participants(
+def list_weighted_correspondents(
     user_id: UUID, words: list[str]
 ) -> Iterator[tuple[Participant, int]]:
     # Materialising keeps the limit from replacing the GIN index with a scan of every message.
@@ -49,6 +52,18 @@ def list_weighted_participants(
         yield Participant(name=name, address=address), 1
 
 
+def list_weighted_contacts(user_id: UUID, query_text: str) -> Iterator[tuple[Participant, int]]:
+    statement = (
+        select(Contact.name, Contact.emails)
+        .where(Contact.user_id == user_id, match_contact_query(query_text))
+        .order_by(Contact.sort_name)
+        .limit(MAX_SCANNED_CONTACT_COUNT)
+    )
+    for name, addresses in db.session.execute(statement):
+        for address in addresses:
+            yield Participant(name=name, address=address), 1
+
+
 def has_word_prefixes(text: str, prefixes: list[str]) -> bool:
     words = split_words(text)
     return all(any(word.startswith(prefix) for word in words) for prefix in prefixes)
@@ -61,7 +76,9 @@ def suggest_addresses(user_id: UUID, query_text: str) -> list[Participant]:
         return []
     scores: Counter[str] = Counter()
     names: dict[str, str] = {}
-    for participant, weight in list_weighted_participants(user_id, words):
+    for participant, weight in chain(
+        list_weighted_correspondents(user_id, words), list_weighted_contacts(user_id, query_text)
+    ):
         address = participant["address"]
         scores[address] += weight
         names[address] = participant["name"] or names.get(address, "")
