@@ -18,10 +18,10 @@ MONDAY_MORNING = datetime(2027, 8, 2, 7, tzinfo=UTC)
 class Conversation:
     """A message that the user sent with a follow-up scheduled."""
 
-    def __init__(self, mailbox, clock, recipient, body_html="<p>Here is the quote.</p>"):
+    def __init__(self, mailbox, clock, recipient, body_html="<p>Here is the quote.</p>", **fields):
         self.mailbox, self.clock, self.recipient = mailbox, clock, recipient
         self.client = create_signed_in_client(mailbox.user)
-        self.message = self.send_message(bodyHtml=body_html, scheduleFollowUp=True)
+        self.message = self.send_message(bodyHtml=body_html, scheduleFollowUp=True, **fields)
         self.message_id_header = list_delivered_mail(recipient)[-1]["Message-ID"]
 
     def send_message(self, **fields):

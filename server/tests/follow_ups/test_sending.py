@@ -13,6 +13,29 @@ def test_follow_up_is_due_after_three_days_at_0930_local_time(conversation):
     assert conversation.get_follow_up()["dueAt"] == "2027-08-05T07:30:00Z"
 
 
+def test_follow_up_is_due_after_the_chosen_delay(mailbox, clock):
+    conversation = Conversation(mailbox, clock, generate_address(), followUpDelayDays=7)
+
+    assert conversation.get_follow_up()["dueAt"] == "2027-08-09T07:30:00Z"
+
+
+def test_delay_of_a_later_reply_reschedules_the_open_follow_up(conversation):
+    conversation.send_message(
+        bodyHtml="One more detail",
+        sourceMessageId=conversation.message["id"],
+        scheduleFollowUp=True,
+        followUpDelayDays=14,
+    )
+
+    assert [item["dueAt"] for item in conversation.list_follow_ups()] == ["2027-08-16T07:30:00Z"]
+
+
+def test_delay_under_three_days_is_refused(conversation):
+    response = conversation.send_message(bodyHtml="", scheduleFollowUp=True, followUpDelayDays=2)
+
+    assert response["code"] == "validation_error"
+
+
 @pytest.mark.parametrize(
     ("body_html", "expected_words"),
     [

@@ -52,6 +52,12 @@ def test_withdrawn_reply_becomes_the_draft_that_was_written(client, mailbox, pin
     assert draft["encrypted"] is bool(pin)
 
 
+def test_withdrawn_message_keeps_its_follow_up_delay(client, mailbox):
+    response = post_message(client, mailbox, scheduleFollowUp=True, followUpDelayDays=7)
+
+    assert withdraw_message(client, response.json["id"]).json["followUpDelayDays"] == 7
+
+
 def test_repeated_withdrawal_returns_the_same_draft(client, mailbox):
     message_id = post_message(client, mailbox).json["id"]
 

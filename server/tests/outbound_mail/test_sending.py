@@ -8,6 +8,7 @@ from courlis.outbound_mail.bodies import build_body_html
 from courlis.outbound_mail.outgoing_message import CalendarPart, OutgoingMessage
 from courlis.outbound_mail.queueing import queue_message
 from tests.support.concurrency import run_concurrently
+from tests.support.crm import ContactFactory
 from tests.support.factories import MailboxFactory, MessageFactory, generate_address
 from tests.support.mail_emulator import list_delivered_mail
 from tests.support.queries import count_rows, get_only_row
@@ -185,3 +186,11 @@ def test_text_and_signature_are_escaped():
         build_body_html("1 < 2", "A & B")
         == "<div>1 &lt; 2</div><div><br></div><div>A &amp; B</div>"
     )
+
+
+def test_bare_address_of_a_contact_gets_their_name(client, user, mailbox, recipient):
+    ContactFactory(user_id=user.id, name="Nora Petit", emails=[recipient])
+
+    send_message(client, mailbox, to=[recipient])
+
+    assert list_delivered_mail(recipient)[0]["To"] == f"Nora Petit <{recipient}>"

@@ -114,6 +114,24 @@ def test_trash_takes_the_whole_conversation(account, profile, thread):
     assert thread.folder_roles == ["trash"]
 
 
+def test_conversation_is_erased_from_the_trash(client, account, profile, thread):
+    move_threads([thread], FolderRole.TRASH)
+    account.sync_threads()
+
+    client.post("/api/v1/thread-actions/erase", json={"threadIds": [thread.id]})
+
+    assert (account.sync_threads(), account.count_messages(profile.trash_path)) == ([], [0])
+
+
+def test_thread_moves_to_a_created_folder(client, account, mailbox, thread):
+    folder = client.post("/api/v1/folders", json={"mailboxId": mailbox.id, "name": "Clients"}).json
+
+    move_threads([thread], db.session.get(Folder, folder["id"]))
+    account.sync_threads()
+
+    assert account.count_messages("INBOX", "Clients") == [0, 1]
+
+
 @pytest.mark.parametrize("role", [FolderRole.ARCHIVE, FolderRole.TRASH])
 def test_move_is_undone(account, profile, thread, role):
     for destination in (role, FolderRole.INBOX):

@@ -151,6 +151,14 @@ class ImapClientSession:
             self.client.uid_expunge(uids)
 
     @convert_imap_errors()
+    def erase_messages(self, uids: Sequence[int]) -> None:
+        self.set_flag(uids, ImapFlag.DELETED, True)
+        if self.client.has_capability("UIDPLUS"):
+            self.client.uid_expunge(uids)
+        else:
+            self.client.expunge()
+
+    @convert_imap_errors()
     def append_message(self, path: str, raw_message: bytes) -> None:
         self.client.append(path, raw_message, [ImapFlag.SEEN.value])
 

@@ -9,12 +9,14 @@ from zoneinfo import ZoneInfo
 
 import holidays
 
+from courlis.outbound_mail.rules import MIN_FOLLOW_UP_DELAY_DAYS
+
 MAX_ATTEMPT_COUNT = 3
-MIN_GAP = timedelta(days=3)
+MIN_GAP = timedelta(days=MIN_FOLLOW_UP_DELAY_DAYS)
 WINDOW_START = time(8)
 WINDOW_END = time(19)
 DEFAULT_SEND_TIME = time(9, 30)
-MIN_HABIT_SAMPLE_COUNT = 2
+MIN_HOUR_SAMPLE_COUNT = 2
 SATURDAY = 5
 
 
@@ -60,7 +62,7 @@ class SendingWindow:
         """Return the hour of the window in which the contact most often opened or replied."""
         hours = (time(moment.astimezone(self.zone).hour) for moment in activity_times)
         hour_counts = Counter(hour for hour in hours if WINDOW_START <= hour < WINDOW_END)
-        habits = (
-            hour for hour, count in hour_counts.most_common() if count >= MIN_HABIT_SAMPLE_COUNT
+        frequent_hours = (
+            hour for hour, count in hour_counts.most_common() if count >= MIN_HOUR_SAMPLE_COUNT
         )
-        return next(habits, DEFAULT_SEND_TIME)
+        return next(frequent_hours, DEFAULT_SEND_TIME)

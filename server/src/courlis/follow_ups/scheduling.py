@@ -35,7 +35,7 @@ def count_sent_follow_ups(thread_id: UUID) -> int:
 
 
 def schedule_follow_up(message: Message, delay_days: int = MIN_GAP.days) -> FollowUp | None:
-    """Return the thread's open follow-up or a new one, or None after the last attempt."""
+    """Reschedule the thread's open follow-up or create one. Return None after the last attempt."""
     db.session.flush()
     lock_threads([message.thread_id])
     follow_up = load_open_follow_ups([message.thread_id]).get(message.thread_id)
@@ -44,13 +44,16 @@ def schedule_follow_up(message: Message, delay_days: int = MIN_GAP.days) -> Foll
         if attempt > MAX_ATTEMPT_COUNT or not message.to:
             return None
         follow_up = create_follow_up_row(message, attempt, delay_days)
+    follow_up.delay_days = delay_days
+    earliest = get_last_written_time(follow_up) + timedelta(days=delay_days)
+    follow_up.due_at = suggest_due_time(follow_up, max(earliest, get_current_time()))
+    emit_follow_up_changed(follow_up)
     apply_stop_rules(follow_up)
     return follow_up
 
 
 def create_follow_up_row(message: Message, attempt: int, delay_days: int) -> FollowUp:
     user = message.thread.mailbox.user
-    now = get_current_time()
     follow_up = FollowUp(
         user=user,
         thread_id=message.thread_id,
@@ -58,14 +61,11 @@ def create_follow_up_row(message: Message, attempt: int, delay_days: int) -> Fol
         recipient_addresses=[person["address"] for person in message.to],
         attempt=attempt,
         delay_days=delay_days,
-        due_at=now,
+        due_at=get_current_time(),
         draft_body=build_template_draft(message, attempt, user.locale),
     )
     db.session.add(follow_up)
     db.session.flush()
-    earliest = max(now, get_last_written_time(follow_up) + timedelta(days=delay_days))
-    follow_up.due_at = suggest_due_time(follow_up, earliest)
-    emit_follow_up_changed(follow_up)
     return follow_up
 
 

@@ -8,6 +8,7 @@ from courlis.core.pagination import Page, PageQuery
 from courlis.core.schemas import OMITTED, ApiModel, LongText, RequestModel
 from courlis.follow_ups.models import CancelReason, DraftAuthor, FollowUpState
 from courlis.follow_ups.rules import MIN_GAP
+from courlis.outbound_mail.schemas import FollowUpDelayDays
 
 MAX_DUE_TIME = datetime(2100, 1, 1, tzinfo=UTC)
 
@@ -19,7 +20,7 @@ class FollowUpListQuery(PageQuery):
 
 class FollowUpCreate(RequestModel):
     thread_id: UUID
-    delay_days: int = Field(default=MIN_GAP.days, ge=MIN_GAP.days, le=90)
+    delay_days: FollowUpDelayDays = MIN_GAP.days
 
 
 class FollowUpUpdate(RequestModel):

@@ -1,5 +1,6 @@
 """Actions on several threads. Each sets a state, so the app can safely repeat it."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from http import HTTPStatus
 from uuid import UUID
@@ -20,6 +21,7 @@ from courlis.inbox.action_schemas import (
     ThreadStarRequest,
     ThreadUnreadRequest,
 )
+from courlis.inbox.erasure import erase_mailbox_threads
 from courlis.mail import thread_actions
 from courlis.mail.models import Folder, FolderRole, Thread
 from courlis.mail.thread_summaries import emit_threads_updated, lock_threads
@@ -78,6 +80,20 @@ def move_threads(json_data: ThreadMoveRequest) -> str:
     for thread in threads:
         thread.snoozed_until = None
     db.session.commit()
+    return ""
+
+
+@blueprint.post("/erase")
+@blueprint.input(ThreadSelection)
+@blueprint.output({}, HTTPStatus.NO_CONTENT)
+def erase_threads(json_data: ThreadSelection) -> str:
+    """Permanently delete those messages of the threads that are in Trash or Spam."""
+    thread_ids_by_mailbox = defaultdict(list)
+    for thread in load_selected_threads(json_data):
+        thread_ids_by_mailbox[thread.mailbox].append(thread.id)
+    for mailbox, thread_ids in thread_ids_by_mailbox.items():
+        erase_mailbox_threads(mailbox, thread_ids)
+        db.session.commit()
     return ""
 
 

@@ -1,15 +1,15 @@
 """Conversion of a request from Compose to the message that it describes."""
 
 from http import HTTPStatus
-from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import select
 
 from courlis.auth.current_user import get_owned_row
-from courlis.auth.models import User, UserOwnedEntity
+from courlis.auth.models import User
 from courlis.core.database import db
 from courlis.core.errors import ApiError, NotFoundError
+from courlis.crm.models import Contact
 from courlis.mail.models import Message, Participant
 from courlis.mailboxes.models import Mailbox
 from courlis.outbound_mail.attachments import (
@@ -21,8 +21,6 @@ from courlis.outbound_mail.models import Upload
 from courlis.outbound_mail.outgoing_message import OutgoingMessage
 from courlis.outbound_mail.schemas import DraftCreate
 
-OwnedT = TypeVar("OwnedT", bound=UserOwnedEntity)
-
 
 def get_source_message(user: User, message_id: UUID) -> Message:
     try:
@@ -31,10 +29,20 @@ def get_source_message(user: User, message_id: UUID) -> Message:
         raise ApiError(HTTPStatus.NOT_FOUND, "source_message_not_found", error.message) from error
 
 
+def load_contact_names(user: User, addresses: list[str]) -> dict[str, str]:
+    statement = select(Contact.name, Contact.emails).where(
+        Contact.user_id == user.id, Contact.emails.overlap(addresses)
+    )
+    return {address: name for name, emails in db.session.execute(statement) for address in emails}
+
+
 def build_outgoing_message(user: User, request: DraftCreate) -> OutgoingMessage:
+    names = load_contact_names(user, request.to + request.cc + request.bcc)
+    names |= request.recipient_names
+
     def build_participants(addresses: list[str]) -> list[Participant]:
         return [
-            Participant(name=request.recipient_names.get(address, ""), address=address)
+            Participant(name=names.get(address, ""), address=address)
             for address in dict.fromkeys(addresses)
         ]
 
@@ -58,6 +66,7 @@ def build_outgoing_message(user: User, request: DraftCreate) -> OutgoingMessage:
         includes_quote=request.includes_quote,
         tracked=request.tracked,
         schedule_follow_up=request.schedule_follow_up,
+        follow_up_delay_days=request.follow_up_delay_days,
     )
 
 

@@ -75,7 +75,7 @@ def send_message(json_data: MessageCreate) -> QueuedMessageResponse:
         record_correspondents(message.thread.mailbox, [message])
         apply_stop_rules_for_mail(user.id, [message])
         if json_data.schedule_follow_up:
-            schedule_follow_up(message)
+            schedule_follow_up(message, json_data.follow_up_delay_days)
     db.session.commit()
     return QueuedMessageResponse.model_validate(message)
 

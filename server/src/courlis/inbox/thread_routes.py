@@ -1,23 +1,19 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
-from sqlalchemy import func, select
 
 from courlis.auth.current_user import get_current_user, get_owned_row
-from courlis.core.database import db
 from courlis.core.route_access import API_PREFIX
 from courlis.inbox.thread_details import build_thread_detail
 from courlis.inbox.thread_lists import build_thread_page, count_threads
 from courlis.inbox.thread_schemas import (
-    FolderPage,
-    FolderResponse,
     ThreadCounts,
     ThreadDetail,
     ThreadListQuery,
     ThreadPage,
     ThreadScopeQuery,
 )
-from courlis.mail.models import Folder, Thread
+from courlis.mail.models import Thread
 
 blueprint = APIBlueprint("threads", __name__, url_prefix=API_PREFIX)
 
@@ -42,15 +38,3 @@ def get_thread_counts(query_data: ThreadScopeQuery) -> ThreadCounts:
 def get_thread(thread_id: UUID) -> ThreadDetail:
     """Return a thread with its messages, oldest first. It does not mark the thread as read."""
     return build_thread_detail(get_owned_row(Thread, thread_id, get_current_user()))
-
-
-@blueprint.get("/folders")
-@blueprint.output(FolderPage)
-def list_folders() -> FolderPage:
-    folders = db.session.scalars(
-        select(Folder)
-        .where(Folder.user_id == get_current_user().id)
-        .order_by(func.lower(Folder.name))
-    )
-    items = [FolderResponse.model_validate(folder) for folder in folders]
-    return FolderPage(items=items, next_cursor=None)

@@ -152,14 +152,3 @@ class InlineImage(ApiModel):
 
 class InlineImageList(ApiModel):
     items: list[InlineImage]
-
-
-class FolderResponse(ApiModel):
-    id: UUID
-    mailbox_id: UUID
-    name: str
-    role: FolderRole | None
-
-
-class FolderPage(Page[FolderResponse]):
-    pass

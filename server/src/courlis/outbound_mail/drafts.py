@@ -26,6 +26,7 @@ def save_draft(outgoing: OutgoingMessage, encrypted: bool = False) -> Draft:
         body_html=sanitize_body_html(outgoing.body_html),
         tracked=outgoing.tracked,
         schedule_follow_up=outgoing.schedule_follow_up,
+        follow_up_delay_days=outgoing.follow_up_delay_days,
         encrypted=encrypted,
         # Inline images belong to the forwarded message, from which they are read again.
         attachments=[

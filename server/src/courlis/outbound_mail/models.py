@@ -10,6 +10,7 @@ from courlis.auth.models import UserOwnedEntity
 from courlis.core.encryption import EncryptedText
 from courlis.mail.models import Message, Participant
 from courlis.mail.plain_text import convert_html_to_text
+from courlis.outbound_mail.rules import MIN_FOLLOW_UP_DELAY_DAYS
 
 
 class FailureReason(StrEnum):
@@ -59,6 +60,7 @@ class Delivery(UserOwnedEntity):
     source_message_id: Mapped[UUID | None]
     is_forward: Mapped[bool]
     schedule_follow_up: Mapped[bool]
+    follow_up_delay_days: Mapped[int] = mapped_column(server_default=str(MIN_FOLLOW_UP_DELAY_DAYS))
     # The length of the body's HTML before the quoted history.
     authored_html_length: Mapped[int]
 
@@ -86,6 +88,7 @@ class Draft(UserOwnedEntity):
     body_html: Mapped[str] = mapped_column(EncryptedText)
     tracked: Mapped[bool]
     schedule_follow_up: Mapped[bool]
+    follow_up_delay_days: Mapped[int] = mapped_column(server_default=str(MIN_FOLLOW_UP_DELAY_DAYS))
     encrypted: Mapped[bool]
 
     source: Mapped[Message | None] = relationship(lazy="selectin")

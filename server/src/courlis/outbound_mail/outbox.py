@@ -78,6 +78,7 @@ def restore_outgoing_message(delivery: Delivery) -> OutgoingMessage:
         includes_quote=len(html) > delivery.authored_html_length,
         tracked=message.tracked,
         schedule_follow_up=delivery.schedule_follow_up,
+        follow_up_delay_days=delivery.follow_up_delay_days,
         is_ai_written=delivery.is_ai_written,
     )
 

@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 from courlis.mail.models import Message, Participant
 from courlis.mailboxes.models import Mailbox
+from courlis.outbound_mail.rules import MIN_FOLLOW_UP_DELAY_DAYS
 
 
 @dataclass(frozen=True)
@@ -43,8 +44,9 @@ class OutgoingMessage:
     is_forward: bool = False
     includes_quote: bool = True
     tracked: bool = False
-    # Only stored, so that a withdrawn message's draft keeps the choice.
+    # These two are only stored, so that a withdrawn message's draft keeps them.
     schedule_follow_up: bool = False
+    follow_up_delay_days: int = MIN_FOLLOW_UP_DELAY_DAYS
     pin: str | None = None
     is_ai_written: bool = False
     send_at: datetime | None = None

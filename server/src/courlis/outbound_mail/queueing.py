@@ -125,6 +125,7 @@ def create_delivery(message: Message, outgoing: OutgoingMessage) -> Delivery:
         message=message,
         is_scheduled=outgoing.send_at is not None,
         schedule_follow_up=outgoing.schedule_follow_up,
+        follow_up_delay_days=outgoing.follow_up_delay_days,
         linked_attachment_ids=[
             attachment.id
             for attachment in message.attachments

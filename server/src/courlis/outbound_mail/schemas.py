@@ -17,6 +17,7 @@ from courlis.core.schemas import (
 )
 from courlis.mail.models import Participant, SendState
 from courlis.outbound_mail.models import FailureReason
+from courlis.outbound_mail.rules import MAX_FOLLOW_UP_DELAY_DAYS, MIN_FOLLOW_UP_DELAY_DAYS
 
 MAX_SCHEDULING_DISTANCE = timedelta(days=366)
 
@@ -32,6 +33,7 @@ def validate_send_time(send_at: datetime) -> datetime:
 # The bound stops validation early; `check_recipient_count` applies the limit that users see.
 RecipientList = Annotated[list[RecipientAddress], Field(max_length=1000)]
 Subject = Annotated[str, Field(max_length=998, pattern=r"^[^\r\n]*$")]
+FollowUpDelayDays = Annotated[int, Field(ge=MIN_FOLLOW_UP_DELAY_DAYS, le=MAX_FOLLOW_UP_DELAY_DAYS)]
 
 
 class AttachmentReference(RequestModel):
@@ -57,6 +59,7 @@ class DraftCreate(RequestModel):
     includes_quote: bool = True
     tracked: bool = True
     schedule_follow_up: bool = False
+    follow_up_delay_days: FollowUpDelayDays = MIN_FOLLOW_UP_DELAY_DAYS
 
 
 class MessageCreate(DraftCreate):
@@ -112,6 +115,7 @@ class DraftResponse(ApiModel):
     body_text: str
     attachments: list[UploadResponse]
     schedule_follow_up: bool
+    follow_up_delay_days: int
     tracked: bool
     encrypted: bool
     created_at: datetime

@@ -121,6 +121,9 @@ class ImapSession(Protocol):
 
     def move_messages(self, uids: Sequence[int], destination_path: str) -> None: ...
 
+    def erase_messages(self, uids: Sequence[int]) -> None:
+        """Without UIDPLUS, this also erases the folder's other messages marked as deleted."""
+
     def append_message(self, path: str, raw_message: bytes) -> None:
         """Store `raw_message` in `path`, marked as read."""
 
