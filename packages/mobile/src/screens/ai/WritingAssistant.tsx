@@ -1,11 +1,12 @@
 import { Banner, IconButton, showSnackbar } from '@courlis/ui';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, type RefObject, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, View } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import { usePlanGuard } from '../../components/billing/usePlanGuard';
+import { HeightObserver } from '../../components/HeightObserver';
 import type { DraftContent } from '../../data/compose/draftStore';
 import type { EditorHandle } from '../compose/editor/RichTextEditor';
 import { DraftTranslation } from './DraftTranslation';
@@ -21,26 +22,6 @@ export function SuggestDraftButton({ onPress }: { onPress: () => void }): ReactN
   const isEncrypted = useIsEncrypted();
   const handlePress = usePlanGuard(() => (isEncrypted ? showSnackbar(t('encrypted')) : onPress()));
   return <IconButton icon={Sparkles} color="ai" label={t('draft.request')} onPress={handlePress} />;
-}
-
-interface HeightObserverProps {
-  onChange: (event: LayoutChangeEvent) => void;
-  children: ReactNode;
-}
-
-/** Ignores changes of position, which typing and the keyboard cause. */
-function HeightObserver({ onChange, children }: HeightObserverProps): ReactNode {
-  const lastHeight = useRef(0);
-
-  function handleLayout(event: LayoutChangeEvent): void {
-    const height = Math.round(event.nativeEvent.layout.height);
-    if (height !== lastHeight.current) {
-      lastHeight.current = height;
-      onChange(event);
-    }
-  }
-
-  return <View onLayout={handleLayout}>{children}</View>;
 }
 
 interface WritingAssistantProps {

@@ -2,7 +2,8 @@ import { colors, IconAvatar, spacing, Text, Touchable } from '@courlis/ui';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
+import { HeightObserver } from '../../components/HeightObserver';
 import type { ThreadMessage } from '../../data/api/generated';
 import { MessageItem } from './MessageItem';
 
@@ -24,19 +25,35 @@ function getInitialHiddenCount(messages: ThreadMessage[]): number {
   return hiddenCount >= MIN_HIDDEN_COUNT ? hiddenCount : 0;
 }
 
+interface MessageListProps {
+  messages: ThreadMessage[];
+  /** Reports the first message that was expanded when the list mounted. */
+  onTargetLayout: (event: LayoutChangeEvent) => void;
+}
+
 /** Shows the first and the recent messages. Those between them are rendered on request. */
-export function MessageList({ messages }: { messages: ThreadMessage[] }): ReactNode {
+export function MessageList({ messages, onTargetLayout }: MessageListProps): ReactNode {
   const { t } = useTranslation('thread');
   const [hiddenCount, setHiddenCount] = useState(() => getInitialHiddenCount(messages));
   const expandedMessages = listExpandedMessages(messages);
+  const [targetId] = useState(expandedMessages[0]?.id);
 
   function renderMessage(message: ThreadMessage): ReactNode {
     const isExpanded = expandedMessages.includes(message);
-    return <MessageItem key={message.id} message={message} isInitiallyExpanded={isExpanded} />;
+    const item = (
+      <MessageItem key={message.id} message={message} isInitiallyExpanded={isExpanded} />
+    );
+    return message.id === targetId ? (
+      <HeightObserver key={message.id} onChange={onTargetLayout}>
+        {item}
+      </HeightObserver>
+    ) : (
+      item
+    );
   }
 
   return (
-    <View>
+    <>
       {messages.slice(0, 1).map(renderMessage)}
       {hiddenCount > 0 && (
         <Touchable
@@ -50,7 +67,7 @@ export function MessageList({ messages }: { messages: ThreadMessage[] }): ReactN
         </Touchable>
       )}
       {messages.slice(1 + hiddenCount).map(renderMessage)}
-    </View>
+    </>
   );
 }
 

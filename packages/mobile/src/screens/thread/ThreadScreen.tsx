@@ -18,7 +18,7 @@ import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeaderActions } from './ThreadHeaderActions';
 import { ThreadTags } from './ThreadTags';
 import { useMarkAsRead } from './useMarkAsRead';
-import { useTranslationScrolling } from './useTranslationScrolling';
+import { useMessageScrolling } from './useMessageScrolling';
 
 /** A reply goes to the last person who wrote, not to a bounce or an out-of-office. */
 function findReplyTarget(messages: ThreadMessage[]): ThreadMessage | undefined {
@@ -27,11 +27,11 @@ function findReplyTarget(messages: ThreadMessage[]): ThreadMessage | undefined {
 
 function ThreadContent({ thread }: { thread: ThreadDetail }): ReactNode {
   const { t } = useTranslation('inbox');
-  const { scrollViewRef, handleOverviewLayout } = useTranslationScrolling();
+  const { scrollViewProps, handleTargetLayout } = useMessageScrolling();
   const hasActivity = thread.intentScore > 0 || thread.messages.some(({ tracked }) => tracked);
   return (
-    <ScrollContent ref={scrollViewRef} contentContainerStyle={styles.content}>
-      <Column gap="md" onLayout={handleOverviewLayout}>
+    <ScrollContent {...scrollViewProps} contentContainerStyle={styles.content}>
+      <Column gap="md" style={styles.overview}>
         <Column gap="sm">
           <Text role="heading" selectable variant="heading">
             {thread.subject || t('noSubject')}
@@ -48,8 +48,10 @@ function ThreadContent({ thread }: { thread: ThreadDetail }): ReactNode {
           />
         )}
       </Column>
-      <MessageList messages={thread.messages} />
-      <ThreadOutbox threadId={thread.id} />
+      <MessageList messages={thread.messages} onTargetLayout={handleTargetLayout} />
+      <Column gap="md">
+        <ThreadOutbox threadId={thread.id} />
+      </Column>
     </ScrollContent>
   );
 }
@@ -84,5 +86,6 @@ export function ThreadScreen({ route }: RootScreenProps<'Thread'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
+  content: { gap: 0 },
+  overview: { paddingBottom: spacing.md },
 });
