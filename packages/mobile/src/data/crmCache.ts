@@ -1,4 +1,5 @@
-import { queryClient } from './queryClient';
+import { createCoalescedTask } from '../runtime/coalescedTask';
+import { queryClient, restartQueries } from './queryClient';
 import { useRealtimeEvent } from './realtimeEvents';
 import { THREAD_DETAIL_QUERY_KEY } from './threadCache';
 
@@ -11,9 +12,9 @@ export function refetchCrm(): void {
   void queryClient.invalidateQueries({ queryKey: THREAD_DETAIL_QUERY_KEY });
 }
 
+const refetchScores = createCoalescedTask(() => restartQueries({ queryKey: [CRM_KEY] }));
+
 export function useCrmEvents(): void {
-  const refetchScores = (): void =>
-    void queryClient.invalidateQueries({ queryKey: [CRM_KEY] }, { cancelRefetch: false });
   useRealtimeEvent('thread:updated', refetchScores);
   useRealtimeEvent('tracking:event', refetchScores);
 }

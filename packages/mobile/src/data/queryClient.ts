@@ -1,6 +1,6 @@
 import { showSnackbar } from '@courlis/ui';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { MutationCache, type Query, QueryClient } from '@tanstack/react-query';
+import { MutationCache, type Query, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { version as appVersion } from '../../package.json';
 import { getServices } from '../runtime/services';
 import { useSessionStore } from '../runtime/sessionStore';
@@ -69,6 +69,12 @@ export const queryClient = new QueryClient({
     },
   }),
 });
+
+/** Refetches after a change. Invalidation alone would keep a first fetch that started before it. */
+export async function restartQueries(filters: QueryFilters): Promise<void> {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
 
 // The persister stores only fetched data; optimistic and realtime updates must survive a restart too.
 queryClient.getQueryCache().subscribe((event) => {

@@ -1,8 +1,9 @@
 /** The keys of the thread queries, and the updates that apply to several of them. */
 
-import type { InfiniteData, Query } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
+import { createCoalescedTask } from '../runtime/coalescedTask';
 import type { ThreadDetail, ThreadListItem, ThreadPage } from './api/generated';
-import { queryClient } from './queryClient';
+import { queryClient, restartQueries } from './queryClient';
 
 /** The fields that a list row and a thread's detail share. */
 export type ThreadFields = Pick<ThreadListItem, keyof ThreadListItem & keyof ThreadDetail>;
@@ -13,31 +14,20 @@ export const THREAD_COUNTS_QUERY_KEY = [...THREADS_QUERY_KEY, 'counts'];
 export const THREAD_DETAIL_QUERY_KEY = [...THREADS_QUERY_KEY, 'detail'];
 
 const staleThreadIds = new Set<unknown>();
-let isRefreshing = false;
 
-async function refetchStaleThreads(): Promise<void> {
-  isRefreshing = true;
-  while (staleThreadIds.size > 0) {
-    const threadIds = new Set(staleThreadIds);
-    staleThreadIds.clear();
-    const filters = {
-      queryKey: THREADS_QUERY_KEY,
-      predicate: ({ queryKey: [, kind, threadId] }: Query) =>
-        kind !== 'detail' || threadIds.has(threadId),
-    };
-    // Invalidation alone would keep a first fetch that started before the change.
-    await queryClient.cancelQueries(filters);
-    await queryClient.invalidateQueries(filters);
-  }
-  isRefreshing = false;
-}
+const refetchStaleThreads = createCoalescedTask(() => {
+  const threadIds = new Set(staleThreadIds);
+  staleThreadIds.clear();
+  return restartQueries({
+    queryKey: THREADS_QUERY_KEY,
+    predicate: ({ queryKey: [, kind, threadId] }) => kind !== 'detail' || threadIds.has(threadId),
+  });
+});
 
 /** Refetches the lists and these threads. Calls made during a refetch share the next one. */
 export function refreshThreads(threadIds: string[]): void {
   threadIds.forEach((threadId) => staleThreadIds.add(threadId));
-  if (!isRefreshing) {
-    void refetchStaleThreads();
-  }
+  refetchStaleThreads();
 }
 
 /** Applies `update` to every cached copy of these threads. */
