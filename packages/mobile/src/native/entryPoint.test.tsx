@@ -69,6 +69,15 @@ it('opens the link that launched the app', async () => {
   expect(await screen.findByText('Spring catalogue')).toBeOnTheScreen();
 });
 
+it('opens Compose for the mailto link that launched the app', async () => {
+  await storeSession();
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('mailto:a@a.example?subject=C++%20%26');
+
+  await renderAsync(<RootComponent />);
+
+  expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('C++ &');
+});
+
 it('opens a notification that was pressed before the app mounted', async () => {
   await storeSession();
   const [handleEvent] = jest.mocked(notifee.onBackgroundEvent).mock.lastCall!;

@@ -7,7 +7,13 @@ import { MODAL_OPTIONS, Stack } from './stack';
 
 export const composeScreens = (
   <Stack.Group>
-    <Stack.Screen name="Compose" component={ComposeScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen
+      name="Compose"
+      component={ComposeScreen}
+      options={MODAL_OPTIONS}
+      // A `mailto:` link opens a second screen over a draft in progress.
+      getId={({ params }) => params?.to}
+    />
     <Stack.Screen name="Drafts" component={DraftsScreen} />
     <Stack.Screen name="Outbox" component={OutboxScreen} />
     <Stack.Screen name="Templates" component={TemplatesScreen} />

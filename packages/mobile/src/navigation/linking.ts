@@ -1,8 +1,34 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
+import { parseMailtoUrl } from '../data/compose/mailtoUrl';
 import type { RootStackParamList } from './routes';
 
+const APP_LINK_PREFIX = 'courlis://';
+
+/** Converts a `mailto:` URL to the link of Compose, and returns any other URL unchanged. */
+function convertToAppLink(url: string): string {
+  const fields = parseMailtoUrl(url);
+  if (!fields) {
+    return url;
+  }
+  const pairs = Object.entries(fields).map(
+    ([name, value]) => `${name}=${encodeURIComponent(value)}`,
+  );
+  return `${APP_LINK_PREFIX}compose?${pairs.join('&')}`;
+}
+
 export const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: ['courlis://'],
+  prefixes: [APP_LINK_PREFIX],
+  async getInitialURL() {
+    const url = await Linking.getInitialURL();
+    return url && convertToAppLink(url);
+  },
+  subscribe(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) =>
+      listener(convertToAppLink(url)),
+    );
+    return () => subscription.remove();
+  },
   config: {
     initialRouteName: 'Tabs',
     screens: {

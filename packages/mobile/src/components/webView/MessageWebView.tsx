@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { parseMailtoUrl } from '../../data/compose/mailtoUrl';
 import { openMailLink } from '../../data/threadMessages';
 import { getServices } from '../../runtime/services';
 import { parsePageEvent } from './messagePage';
@@ -22,15 +23,21 @@ export function MessageWebView({ pageHtml, isDesigned }: MessageWebViewProps): R
   const { WebView } = getServices();
   const [height, setHeight] = useState(INITIAL_HEIGHT);
 
+  function openLink(url: string): void {
+    const mailtoFields = parseMailtoUrl(url);
+    if (mailtoFields) {
+      navigation.navigate('Compose', mailtoFields);
+    } else {
+      openMailLink(url).catch(() => showSnackbar(t('linkFailed')));
+    }
+  }
+
   function handleMessage(data: string): void {
     const event = parsePageEvent(data);
     if (event?.type === 'height') {
       setHeight(event.height);
     } else if (event?.type === 'link') {
-      openMailLink(event.url).catch(() => showSnackbar(t('linkFailed')));
-    } else if (event?.type === 'mailto') {
-      const { type, ...fields } = event;
-      navigation.navigate('Compose', fields);
+      openLink(event.url);
     }
   }
 

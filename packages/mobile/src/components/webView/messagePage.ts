@@ -9,13 +9,7 @@ import { THEMED_PAGE_CSS } from './pageStyles';
 
 const pageEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('height'), height: z.number().nonnegative() }),
-  z.object({ type: z.literal('link'), url: z.string().regex(/^(https?|tel):/) }),
-  z.object({
-    type: z.literal('mailto'),
-    to: z.string(),
-    subject: z.string(),
-    bodyText: z.string(),
-  }),
+  z.object({ type: z.literal('link'), url: z.string().regex(/^(https?|mailto|tel):/) }),
 ]);
 
 type PageEvent = z.infer<typeof pageEventSchema>;
@@ -46,11 +40,7 @@ const PAGE_SCRIPT = `
     const link = event.target.closest('a[href]');
     if (!link) return;
     event.preventDefault();
-    if (link.protocol !== 'mailto:') return postEvent({ type: 'link', url: link.href });
-    const query = 'to=' + link.pathname + '&' + link.search.slice(1);
-    const fields = new URLSearchParams(query.replaceAll('+', '%2B'));
-    const [to, subject, bodyText] = ['to', 'subject', 'body'].map((name) => fields.get(name) ?? '');
-    postEvent({ type: 'mailto', to, subject, bodyText });
+    postEvent({ type: 'link', url: link.href });
   });
 `;
 

@@ -15,6 +15,8 @@ export interface ComposeParams {
   mode?: ResponseMode;
   /** Addresses separated by commas, each with an optional display name. */
   to?: string;
+  cc?: string;
+  bcc?: string;
   subject?: string;
   bodyText?: string;
   /** Opens a response with an AI draft. */
@@ -39,14 +41,14 @@ export type SourceMessage = Pick<
 
 export function buildNewContent(
   mailbox: Pick<MailboxResponse, 'id' | 'signature'>,
-  { to = '', subject = '', bodyText = '' }: ComposeParams,
+  { to = '', cc = '', bcc = '', subject = '', bodyText = '' }: ComposeParams,
 ): DraftContent {
   return {
     mode: 'new',
     mailboxId: mailbox.id,
     to: removeDuplicates(parseRecipients(to)),
-    cc: [],
-    bcc: [],
+    cc: removeDuplicates(parseRecipients(cc)),
+    bcc: removeDuplicates(parseRecipients(bcc)),
     recipientText: { to: '', cc: '', bcc: '' },
     subject,
     body: { html: convertTextToHtml(bodyText), text: bodyText },

@@ -47,6 +47,7 @@
             <category android:name="android.intent.category.DEFAULT" />
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="courlis" />
+            <data android:scheme="mailto" />
         </intent-filter>
       </activity>
     </application>
