@@ -1,5 +1,12 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import { type FolderPage, type FolderResponse, listFolders } from './api/generated';
+import { queryOptions, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import {
+  createFolder,
+  type FolderCreate,
+  type FolderPage,
+  type FolderResponse,
+  listFolders,
+} from './api/generated';
+import { SLOW_REQUEST_OPTIONS } from './httpClient';
 import { queryClient } from './queryClient';
 
 const FOLDER_LIST_QUERY = queryOptions({
@@ -20,4 +27,12 @@ export function useCustomFolders(): FolderResponse[] {
 
 export function getCachedCustomFolders(): FolderResponse[] {
   return selectCustomFolders(queryClient.getQueryData(FOLDER_LIST_QUERY.queryKey));
+}
+
+export function useCreateFolderMutation(): UseMutationResult<FolderResponse, Error, FolderCreate> {
+  return useMutation({
+    mutationFn: (request) => createFolder(request, SLOW_REQUEST_OPTIONS),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: FOLDER_LIST_QUERY.queryKey }),
+    meta: { showsOwnError: true },
+  });
 }

@@ -3,13 +3,16 @@
  * refetch or a restart, and disappears if the server refuses it.
  */
 
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import {
+  eraseThreads,
   type ListThreadsParams,
   moveThreads,
   setThreadsStarred,
   setThreadsUnread,
   snoozeThreads,
 } from './api/generated';
+import { SLOW_REQUEST_OPTIONS } from './httpClient';
 import { refreshThreads, type ThreadFields, updateCachedThreads } from './threadCache';
 import { enqueueWrite, type QueuedWrite, type WriteHandler } from './writeQueue/store';
 
@@ -67,11 +70,30 @@ export const threadActionHandler: WriteHandler<ThreadAction> = {
 
 const MAX_ACTION_THREAD_COUNT = 500;
 
-export function enqueueThreadAction(threads: { id: string }[], change: ThreadChange): void {
+function splitIntoIdBatches(threads: { id: string }[]): string[][] {
+  const batches = [];
   for (let index = 0; index < threads.length; index += MAX_ACTION_THREAD_COUNT) {
-    const threadIds = threads.slice(index, index + MAX_ACTION_THREAD_COUNT).map(({ id }) => id);
+    batches.push(threads.slice(index, index + MAX_ACTION_THREAD_COUNT).map(({ id }) => id));
+  }
+  return batches;
+}
+
+export function enqueueThreadAction(threads: { id: string }[], change: ThreadChange): void {
+  for (const threadIds of splitIntoIdBatches(threads)) {
     enqueueWrite(threadActionHandler, { ...change, threadIds });
   }
+}
+
+/** Not queued: erasure is irreversible, so it runs only on the state that the user confirmed. */
+export function useEraseThreadsMutation(): UseMutationResult<void, Error, { id: string }[]> {
+  return useMutation({
+    async mutationFn(threads) {
+      for (const threadIds of splitIntoIdBatches(threads)) {
+        await eraseThreads({ threadIds }, SLOW_REQUEST_OPTIONS);
+      }
+    },
+    onSettled: (_result, _error, threads) => refreshThreads(threads.map(({ id }) => id)),
+  });
 }
 
 /** Returns `thread` itself when no write concerns it. */

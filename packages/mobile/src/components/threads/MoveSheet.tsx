@@ -1,14 +1,19 @@
 import { ListRow, Sheet } from '@courlis/ui';
-import Folder from 'lucide-react-native/icons/folder';
-import type { ReactNode } from 'react';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCustomFolders } from '../../data/folders';
 import type { DestinationRole } from '../../data/threadActions';
 import type { ThreadFields } from '../../data/threadCache';
-import { buildMoveCommand, type ThreadCommand } from './threadCommands';
-import { applyUndoableChange } from './undoableActions';
+import { NewFolderSheet } from './NewFolderSheet';
+import { buildFolderCommand, buildMoveCommand, type ThreadCommand } from './threadCommands';
 
 const DESTINATION_ROLES: DestinationRole[] = ['inbox', 'archive', 'spam', 'trash'];
+
+function findSharedMailboxId(threads: ThreadFields[]): string | undefined {
+  const mailboxId = threads[0]?.mailboxId;
+  return threads.every((thread) => thread.mailboxId === mailboxId) ? mailboxId : undefined;
+}
 
 interface MoveSheetProps {
   threads: ThreadFields[];
@@ -18,25 +23,34 @@ interface MoveSheetProps {
 
 export function MoveSheet({ threads, onSelect, onClose }: MoveSheetProps): ReactNode {
   const { t } = useTranslation('inbox');
+  const [isCreatingFolder, setIsCreatingFolder] = useState(false);
+  const mailboxId = findSharedMailboxId(threads);
   const folderCommands = useCustomFolders()
-    .filter((folder) => threads.every((thread) => thread.mailboxId === folder.mailboxId))
-    .map((folder) => ({
-      key: folder.id,
-      label: folder.name,
-      icon: Folder,
-      onPress: () =>
-        applyUndoableChange(
-          threads,
-          { type: 'moveToFolder', destination: folder.id },
-          t('moved.folder', { count: threads.length, folder: folder.name }),
-        ),
-    }));
+    .filter((folder) => folder.mailboxId === mailboxId)
+    .map((folder) => ({ ...buildFolderCommand(threads, folder), key: folder.id }));
   const roleCommands = DESTINATION_ROLES.flatMap((role) => {
     const command = buildMoveCommand(threads, role);
     return command ? [{ ...command, key: role, label: t(`views.${role}`) }] : [];
   });
+
+  if (mailboxId && isCreatingFolder) {
+    return (
+      <NewFolderSheet
+        mailboxId={mailboxId}
+        onCreated={(folder) => onSelect(buildFolderCommand(threads, folder))}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet visible isList title={t('actions.move')} onClose={onClose}>
+      {mailboxId && (
+        <ListRow
+          icon={FolderPlus}
+          label={t('newFolder.title')}
+          onPress={() => setIsCreatingFolder(true)}
+        />
+      )}
       {[...folderCommands, ...roleCommands].map((command) => (
         <ListRow
           key={command.key}

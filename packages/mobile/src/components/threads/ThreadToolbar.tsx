@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ThreadFields } from '../../data/threadCache';
 import { formatDayAndTime } from '../../i18n/formats';
+import { EraseThreadsButton, isErasable } from './EraseThreadsButton';
 import { MoveSheet } from './MoveSheet';
 import { SnoozeSheet } from './SnoozeSheet';
 import {
@@ -54,7 +55,11 @@ export function ThreadToolbar({
     finishWith(() => applyUndoableChange(threads, { type: 'snooze', snoozedUntil }, message));
   }
 
-  const buttonCommands = [buildArchiveCommand(threads), buildMoveCommand(threads, 'trash')];
+  const canErase = threads.every(isErasable);
+  const buttonCommands = [
+    buildArchiveCommand(threads),
+    !canErase && buildMoveCommand(threads, 'trash'),
+  ];
   const menuActions = [
     toFinalCommand(buildUnreadCommand(threads)),
     buildStarCommand(threads),
@@ -80,6 +85,7 @@ export function ThreadToolbar({
         .map(({ label, icon, onPress }) => (
           <IconButton key={label} icon={icon} label={label} onPress={() => finishWith(onPress)} />
         ))}
+      {canErase && <EraseThreadsButton threads={threads} onErased={onFinish} />}
       <IconButton
         icon={Ellipsis}
         label={t('common:moreActions')}

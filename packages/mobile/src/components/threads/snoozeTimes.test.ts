@@ -15,3 +15,7 @@ it('offers two different Mondays on a Sunday evening', () => {
     { name: 'nextWeek', time: new Date('2027-01-18T08:00') },
   ]);
 });
+
+it('offers no time in the night', () => {
+  expect(listSnoozePresets(new Date('2027-01-05T00:20'))[0]?.name).toBe('thisEvening');
+});

@@ -18,7 +18,8 @@ export function listSnoozePresets(now: Date): SnoozePreset[] {
   const evening = setHours(startOfDay(now), EVENING_HOUR);
   const tomorrow = getNextMorning(now);
   const presets: (SnoozePreset | false)[] = [
-    laterToday < evening && { name: 'laterToday', time: laterToday },
+    laterToday.getHours() >= MORNING_HOUR &&
+      laterToday < evening && { name: 'laterToday', time: laterToday },
     addHours(now, 1) < evening && { name: 'thisEvening', time: evening },
     { name: 'tomorrow', time: tomorrow },
     { name: 'nextWeek', time: nextMonday(tomorrow) },

@@ -2,9 +2,11 @@
 
 import type { IconSource } from '@courlis/ui';
 import { t } from 'i18next';
+import Folder from 'lucide-react-native/icons/folder';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import StarOff from 'lucide-react-native/icons/star-off';
+import type { FolderResponse } from '../../data/api/generated';
 import { type DestinationRole, enqueueThreadAction } from '../../data/threadActions';
 import type { ThreadFields } from '../../data/threadCache';
 import { applyUndoableChange, getCurrentRole } from './undoableActions';
@@ -34,6 +36,19 @@ export function buildMoveCommand(
         threads,
         { type: 'moveToRole', destination },
         t(`inbox:moved.${destination}`, { count: threads.length }),
+      ),
+  };
+}
+
+export function buildFolderCommand(threads: ThreadFields[], folder: FolderResponse): ThreadCommand {
+  return {
+    label: folder.name,
+    icon: Folder,
+    onPress: () =>
+      applyUndoableChange(
+        threads,
+        { type: 'moveToFolder', destination: folder.id },
+        t('inbox:moved.folder', { count: threads.length, folder: folder.name }),
       ),
   };
 }

@@ -16,6 +16,7 @@ import { OutboxBanner } from '../outbox/OutboxBanner';
 import { FilterBar } from './FilterBar';
 import { InboxEmptyState } from './InboxEmptyState';
 import { InboxHeader } from './InboxHeader';
+import { MissingNameBanner } from './MissingNameBanner';
 import { NewslettersRow } from './NewslettersRow';
 import { NoMailboxScreen } from './NoMailboxScreen';
 import { useInboxScope } from './useInboxScope';
@@ -65,6 +66,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
       <OfflineBanner message={offlineMessage} />
       <MailboxStatusBanners />
       <OutboxBanner />
+      <MissingNameBanner />
       <FilterBar scope={scope} counts={counts} onChangeScope={changeScope} />
       <ThreadListView
         key={JSON.stringify(scope)}

@@ -3,7 +3,12 @@ import { createFakeServices, type FakeServices } from '../../../dev/testing/fake
 import { buildThreadListItem } from '../../../dev/testing/fixtures/threads';
 import { ErrorReply } from '../../../dev/testing/inMemoryServer';
 import { pressButton, renderSignedInApp } from '../../../dev/testing/renderApp';
-import type { FolderPage, ThreadPage } from '../../data/api/generated';
+import type {
+  FolderCreate,
+  FolderPage,
+  FolderResponse,
+  ThreadPage,
+} from '../../data/api/generated';
 
 const MOVE_ROUTE = 'POST /thread-actions/move';
 
@@ -101,6 +106,23 @@ it('moves a selection to the chosen folder', async () => {
   await pressButton('Clients');
 
   await expectRequestBodies(MOVE_ROUTE, [{ threadIds: ['quote'], destination: 'clients' }]);
+});
+
+it('moves a selection to a folder that it creates', async () => {
+  services.server.on<FolderResponse, FolderCreate>('POST /folders', ({ body }) => ({
+    ...body,
+    id: 'suppliers',
+    role: null,
+  }));
+  await selectRow('Quote');
+  await pressButton('More actions');
+  await pressButton('Move to…');
+
+  await pressButton('New folder');
+  await fireEventAsync.changeText(screen.getByLabelText('Folder name'), 'Suppliers');
+  await pressButton('Create and move');
+
+  await expectRequestBodies(MOVE_ROUTE, [{ threadIds: ['quote'], destination: 'suppliers' }]);
 });
 
 it('snoozes a selection until the picked time', async () => {

@@ -10,6 +10,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { StackHeader } from '../../components/StackHeader';
 import { hasErrorCode } from '../../data/apiError';
 import { useConnectMailboxMutation, useMailboxListQuery } from '../../data/mailboxes';
+import { useUserQuery } from '../../data/user';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ConnectionSteps } from './ConnectionSteps';
 import { ProviderHelp } from './ProviderHelp';
@@ -21,8 +22,13 @@ export function ImapConnectionScreen({
   route,
 }: RootScreenProps<'ImapConnection'>): ReactNode {
   const { t } = useTranslation(['mailboxes', 'common']);
-  const mailbox = useMailboxListQuery().data?.find(({ id }) => id === route.params?.mailboxId);
-  const { form, provider, discoverServers } = useImapForm(mailbox);
+  const { data: mailboxes } = useMailboxListQuery();
+  const mailbox = mailboxes?.find(({ id }) => id === route.params?.mailboxId);
+  const signInAddress = useUserQuery().data?.email ?? '';
+  const { form, provider, discoverServers } = useImapForm(
+    mailbox,
+    mailboxes?.length ? '' : signInAddress,
+  );
   const connection = useConnectMailboxMutation();
   const [showsServerFields, setShowsServerFields] = useState(false);
   const scrollRef = useRef<ScrollView>(null);

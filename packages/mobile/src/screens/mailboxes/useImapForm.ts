@@ -24,9 +24,12 @@ export type ImapForm = UseFormReturn<FormValues, unknown, z.output<typeof formSc
 const DEFAULT_PORTS = { imap: 993, smtp: 465 };
 const DISCOVERY_DELAY_MS = 500;
 
-function getInitialValues(mailbox: MailboxResponse | undefined): FormValues {
+function getInitialValues(
+  mailbox: MailboxResponse | undefined,
+  suggestedAddress: string,
+): FormValues {
   return {
-    address: mailbox?.address ?? '',
+    address: mailbox?.address ?? suggestedAddress,
     password: '',
     imapHost: mailbox?.imapHost ?? '',
     imapPort: String(mailbox?.imapPort ?? DEFAULT_PORTS.imap),
@@ -56,10 +59,13 @@ interface ImapFormState {
   discoverServers(): Promise<void>;
 }
 
-export function useImapForm(mailbox: MailboxResponse | undefined): ImapFormState {
+export function useImapForm(
+  mailbox: MailboxResponse | undefined,
+  suggestedAddress: string,
+): ImapFormState {
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: getInitialValues(mailbox),
+    defaultValues: getInitialValues(mailbox, suggestedAddress),
   });
   const [provider, setProvider] = useState<MailProviderResponse>();
   const lastDiscovery = useRef({ address: '', imapHost: '' });

@@ -6,6 +6,7 @@ import {
   buildThreadDetail,
   buildThreadMessage,
 } from '../../../dev/testing/fixtures/threads';
+import { ErrorReply } from '../../../dev/testing/inMemoryServer';
 import { pressButton, renderScreen } from '../../../dev/testing/renderApp';
 import type {
   InlineImageList,
@@ -176,4 +177,36 @@ it('confirms an unsubscription', async () => {
   await pressButton('Unsubscribe');
 
   expect(await screen.findByText(/^Unsubscribed/)).toBeOnTheScreen();
+});
+
+describe('a thread in the trash', () => {
+  const ERASE_ROUTE = 'POST /thread-actions/erase';
+
+  beforeEach(async () => {
+    await renderThread({ folderRoles: ['trash'] });
+    await pressButton('Delete forever');
+  });
+
+  it('is not erased before the confirmation', () => {
+    expect(screen.getByText('Delete this conversation forever?')).toBeOnTheScreen();
+    expect(services.server.listRequests(ERASE_ROUTE)).toEqual([]);
+  });
+
+  it('closes once it is erased', async () => {
+    services.server.on(ERASE_ROUTE, () => undefined);
+
+    await pressButton('Delete');
+
+    await screen.findByText('Deleted forever');
+    expect(screen.queryByLabelText('Message text')).not.toBeOnTheScreen();
+  });
+
+  it('stays open when the provider refuses', async () => {
+    services.server.on(ERASE_ROUTE, () => new ErrorReply(409, 'provider_refused'));
+
+    await pressButton('Delete');
+
+    await screen.findByText('Your mail provider refused this.');
+    expect(await screen.findByLabelText('Message text')).toBeOnTheScreen();
+  });
 });
