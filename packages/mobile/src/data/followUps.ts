@@ -18,6 +18,8 @@ import { useRealtimeEvent } from './realtimeEvents';
 import { type ServerSettings, useServerSettings } from './serverSettings';
 import { refreshThreads } from './threadCache';
 
+export const FOLLOW_UP_DELAYS_DAYS = [3, 5, 7, 14, 30] as const;
+
 const FOLLOW_UPS_QUERY_KEY = ['followUps'];
 
 type FollowUpMutation<Variables> = UseMutationResult<FollowUpResponse, Error, Variables>;

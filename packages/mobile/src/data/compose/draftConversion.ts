@@ -29,6 +29,7 @@ export function buildMessageRequest({ id, content }: Draft): MessageCreate {
     includesQuote: content.includesQuote,
     tracked: content.tracked,
     scheduleFollowUp: content.scheduleFollowUp,
+    followUpDelayDays: content.followUpDelayDays,
     pin: content.pin,
   };
 }
@@ -55,6 +56,7 @@ export function convertServerDraft(draft: DraftResponse, knownPin?: string | nul
       includesQuote: draft.includesQuote,
       tracked: draft.tracked,
       scheduleFollowUp: draft.scheduleFollowUp,
+      followUpDelayDays: draft.followUpDelayDays,
       pin: draft.encrypted ? (knownPin ?? generatePin()) : null,
     },
   };

@@ -31,6 +31,8 @@ export interface DraftContent extends Record<RecipientFieldName, Participant[]> 
   includesQuote: boolean;
   tracked: boolean;
   scheduleFollowUp: boolean;
+  /** Undefined until the user picks a delay. The default is the shortest one. */
+  followUpDelayDays?: number;
   pin: string | null;
 }
 

@@ -8,7 +8,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import type { MailboxResponse } from '../../data/api/generated';
 import type { Draft, DraftContent } from '../../data/compose/draftStore';
 import { getRefusalMessage } from '../../data/drafts';
-import { SuggestDraftButton, WritingAssistant } from '../ai/WritingAssistant';
+import { WritingAssistant } from '../ai/WritingAssistant';
 import { AttachmentList } from './AttachmentList';
 import { ComposeHeader } from './ComposeHeader';
 import { ComposeToolbar } from './ComposeToolbar';
@@ -58,7 +58,7 @@ export function ComposeForm({
           <ComposeToolbar
             editorRef={editorRef}
             activeFormats={activeFormats}
-            pinnedButton={<SuggestDraftButton onPress={() => setIsSuggesting(true)} />}
+            onSuggestDraft={() => setIsSuggesting(true)}
           />
         }
       >

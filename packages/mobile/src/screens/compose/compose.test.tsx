@@ -1,9 +1,15 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
+import { buildIntegration } from '../../../dev/testing/fixtures/integrations';
 import { buildMailbox } from '../../../dev/testing/fixtures/mailbox';
 import { ErrorReply, NO_RESPONSE } from '../../../dev/testing/inMemoryServer';
 import { pressButton, renderScreen } from '../../../dev/testing/renderApp';
-import type { MessageCreate } from '../../data/api/generated';
+import type {
+  DriveEntryResponse,
+  DriveLocation,
+  MessageCreate,
+  UploadResponse,
+} from '../../data/api/generated';
 import { listLocalDrafts } from '../../data/compose/draftStore';
 import { navigationRef } from '../../navigation/stack';
 import type { KeyValueStorage } from '../../runtime/services';
@@ -65,6 +71,19 @@ it('appends the signature to the body', async () => {
   );
 });
 
+it('sends the chosen follow-up delay', async () => {
+  await renderScreen(services, 'Compose', PARAMS);
+  await fireEventAsync.press(await screen.findByRole('switch', { name: 'Follow up if no reply' }));
+
+  await pressButton(/Follow up after/);
+  await fireEventAsync.press(screen.getByRole('radio', { name: '7 days' }));
+  await pressButton('Send');
+
+  await waitFor(() =>
+    expect(listSendRequests()[0]).toMatchObject({ scheduleFollowUp: true, followUpDelayDays: 7 }),
+  );
+});
+
 it.each([
   ['', 'Add at least one recipient.'],
   ['camille@', 'Correct or remove the marked address.'],
@@ -99,6 +118,37 @@ it('refuses a file above the limit and names the limit', async () => {
   await pressButton('Attach a file');
 
   expect(await screen.findByText(/Film.mov wasn’t attached.*25 MB/)).toBeOnTheScreen();
+});
+
+it('attaches a file from a directory of the drive', async () => {
+  const entriesByPath: Record<string, DriveEntryResponse[]> = {
+    '': [{ name: 'Quotes', isDirectory: true, size: 0 }],
+    Quotes: [{ name: 'Spring.pdf', isDirectory: false, size: 1 }],
+  };
+  services.server.on('GET /integrations', () => ({ items: [buildIntegration('drive')] }));
+  services.server.on('GET /drive-files', ({ query }) => ({
+    items: entriesByPath[`${query.path}`],
+  }));
+  services.server.on<UploadResponse, DriveLocation>('POST /drive-uploads', ({ body }) => ({
+    id: body.path,
+    name: 'Spring.pdf',
+    contentType: 'application/pdf',
+    size: 1,
+    isLink: false,
+  }));
+  await renderScreen(services, 'Compose', PARAMS);
+
+  await pressButton('Attach from drive');
+  await pressButton('Quotes');
+  await pressButton(/Spring.pdf/);
+  await screen.findByRole('button', { name: 'Remove Spring.pdf' });
+  await pressButton('Send');
+
+  await waitFor(() =>
+    expect(listSendRequests()[0]?.attachments).toEqual([
+      { id: 'Quotes/Spring.pdf', isLink: false },
+    ]),
+  );
 });
 
 it('saves no draft when nothing was changed', async () => {

@@ -3,12 +3,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ThreadDetail } from '../../data/api/generated';
-import { useCreateFollowUpMutation } from '../../data/followUps';
+import { FOLLOW_UP_DELAYS_DAYS, useCreateFollowUpMutation } from '../../data/followUps';
 import { FollowUpActions } from './FollowUpActions';
 import { FollowUpStatus } from './FollowUpCard';
 import { FollowUpDraft } from './FollowUpDraft';
-
-const DELAY_DAY_OPTIONS = [3, 5, 7, 14];
 
 function DelayOptions({ thread }: { thread: ThreadDetail }): ReactNode {
   const { t } = useTranslation('followUps');
@@ -20,7 +18,7 @@ function DelayOptions({ thread }: { thread: ThreadDetail }): ReactNode {
     <>
       <Text color="textSecondary">{t('rule.description')}</Text>
       <ListGroup>
-        {DELAY_DAY_OPTIONS.map((delayDays) => (
+        {FOLLOW_UP_DELAYS_DAYS.map((delayDays) => (
           <ListRow
             key={delayDays}
             label={t('rule.delay', { days: delayDays })}

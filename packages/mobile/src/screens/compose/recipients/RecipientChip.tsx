@@ -61,7 +61,8 @@ export function RecipientChip({ recipient, onEdit, onRemove }: RecipientChipProp
 
 const styles = StyleSheet.create({
   touchTarget: {
-    maxWidth: '100%',
+    // Leaves room for the empty input, which would otherwise wrap onto a blank line.
+    maxWidth: '88%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingRight: 6,
