@@ -1,8 +1,11 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
 import { DRAFT_LETTER } from '../../../dev/testing/fixtures/letters';
+import { buildThreadDetail, buildThreadMessage } from '../../../dev/testing/fixtures/threads';
 import { ErrorReply } from '../../../dev/testing/inMemoryServer';
 import { pressButton, renderScreen } from '../../../dev/testing/renderApp';
+
+const PDF_FILE = { name: 'Invoice.pdf', contentType: 'application/pdf', size: 1 };
 
 let services: FakeServices;
 
@@ -34,6 +37,51 @@ it('names the cause when the server refuses the PDF', async () => {
   await pressButton('Review');
 
   expect(await screen.findByText(/protected by a password/)).toBeOnTheScreen();
+});
+
+it('uploads a picked PDF in place of the text', async () => {
+  services.files.pickFiles = async () => [{ ...PDF_FILE, uri: 'file:///invoice' }];
+  services.server.on('PUT /letters/1', () => DRAFT_LETTER);
+  services.server.on('PUT /letters/1/pdf', () => DRAFT_LETTER);
+  await renderScreen(services, 'LetterForm', { letter: DRAFT_LETTER });
+
+  await pressButton('Use a PDF');
+  await pressButton('Choose a PDF');
+  await screen.findByRole('radio', { name: PDF_FILE.name, checked: true });
+  await pressButton('Review');
+
+  await screen.findByRole('button', { name: 'Send by registered post' });
+  expect(services.server.listRequests('PUT /letters/1')).toMatchObject([{ body: { text: '' } }]);
+  expect(services.server.listRequests('PUT /letters/1/pdf')).toHaveLength(1);
+});
+
+it('offers the PDFs of the thread that starts a letter', async () => {
+  const attachments = [{ ...PDF_FILE, id: 'file-1', isInline: false }];
+  services.server.on('GET /threads/thread-1', () =>
+    buildThreadDetail({ messages: [buildThreadMessage({ attachments })] }),
+  );
+  await renderScreen(services, 'Thread', { threadId: 'thread-1' });
+
+  await pressButton('More actions');
+  await pressButton('Send a registered letter');
+  await pressButton('Use a PDF');
+
+  expect(screen.getByRole('radio', { name: PDF_FILE.name })).toBeOnTheScreen();
+});
+
+it('saves the chosen PDF of a thread by its attachment id', async () => {
+  const threadPdfs = [{ ...PDF_FILE, id: 'file-1' }];
+  await renderScreen(services, 'LetterForm', { letter: DRAFT_LETTER, threadPdfs });
+
+  await pressButton('Use a PDF');
+  await fireEventAsync.press(screen.getByRole('radio', { name: PDF_FILE.name }));
+  await pressButton('Review');
+
+  await waitFor(() =>
+    expect(services.server.listRequests('PUT /letters/1')).toMatchObject([
+      { body: { attachmentId: 'file-1', text: '' } },
+    ]),
+  );
 });
 
 it('submits nothing until the cost is confirmed', async () => {
