@@ -9,9 +9,10 @@ import { StackHeader } from '../../components/StackHeader';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useOutbox } from '../../data/outbox';
 import { loadNextPage } from '../../data/pagination';
+import type { RootScreenProps } from '../../navigation/routes';
 import { OutboxCard } from './OutboxCard';
 
-export function OutboxScreen(): ReactNode {
+export function OutboxScreen({ navigation }: RootScreenProps<'Outbox'>): ReactNode {
   const { t } = useTranslation('compose');
   const { items, serverQuery } = useOutbox();
   return (
@@ -31,6 +32,7 @@ export function OutboxScreen(): ReactNode {
                 icon={CheckCheck}
                 title={t('outbox.emptyTitle')}
                 message={t('outbox.emptyMessage')}
+                action={{ label: t('drafts.write'), onPress: () => navigation.navigate('Compose') }}
               />
             )}
           </QueryView>

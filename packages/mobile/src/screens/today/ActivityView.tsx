@@ -49,17 +49,22 @@ function ActivityRow({
       >
         <IconAvatar icon={getEventIcon(event)} tone={isCounted ? 'primary' : 'neutral'} size={36} />
         <Column flex>
-          <Text variant="bodySmall" color={isCounted ? 'text' : 'textTertiary'} numberOfLines={2}>
-            {describeEvent(event)}
-          </Text>
-          <Row gap="sm">
-            <Text variant="caption" color="textTertiary" numberOfLines={1} flex>
-              {event.subject}
+          <Row gap="sm" align="baseline">
+            <Text
+              variant="bodySmall"
+              color={isCounted ? 'text' : 'textTertiary'}
+              numberOfLines={2}
+              flex
+            >
+              {describeEvent(event)}
             </Text>
             <Text variant="figureSmall" color="textTertiary">
               {formatRelativeTime(event.at)}
             </Text>
           </Row>
+          <Text variant="caption" color="textTertiary" numberOfLines={1}>
+            {event.subject}
+          </Text>
         </Column>
       </Touchable>
       <IconButton
