@@ -1,7 +1,7 @@
 /** Compiles the production entry point for both platforms and fails on development-only modules. */
 
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { MOBILE_DIRECTORY, REPOSITORY_DIRECTORY } from '../dev/config';
 
@@ -14,10 +14,12 @@ const HERMES_COMPILER = path.join(
 const FORBIDDEN_MODULE_PATTERN =
   /packages\/mobile\/dev\/|node_modules\/(react-native-web|react-dom)\/|\.test\.tsx?$/;
 
+rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const platform of ['android', 'ios']) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   const bundleOptions = [
+    '--config=dev/bundleCheck/metro.config.js',
     '--entry-file=index.js',
     `--platform=${platform}`,
     '--dev=false',
@@ -25,7 +27,10 @@ for (const platform of ['android', 'ios']) {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ];
-  execFileSync('react-native', ['bundle', ...bundleOptions], { cwd: MOBILE_DIRECTORY });
+  execFileSync('react-native', ['bundle', ...bundleOptions], {
+    cwd: MOBILE_DIRECTORY,
+    env: { ...process.env, SHARED_TRANSFORM_DIRECTORY: path.join(OUTPUT_DIRECTORY, 'transforms') },
+  });
 
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
     sources: string[];

@@ -8,6 +8,10 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+/** Builds that Node runs as they are. */
+const COMMONJS_DIRECTORY_PATTERN = 'node_modules/react-native-(paper|svg)/lib/commonjs/';
+const TRANSFORMER_PATH = '<rootDir>/dev/testing/sharedTransformer.js';
+
 function buildProject(platform, testMatch) {
   return {
     displayName: platform,
@@ -16,8 +20,14 @@ function buildProject(platform, testMatch) {
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['./dev/testing/jestSetup.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+    // Gesture Handler imports Reanimated's sources, so its build would be a second copy.
+    moduleNameMapper: { '^react-native-reanimated$': 'react-native-reanimated/src' },
+    // The first pattern replaces the preset's entry.
+    transform: { '^.+\\.(js|ts|tsx)$': TRANSFORMER_PATH, '\\.mjs$': TRANSFORMER_PATH },
+    transformIgnorePatterns: [
+      `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+      COMMONJS_DIRECTORY_PATTERN,
+    ],
   };
 }
 
