@@ -174,6 +174,11 @@ html {
   height: 20px;
   accent-color: var(--primary);
 }
+.consent input:not(:checked) {
+  appearance: none;
+  border: 1px solid var(--text-tertiary);
+  border-radius: 4px;
+}
 
 @media (width >= 960px) {
   .picker-page {

@@ -137,6 +137,14 @@ a {
   font: inherit;
   font-size: 16px;
 }
+.field :focus-visible {
+  outline-offset: -1px;
+}
+.field textarea {
+  resize: none;
+  field-sizing: content;
+  min-height: 76px;
+}
 .field ::file-selector-button {
   margin-inline-end: 12px;
   padding: 0;

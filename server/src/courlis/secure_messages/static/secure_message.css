@@ -36,9 +36,6 @@
   text-align: center;
 }
 
-#pin:focus-visible {
-  outline-offset: -1px;
-}
 #pin[aria-invalid='true'] {
   outline-color: var(--error);
 }
