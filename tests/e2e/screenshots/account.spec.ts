@@ -114,3 +114,10 @@ test('crash screen', async ({ app, page, t }) => {
   await app.open(await createAccount(), '/settings/privacy');
   await app.capture('account-crash', app.getButton(t('settings:crash.restart')));
 });
+
+test('More after the trial and offline', async ({ app, t }) => {
+  await app.open(await createAccount({ trialAgeDays: 15 }), '/more');
+  await app.capture('account-more-expired', app.getText(t('billing:status.expired')));
+  await app.setOffline(true);
+  await app.capture('account-more-offline', app.getText(t('offline.banner')));
+});

@@ -1,4 +1,4 @@
-import { callApi, createAccount, generateAddress, getDemoAccount } from '../support/api';
+import { apiUrl, callApi, createAccount, generateAddress, getDemoAccount } from '../support/api';
 import { enableBookingPage, fillBookingForm } from '../support/booking';
 import { test } from '../support/fixtures';
 
@@ -54,4 +54,14 @@ test('public booking pages', async ({ app, page }) => {
   await page.goto(url);
   await page.getByRole('radio').first().check();
   await app.capture('booking-desktop', page.getByRole('button'));
+});
+
+test('booking settings after the trial', async ({ app, t }) => {
+  await app.open(await createAccount({ trialAgeDays: 15 }), '/booking-page');
+  await app.capture('booking-locked', app.getText(t('booking:planExpired')));
+});
+
+test('unknown public page', async ({ app, page }) => {
+  await page.goto(`${apiUrl}/book/unknown`);
+  await app.capture('public-not-found', page.getByRole('heading'));
 });

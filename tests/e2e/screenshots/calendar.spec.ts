@@ -12,7 +12,7 @@ test('calendar and event', async ({ app, page, t }) => {
   await app.capture('calendar-event-form', app.getField(t('calendar:form.title')));
   await app.getButton(t('close')).click();
   await app.getText(t('calendar:viewContact')).click();
-  await app.capture('calendar-contact', app.getButton(t('calendar:meet')));
+  await app.capture('calendar-contact', app.getText(t('tracking:factors.reply')));
   await app.getButton(t('back')).click();
   await app.getButton(t('back')).click();
   await app.getButton(t('calendar:next.day')).click();
@@ -45,4 +45,14 @@ test('invitation card', async ({ app, t }) => {
   await app.open(await getDemoAccount(), '/search?query=jury');
   await app.getText('Maya Fontaine').click();
   await app.capture('calendar-invitation', app.getButton(t('calendar:invitation.accept')));
+});
+
+test('new event, removed event and refused access', async ({ app, page, t }) => {
+  await app.open(await createAccount(), '/calendar');
+  await app.getButton(t('calendar:newEvent')).click();
+  await app.capture('calendar-event-new', app.getField(t('calendar:form.title')));
+  await page.goto(`/events/${crypto.randomUUID()}`);
+  await app.capture('calendar-event-removed', app.getText(t('calendar:removedTitle')));
+  await page.goto('/oauth/calendar?error=oauth_refused');
+  await app.capture('calendar-access-refused', app.getText(t('mailboxes:oauth.failedTitle')));
 });

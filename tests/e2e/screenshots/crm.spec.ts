@@ -18,6 +18,9 @@ test('pipeline and deal', async ({ app, page, t }) => {
 
   await card.click();
   await app.capture('pipeline-deal', app.getText(t('tracking:factors.reply')));
+  await app.getButton(t('pipeline:moveTo')).click();
+  await app.capture('pipeline-deal-move', page.getByRole('radio'));
+  await app.closeSheet();
   await app.getButton(t('pipeline:editDeal')).click();
   await app.capture('pipeline-deal-form', app.getField(t('pipeline:form.title')));
 
@@ -47,4 +50,35 @@ test('empty pipeline and import', async ({ app, t }) => {
   await app.capture('contacts-import-preview', app.getText('Paul Roy'));
   await app.getButton(t('contacts:import.submit', { count: 2 })).click();
   await app.capture('contacts-import-report', app.getText(t('contacts:import.finished')));
+});
+
+test('contact menu and merge', async ({ app, page, t }) => {
+  await app.open(await getDemoAccount(), '/pipeline?section=contacts');
+  await app.getText('Camille Morel').click();
+  await app.getButton(t('moreActions')).click();
+  await app.capture('contacts-menu', app.getButton(t('contacts:merge.choose')));
+  await app.getButton(t('contacts:merge.choose')).click();
+  const duplicateRow = page.getByRole('dialog').getByText('Yanis Benali');
+  await app.capture('contacts-picker', duplicateRow);
+  await duplicateRow.click();
+  await app.capture('contacts-merge', page.getByRole('alertdialog'));
+});
+
+test('new deal and contact', async ({ app, page, t }) => {
+  await app.open(await createAccount(), '/pipeline?section=insights');
+  await app.capture('pipeline-insights-empty', app.getText(t('insights:noDeals')));
+  await app.getButton(t('pipeline:sections.deals')).click();
+  await app.getButton(t('search')).click();
+  await app.getField(t('pipeline:search')).fill('zeppelin');
+  await app.capture('pipeline-no-match', app.getText(t('pipeline:noMatchTitle')));
+  await app.getButton(t('pipeline:newDeal')).click();
+  await app.getButton(t('save')).click();
+  await app.capture('pipeline-deal-new', app.getText(t('validation.required')));
+  await app.getButton(t('close')).click();
+  await app.getButton(t('pipeline:sections.contacts')).click();
+  await app.getButton(t('contacts:newContact')).click();
+  await app.getField(t('contacts:fields.name')).fill('Paul Roy');
+  await app.capture('contacts-new', app.getButton(t('save')));
+  await app.getButton(t('close')).click();
+  await app.capture('contacts-discard', page.getByRole('alertdialog'));
 });

@@ -32,6 +32,12 @@ test('first use of the receptionist', async ({ app, t }) => {
   await app.getButton(t('receptionist:number.choose')).click();
   await app.capture('receptionist-numbers', app.getButton(/^\+33/));
   await app.getButton(t('back')).click();
+  await app.getText(t('receptionist:transfers.title')).click();
+  await app.capture(
+    'receptionist-transfers-empty',
+    app.getText(t('receptionist:transfers.emptyTitle')),
+  );
+  await app.getButton(t('back')).click();
   await app.getButton(t('receptionist:trial.open')).click();
   await app
     .getField(t('receptionist:trial.placeholder'))
@@ -43,4 +49,13 @@ test('first use of the receptionist', async ({ app, t }) => {
 test('locked receptionist', async ({ app, t }) => {
   await app.open(await createAccount({ trialAgeDays: 15 }), '/receptionist');
   await app.capture('receptionist-locked', app.getButton(t('billing:seePlans')));
+});
+
+test('unavailable receptionist', async ({ app, page, t }) => {
+  await page.route(/v1\/receptionist$/, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), isAvailable: false } });
+  });
+  await app.open(await createAccount(), '/receptionist');
+  await app.capture('receptionist-unavailable', app.getText(t('receptionist:unavailable.title')));
 });

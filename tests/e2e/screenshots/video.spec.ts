@@ -17,6 +17,8 @@ test('video room', async ({ app, page, context, t }) => {
   await app.capture('video-audio-only', page.frameLocator('iframe').getByRole('figure'));
 
   await context.grantPermissions(['microphone', 'camera']);
+  await page.goto(videoRoom);
+  await app.capture('public-video-lobby', page.getByRole('textbox'));
   await joinRoom(await context.newPage(), videoRoom, 'Camille');
   await joinRoom(page, videoRoom, 'Alex');
   await expect.poll(() => countDecodedFrames(page, 'Camille')).toBeGreaterThan(0);

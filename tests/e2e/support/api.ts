@@ -3,7 +3,7 @@ import { loadDevConfig } from '../../../dev/config';
 
 export const { apiUrl } = loadDevConfig(true);
 
-export const DEMO_EMAIL = 'alex@studio-vela.example';
+const DEMO_EMAIL = 'alex@studio-vela.example';
 
 export interface Account {
   token: string;

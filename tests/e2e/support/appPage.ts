@@ -2,6 +2,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { type Account, apiUrl, callApi } from './api';
 
+const KEYBOARD_HEIGHTS = { small: 260, large: 336 };
+const SMALL_PHONE_WIDTH = 320;
+
 /** The app in the browser preview. Its locators skip the screens that others cover. */
 export class AppPage {
   constructor(
@@ -38,6 +41,18 @@ export class AppPage {
     return this.page.getByText(text).filter({ visible: true }).first();
   }
 
+  /** Taps above the open sheet. */
+  async closeSheet() {
+    await this.page.getByRole('dialog').click({ position: { x: 8, y: 8 } });
+  }
+
+  /** Shortens the viewport by the height of a phone's keyboard. */
+  async showKeyboard() {
+    const { width, height } = this.page.viewportSize()!;
+    const keyboardHeight = KEYBOARD_HEIGHTS[width === SMALL_PHONE_WIDTH ? 'small' : 'large'];
+    await this.page.setViewportSize({ width, height: height - keyboardHeight });
+  }
+
   /** Makes the API unreachable and reports it to the app, while the page itself can still reload. */
   async setOffline(isOffline: boolean) {
     if (isOffline) {
@@ -68,6 +83,10 @@ export class AppPage {
     await readyLocator.first().waitFor();
     await this.page.mouse.move(0, 0);
     await this.page.evaluate(() => document.fonts.ready);
+    // A chart draws itself in the frame after its layout.
+    await this.page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 })),
+    );
     await this.page.screenshot({
       path: `screenshots/${this.language}/${name}.png`,
       animations: 'disabled',

@@ -3,7 +3,7 @@ import type { AppPage } from './appPage';
 
 const MOVE_STEP_COUNT = 8;
 
-export const CONTACTS_CSV =
+const CONTACTS_CSV =
   'Nom;E-mail;Téléphone;Ville\nHélène Martin;helene@a.example;;Lyon\nPaul Roy;;06 39 98 00 01;\nZoé;zoe@;;\n';
 
 export async function getCenter(locator: Locator) {
