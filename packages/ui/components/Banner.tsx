@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, SCREEN_MARGIN, spacing, type Tone, tones } from '../tokens';
+import {
+  colors,
+  MIN_TOUCH_SIZE,
+  radius,
+  SCREEN_MARGIN,
+  spacing,
+  type Tone,
+  tones,
+} from '../tokens';
 import { Icon, type IconSource } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -23,12 +31,14 @@ export function Banner({ icon, message, tone = 'warning', action, inset }: Banne
       style={[styles.banner, inset && styles.inset, { backgroundColor: colors[background] }]}
     >
       <Icon source={icon} size={16} color={foreground} />
-      <Text role="alert" variant="caption" color={foreground} flex>
+      <Text role="alert" variant="caption" color={foreground} flex style={styles.message}>
         {message}
       </Text>
       {action && (
-        <Touchable hitSlop={spacing.lg} onPress={() => action.onPress()}>
-          <Text variant="captionStrong">{action.label}</Text>
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="captionStrong" align="right">
+            {action.label}
+          </Text>
         </Touchable>
       )}
     </Row>
@@ -36,11 +46,13 @@ export function Banner({ icon, message, tone = 'warning', action, inset }: Banne
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    minHeight: 40,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-    borderRadius: radius.control,
+  banner: { paddingHorizontal: spacing.md, borderRadius: radius.control },
+  message: { paddingVertical: 10 },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '40%',
+    justifyContent: 'center',
   },
   inset: { marginHorizontal: SCREEN_MARGIN, marginVertical: spacing.xs },
 });

@@ -113,7 +113,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   small: { paddingHorizontal: spacing.md },
-  flex: { flexGrow: 1, flexShrink: 1 },
+  // The padding is a minimum here, and a small one keeps French labels on one row at 320 points.
+  flex: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 });

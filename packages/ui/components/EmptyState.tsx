@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, spacing, type Tone } from '../tokens';
 import { IconAvatar } from './Avatar';
 import { Button, type ButtonProps } from './Button';
 import { DotGrid } from './DotGrid';
 import type { IconSource } from './Icon';
-import { Column } from './Stack';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -27,7 +26,11 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactNode {
   return (
-    <Column gap="md" align="center" justify="center" style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <DotGrid />
       <View style={[styles.iconRing, tone === 'primary' && styles.primaryRing]}>
         <IconAvatar icon={icon} tone={tone} size={70} />
@@ -40,12 +43,18 @@ export function EmptyState({
       </Text>
       {action && <Button {...action} />}
       {secondaryAction && <Button variant="text" {...secondaryAction} />}
-    </Column>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, padding: spacing.xl },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xl,
+  },
   iconRing: {
     marginBottom: spacing.xs,
     borderWidth: 1,

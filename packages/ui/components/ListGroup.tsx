@@ -2,8 +2,6 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Card } from './Card';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
 
 /** A card of rows with dividers between them. */
 export function ListGroup({ children }: { children: ReactNode }): ReactNode {
@@ -17,33 +15,6 @@ export function ListGroup({ children }: { children: ReactNode }): ReactNode {
         </Fragment>
       ))}
     </Card>
-  );
-}
-
-interface SectionProps {
-  title: string;
-  /** Rendered at the end of the title's row. */
-  accessory?: ReactNode;
-  footnote?: string;
-  children: ReactNode;
-}
-
-export function Section({ title, accessory, footnote, children }: SectionProps): ReactNode {
-  return (
-    <Column gap="sm">
-      <Row gap="sm">
-        <Text role="heading" variant="label" flex>
-          {title}
-        </Text>
-        {accessory}
-      </Row>
-      {children}
-      {footnote ? (
-        <Text variant="caption" color="textTertiary">
-          {footnote}
-        </Text>
-      ) : null}
-    </Column>
   );
 }
 

@@ -33,7 +33,10 @@ function RowContent({
   children,
 }: RowContentProps & { children?: ReactNode }): ReactNode {
   return (
-    <Row gap="md" style={[styles.row, disabled && styles.disabled]}>
+    <Row
+      gap="md"
+      style={[styles.row, description ? styles.describedRow : null, disabled && styles.disabled]}
+    >
       {icon && <Icon source={icon} color={destructive ? 'error' : 'textSecondary'} />}
       {leading}
       <Column flex>
@@ -121,6 +124,7 @@ export function OptionRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  describedRow: { paddingVertical: spacing.md },
   detail: { maxWidth: '42%' },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,7 +1,8 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, SCREEN_MARGIN, spacing } from '../tokens';
+import { FieldScrollView, type FieldScrollViewProps } from './FieldScrollView';
 import { KeyboardAwareView } from './KeyboardAwareView';
 import { useBottomInset } from './useBottomInset';
 
@@ -41,10 +42,9 @@ export function Screen({ header, footer, isTab, children }: ScreenProps): ReactN
 export function ScrollContent({
   contentContainerStyle,
   ...props
-}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+}: FieldScrollViewProps): ReactNode {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       {...props}
       contentContainerStyle={[styles.scrollContent, contentContainerStyle]}
     />

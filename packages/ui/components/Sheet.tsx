@@ -1,12 +1,13 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, motion, radius, SCREEN_MARGIN, spacing } from '../tokens';
+import { FieldScrollView } from './FieldScrollView';
 import { KeyboardAwareView } from './KeyboardAwareView';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
@@ -45,13 +46,15 @@ function SheetOverlay({
   });
 
   useEffect(() => offset.set(withTiming(0, motion.normal)), [offset]);
+  // Android calls the newest listener first, so subscribing again would reorder stacked sheets.
+  const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   // With the keyboard open, a tap outside closes only the keyboard, so that typed text is kept.
   const handleScrimPress = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
@@ -79,15 +82,14 @@ function SheetOverlay({
             </Text>
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FieldScrollView
           contentContainerStyle={[
             !isList && styles.content,
             { paddingBottom: bottomInset + spacing.md },
           ]}
         >
           {children}
-        </ScrollView>
+        </FieldScrollView>
       </Animated.View>
     </KeyboardAwareView>
   );

@@ -1,10 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DimensionValue, StyleSheet, View } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { colors, radius, SCREEN_MARGIN, spacing } from '../tokens';
-import { Card } from './Card';
-import { Column, Row } from './Stack';
+import { colors, radius } from '../tokens';
+import { Column } from './Stack';
 
 const PULSE_DURATION_MS = 900;
 
@@ -46,47 +45,3 @@ export function SkeletonLines(): ReactNode {
     </Column>
   );
 }
-
-function SkeletonItem(): ReactNode {
-  return (
-    <Row gap="md">
-      <SkeletonBlock width={40} height={40} />
-      <Column flex>
-        <SkeletonLines />
-      </Column>
-    </Row>
-  );
-}
-
-/** The placeholder of a full-width list. */
-export function RowListSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactNode {
-  return (
-    <Skeleton>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={[styles.row, { opacity: 1 - index / rowCount }]}>
-          <SkeletonItem />
-        </View>
-      ))}
-    </Skeleton>
-  );
-}
-
-/** The placeholder of a screen of cards. */
-export function CardListSkeleton({ cardCount = 3 }: { cardCount?: number }): ReactNode {
-  return (
-    <Skeleton>
-      <Column gap="md" style={styles.cards}>
-        {Array.from({ length: cardCount }, (_, index) => (
-          <Card key={index}>
-            <SkeletonItem />
-          </Card>
-        ))}
-      </Column>
-    </Skeleton>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { padding: SCREEN_MARGIN, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  cards: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs },
-});

@@ -2,11 +2,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, fonts, radius, spacing, typography } from '../tokens';
+import { FieldError } from './FieldError';
+import { useVisibleFieldRef } from './FieldScrollView';
 import { Icon, type IconSource } from './Icon';
 import { IconButton } from './IconButton';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 interface InputProps extends TextInputProps {
@@ -52,9 +54,10 @@ export function TextField({
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const fieldRef = useVisibleFieldRef(isFocused, error);
   const isVerbatim = secureTextEntry || props.inputMode === 'email' || props.inputMode === 'url';
   return (
-    <Column style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       {!hideLabel && (
         <Text aria-hidden variant="label">
           {label}
@@ -91,17 +94,13 @@ export function TextField({
         )}
         {trailing}
       </Row>
-      {error ? (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <Text variant="caption" color="textTertiary">
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 

@@ -22,7 +22,9 @@ export async function openScreen<Name extends keyof RootStackParamList>(
   name: Name,
   params?: RootStackParamList[Name],
 ): Promise<void> {
-  await act(async () => navigationRef.dispatch(CommonActions.navigate(name, params)));
+  // An asynchronous act() ends with a timer, and the screen's first requests would finish outside it.
+  act(() => navigationRef.dispatch(CommonActions.navigate(name, params)));
+  await waitFor(() => expect(navigationRef.getRootState()?.routes.at(-1)?.name).toBe(name));
 }
 
 /** Renders the signed-in app and opens one of its screens. */

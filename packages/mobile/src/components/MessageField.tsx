@@ -1,13 +1,4 @@
-import {
-  colors,
-  Column,
-  DISABLED_OPACITY,
-  Icon,
-  radius,
-  Row,
-  TextField,
-  Touchable,
-} from '@courlis/ui';
+import { colors, Column, Icon, radius, Row, TextField, Touchable } from '@courlis/ui';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -57,7 +48,7 @@ export function MessageField({
         aria-label={sendLabel}
         disabled={!canSend}
         onPress={submitText}
-        style={[styles.sendButton, !canSend && styles.disabled]}
+        style={styles.sendButton}
       >
         <Icon source={ArrowUp} size={22} color="background" />
       </Touchable>
@@ -74,5 +65,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.primary,
   },
-  disabled: { opacity: DISABLED_OPACITY },
 });

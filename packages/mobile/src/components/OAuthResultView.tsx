@@ -1,4 +1,4 @@
-import { EmptyState, Screen, ScrollContent } from '@courlis/ui';
+import { EmptyState, Screen } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Building from 'lucide-react-native/icons/building';
@@ -76,9 +76,7 @@ export function OAuthResultView({
 
   return (
     <Screen header={<StackHeader />}>
-      <ScrollContent>
-        <OAuthStatus error={state && code ? error : new ApiError(null, errorCode)} />
-      </ScrollContent>
+      <OAuthStatus error={state && code ? error : new ApiError(null, errorCode)} />
     </Screen>
   );
 }

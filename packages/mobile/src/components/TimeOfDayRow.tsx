@@ -1,8 +1,8 @@
 import { ListRow } from '@courlis/ui';
 import { format, parse } from 'date-fns';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { TIME_OF_DAY_FORMAT } from '../data/notifications/deliveryPolicy';
-import { getServices } from '../runtime/services';
+import { PickerTrigger } from './PickerTrigger';
 
 interface TimeOfDayRowProps {
   label: string;
@@ -12,23 +12,14 @@ interface TimeOfDayRowProps {
 }
 
 export function TimeOfDayRow({ label, value, onChange }: TimeOfDayRowProps): ReactNode {
-  const { DateTimePicker } = getServices();
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <ListRow label={label} detail={value} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <DateTimePicker
-          title={label}
-          mode="time"
-          value={parse(value, TIME_OF_DAY_FORMAT, new Date())}
-          onConfirm={(date) => {
-            setIsOpen(false);
-            onChange(format(date, TIME_OF_DAY_FORMAT));
-          }}
-          onCancel={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <PickerTrigger
+      title={label}
+      mode="time"
+      value={parse(value, TIME_OF_DAY_FORMAT, new Date())}
+      onConfirm={(date) => onChange(format(date, TIME_OF_DAY_FORMAT))}
+    >
+      {(openPicker) => <ListRow label={label} detail={value} onPress={openPicker} />}
+    </PickerTrigger>
   );
 }

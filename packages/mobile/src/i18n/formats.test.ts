@@ -1,5 +1,5 @@
 import { initializeI18n } from '.';
-import { formatFileSize, formatMoney, formatRelativeTime } from './formats';
+import { formatFileSize, formatMoney, formatPhoneNumber, formatRelativeTime } from './formats';
 
 afterEach(() => jest.useRealTimers());
 
@@ -29,4 +29,12 @@ it('formats a file size with the French unit and decimal separator', async () =>
   await initializeI18n('fr');
 
   expect(formatFileSize(1.5 * 1024 * 1024)).toBe('1,5 Mo');
+});
+
+it.each([
+  ['+33639980001', '+33 6 39 98 00 01'],
+  ['+442079460958', '+44 20 7946 0958'],
+  ['3949', '3949'],
+])('formats the phone number %s as "%s"', (phoneNumber, expectedText) => {
+  expect(formatPhoneNumber(phoneNumber)).toBe(expectedText);
 });

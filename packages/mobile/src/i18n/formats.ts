@@ -10,6 +10,7 @@ import {
   setISODay,
 } from 'date-fns';
 import { t } from 'i18next';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { getLanguage } from '.';
 import type { MoneyTotal } from '../data/api/generated';
 
@@ -109,7 +110,8 @@ export function formatFileSize(byteCount: number): string {
   return t('fileSize.kilobytes', { size: formatNumber(Math.ceil(byteCount / BYTES_PER_KILOBYTE)) });
 }
 
-/** Groups the digits of a French E.164 number, and returns any other number unchanged. */
+/** Groups the digits of an international number, and returns any other text unchanged. */
 export function formatPhoneNumber(phoneNumber: string): string {
-  return phoneNumber.replace(/^\+33(\d)(\d\d)(\d\d)(\d\d)(\d\d)$/, '+33 $1 $2 $3 $4 $5');
+  const parsedNumber = parsePhoneNumberFromString(phoneNumber, { extract: false });
+  return parsedNumber?.formatInternational() ?? phoneNumber;
 }

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 import { useSessionStore } from '../runtime/sessionStore';
-import { ConnectorFormScreen } from '../screens/connectors/ConnectorFormScreen';
-import { VideoRoomScreen } from '../screens/video/VideoRoomScreen';
-import { AccountEffects } from './AccountEffects';
 import { accountScreens } from './accountScreens';
 import { aiScreens } from './aiScreens';
 import { authScreens } from './authScreens';
@@ -11,11 +8,12 @@ import { composeScreens } from './composeScreens';
 import { crmScreens } from './crmScreens';
 import { followUpScreens } from './followUpScreens';
 import { inboxScreens } from './inboxScreens';
+import { integrationScreens } from './integrationScreens';
 import { letterScreens } from './letterScreens';
 import { mailboxScreens } from './mailboxScreens';
 import { receptionistScreens } from './receptionistScreens';
 import { SignedInEffects } from './SignedInEffects';
-import { MODAL_OPTIONS, Stack } from './stack';
+import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 const signedInScreens = (
@@ -24,15 +22,14 @@ const signedInScreens = (
     {crmScreens}
     {calendarScreens}
     {followUpScreens}
-    <Stack.Screen name="VideoRoom" component={VideoRoomScreen} options={MODAL_OPTIONS} />
     {mailboxScreens}
     {accountScreens}
     {inboxScreens}
     {composeScreens}
     {aiScreens}
+    {integrationScreens}
     {letterScreens}
     {receptionistScreens}
-    <Stack.Screen name="ConnectorForm" component={ConnectorFormScreen} options={MODAL_OPTIONS} />
   </>
 );
 
@@ -44,7 +41,6 @@ export function RootNavigator(): ReactNode {
         {isSignedIn ? signedInScreens : authScreens}
       </Stack.Navigator>
       {isSignedIn && <SignedInEffects />}
-      {isSignedIn && <AccountEffects />}
     </>
   );
 }

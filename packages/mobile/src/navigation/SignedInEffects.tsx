@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { UpgradePrompt } from '../components/billing/UpgradePrompt';
+import { usePlanUpdates } from '../data/billing';
 import { useBriefingEvents } from '../data/briefing';
 import { useCallEvents } from '../data/calls';
 import { useCrmEvents } from '../data/crmCache';
@@ -13,9 +15,11 @@ import { useSessionExpiry } from '../data/session';
 import { useThreadEvents } from '../data/threads';
 import { useProfileLanguage } from '../data/user';
 import { useWriteQueueReplay } from '../data/writeQueue/handlers';
+import { PasskeyOffer } from '../screens/security/PasskeyOffer';
+import { useNotifications } from './useNotifications';
 import { useOnboardingRedirect } from './useOnboardingRedirect';
 
-/** Runs the subscriptions that last as long as the user is signed in. */
+/** Runs the session's subscriptions, and hosts the sheets that can open over any screen. */
 export function SignedInEffects(): ReactNode {
   useSessionExpiry();
   useProfileLanguage();
@@ -32,5 +36,13 @@ export function SignedInEffects(): ReactNode {
   useLetterEvents();
   useCallEvents();
   useOnboardingRedirect();
-  return null;
+  usePlanUpdates();
+  useNotifications();
+
+  return (
+    <>
+      <PasskeyOffer />
+      <UpgradePrompt />
+    </>
+  );
 }

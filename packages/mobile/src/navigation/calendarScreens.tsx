@@ -6,6 +6,7 @@ import { CalendarConnectionsScreen } from '../screens/calendar/connections/Calen
 import { CalendarOAuthScreen } from '../screens/calendar/connections/CalendarOAuthScreen';
 import { EditEventScreen, NewEventScreen } from '../screens/calendar/EventFormScreens';
 import { EventScreen } from '../screens/calendar/EventScreen';
+import { VideoRoomScreen } from '../screens/video/VideoRoomScreen';
 import { MODAL_OPTIONS, Stack } from './stack';
 
 export const calendarScreens = (
@@ -20,6 +21,7 @@ export const calendarScreens = (
       <Stack.Screen name="EditEvent" component={EditEventScreen} />
       <Stack.Screen name="BookingAddress" component={BookingAddressScreen} />
       <Stack.Screen name="WeeklyHours" component={WeeklyHoursScreen} />
+      <Stack.Screen name="VideoRoom" component={VideoRoomScreen} />
     </Stack.Group>
   </>
 );

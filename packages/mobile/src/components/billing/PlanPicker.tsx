@@ -1,4 +1,4 @@
-import { Banner, Button, Column, showSnackbar, Text } from '@courlis/ui';
+import { Banner, Button, CardListSkeleton, Column, showSnackbar, Text } from '@courlis/ui';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
@@ -31,7 +31,7 @@ function PurchaseErrorBanner({ error }: { error: Error }): ReactNode {
   );
 }
 
-/** The three tiers, with purchase and restore. `onActivated` runs once a plan is in force. */
+/** The three tiers, with purchase and restore. `onActivated` runs once a plan is active. */
 export function PlanPicker({ onActivated }: { onActivated?: () => void }): ReactNode {
   const { t } = useTranslation(['billing', 'common']);
   const query = usePlanOffersQuery();
@@ -67,7 +67,7 @@ export function PlanPicker({ onActivated }: { onActivated?: () => void }): React
   }
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<CardListSkeleton inset={false} />}>
       {(offers) => (
         <>
           <Column role="radiogroup" aria-label={t('choosePlan')} gap="sm">

@@ -1,7 +1,6 @@
-import { Column, ListRow, RowListSkeleton, SCREEN_MARGIN, Sheet, spacing } from '@courlis/ui';
+import { ListRow, RowListSkeleton, Sheet } from '@courlis/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { ContactSummary } from '../../data/api/generated';
 import { useContactListQuery } from '../../data/contacts';
 import { QueryView } from '../QueryView';
@@ -23,9 +22,8 @@ function ContactOptions({ excludedId, onSelect, onClose }: ContactPickerSheetPro
   const query = useContactListQuery(useDebouncedValue(searchText), 'score');
   return (
     <>
-      <Column style={styles.search}>
-        <SearchField label={t('list.search')} value={searchText} onChangeText={setSearchText} />
-      </Column>
+      <SearchField label={t('list.search')} value={searchText} onChangeText={setSearchText} />
+
       {query.data?.length === 0 && (
         <ListRow label={t('list.noMatchTitle')} description={t('list.noMatchMessage')} />
       )}
@@ -56,7 +54,3 @@ export function ContactPickerSheet(props: ContactPickerSheetProps): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
-});

@@ -2,22 +2,20 @@ import { Chip, IconButton, Row } from '@courlis/ui';
 import { addDays, parseISO } from 'date-fns';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ContactUpdate } from '../../data/api/generated';
 import { formatDate, formatIsoDate } from '../../i18n/formats';
-import { getServices } from '../../runtime/services';
 import { FormTextField } from '../FormTextField';
+import { PickerTrigger } from '../PickerTrigger';
 
 /** The fields that the contact and deal forms share. It needs a `FormProvider`. */
 export function RecordNotesFields(): ReactNode {
   const { t } = useTranslation('contacts');
-  const { DateTimePicker } = getServices();
   const { control } =
     useFormContext<Pick<ContactUpdate, 'notes' | 'nextAction' | 'nextActionDate'>>();
   const { field: dateField } = useController({ control, name: 'nextActionDate' });
-  const [isPickingDate, setIsPickingDate] = useState(false);
   return (
     <>
       <FormTextField
@@ -28,12 +26,21 @@ export function RecordNotesFields(): ReactNode {
         returnKeyType="done"
       />
       <Row>
-        <Chip
-          icon={CalendarDays}
-          label={dateField.value ? formatDate(dateField.value) : t('record.setDate')}
-          selected={Boolean(dateField.value)}
-          onPress={() => setIsPickingDate(true)}
-        />
+        <PickerTrigger
+          title={t('record.nextAction')}
+          mode="date"
+          value={dateField.value ? parseISO(dateField.value) : addDays(new Date(), 1)}
+          onConfirm={(date) => dateField.onChange(formatIsoDate(date))}
+        >
+          {(openPicker) => (
+            <Chip
+              icon={CalendarDays}
+              label={dateField.value ? formatDate(dateField.value) : t('record.setDate')}
+              selected={Boolean(dateField.value)}
+              onPress={openPicker}
+            />
+          )}
+        </PickerTrigger>
         {dateField.value ? (
           <IconButton
             icon={X}
@@ -44,18 +51,6 @@ export function RecordNotesFields(): ReactNode {
         ) : null}
       </Row>
       <FormTextField control={control} name="notes" label={t('fields.notes')} multiline />
-      {isPickingDate && (
-        <DateTimePicker
-          title={t('record.nextAction')}
-          mode="date"
-          value={dateField.value ? parseISO(dateField.value) : addDays(new Date(), 1)}
-          onConfirm={(date) => {
-            setIsPickingDate(false);
-            dateField.onChange(formatIsoDate(date));
-          }}
-          onCancel={() => setIsPickingDate(false)}
-        />
-      )}
     </>
   );
 }

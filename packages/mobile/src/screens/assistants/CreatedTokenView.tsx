@@ -1,21 +1,12 @@
-import {
-  Banner,
-  Button,
-  Card,
-  Screen,
-  ScrollContent,
-  Section,
-  showSnackbar,
-  Text,
-} from '@courlis/ui';
+import { Banner, Button, Card, Screen, ScrollContent, Section, Text } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { copyToClipboard } from '../../components/copyToClipboard';
 import { StackHeader } from '../../components/StackHeader';
 import type { CreatedAssistantToken } from '../../data/api/generated';
-import { getServices } from '../../runtime/services';
 
 function buildClientConfiguration({ mcpUrl, token }: CreatedAssistantToken): string {
   const server = { type: 'http', url: mcpUrl, headers: { Authorization: `Bearer ${token}` } };
@@ -23,19 +14,18 @@ function buildClientConfiguration({ mcpUrl, token }: CreatedAssistantToken): str
 }
 
 function CopyableCard({ text, copyLabel }: { text: string; copyLabel: string }): ReactNode {
-  const { t } = useTranslation();
-
-  function copyText(): void {
-    getServices().copyText(text);
-    showSnackbar(t('copied'));
-  }
-
   return (
     <Card>
       <Text selectable variant="figureSmall" color="textBody">
         {text}
       </Text>
-      <Button variant="tonal" size="small" icon={Copy} label={copyLabel} onPress={copyText} />
+      <Button
+        variant="tonal"
+        size="small"
+        icon={Copy}
+        label={copyLabel}
+        onPress={() => copyToClipboard(text)}
+      />
     </Card>
   );
 }

@@ -30,7 +30,6 @@ export function EditAssistantTokenScreen({
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
-        destructive
         visible={isConfirming}
         title={t('revoke.title', { name: label })}
         message={t('revoke.message')}

@@ -1,4 +1,4 @@
-import { ListGroup, Section, Text, ToggleRow } from '@courlis/ui';
+import { FieldError, ListGroup, Section, ToggleRow } from '@courlis/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { type Control, useController, useForm, type UseFormReturn } from 'react-hook-form';
@@ -37,11 +37,7 @@ export function TokenFields({ control }: { control: Control<AssistantTokenCreate
         returnKeyType="done"
       />
       <Section title={t('tokens.scopes')}>
-        {fieldState.invalid && (
-          <Text role="alert" variant="caption" color="error">
-            {t('tokens.scopeRequired')}
-          </Text>
-        )}
+        {fieldState.invalid && <FieldError message={t('tokens.scopeRequired')} />}
         <ListGroup>
           {ALL_SCOPES.map((scope) => (
             <ToggleRow

@@ -22,6 +22,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormTextField } from '../../components/FormTextField';
+import { LegalLinks } from '../../components/LegalLinks';
 import { SendSignInCodeBody } from '../../data/api/generatedSchemas';
 import { usePasskeySignInMutation } from '../../data/passkeys';
 import { useSendSignInCodeMutation } from '../../data/session';
@@ -37,7 +38,7 @@ function Introduction(): ReactNode {
   const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
   const variant = isCompact ? 'title' : 'display';
   return (
-    <ScrollContent contentContainerStyle={styles.introduction}>
+    <ScrollContent style={styles.introduction} contentContainerStyle={styles.introductionContent}>
       <DotGrid />
       <Logo />
       <Text role="heading" variant={variant} align="center" style={!isCompact && styles.headline}>
@@ -71,7 +72,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
   return (
     <Screen>
       <Introduction />
-      <Column gap="md" style={styles.form}>
+      <ScrollContent
+        alwaysBounceVertical={false}
+        style={styles.form}
+        contentContainerStyle={styles.formContent}
+      >
         <ErrorBanner error={sendCode.error} onRetry={submitForm} />
         {!sendCode.error && <ErrorBanner error={passkeySignIn.error} />}
         <FormTextField
@@ -82,9 +87,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           icon={Mail}
           placeholder={t('welcome.emailPlaceholder')}
           inputMode="email"
-          autoCapitalize="none"
           autoComplete="email"
-          autoCorrect={false}
           returnKeyType="send"
           onSubmitEditing={submitForm}
         />
@@ -104,23 +107,29 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
             onPress={passkeySignIn.mutate}
           />
         )}
-        <Row gap="xs" justify="center" style={styles.trial}>
-          <Icon source={ShieldCheck} size={14} color="primary" />
-          <Text variant="caption" color="textTertiary" style={styles.trialText}>
-            {t('welcome.trial')}
-          </Text>
-        </Row>
-      </Column>
+        <Column style={styles.footer}>
+          <Row gap="xs" justify="center">
+            <Icon source={ShieldCheck} size={14} color="primary" />
+            <Text variant="caption" color="textTertiary" style={styles.trialText}>
+              {t('welcome.trial')}
+            </Text>
+          </Row>
+          <LegalLinks />
+        </Column>
+      </ScrollContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', justifyContent: 'center' },
+  // The keyboard takes its height from the introduction first, and then the form scrolls.
+  introduction: { flex: 1 },
+  introductionContent: { alignItems: 'center', justifyContent: 'center' },
   headline: { marginTop: spacing.xl },
   emphasis: { fontFamily: fonts.displayItalic },
   description: { maxWidth: 270 },
-  form: { paddingHorizontal: spacing.xl },
-  trial: { paddingVertical: spacing.sm },
+  form: { flexGrow: 0 },
+  formContent: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
+  footer: { marginTop: spacing.xs },
   trialText: { flexShrink: 1 },
 });

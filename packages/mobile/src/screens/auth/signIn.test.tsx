@@ -37,6 +37,15 @@ it('stores the token in secure storage after a correct code', async () => {
   expect(await services.secureStorage.getItem(TOKEN_KEY)).toBe('new-token');
 });
 
+it('links to the terms before sign-in', async () => {
+  const termsUrl = 'https://courlis.example/terms';
+  services.server.on('GET /legal-links', () => ({ termsUrl, privacyPolicyUrl: null }));
+
+  await renderApp(services);
+
+  expect(await screen.findByRole('link', { name: 'Terms of use' })).toBeOnTheScreen();
+});
+
 it('shows the field error for a malformed address', async () => {
   await renderApp(services);
 
@@ -54,13 +63,22 @@ it('stays on the code screen after a wrong code', async () => {
   expect(await screen.findByText('This code is wrong or has expired.')).toBeOnTheScreen();
 });
 
-it('offers Retry and stores nothing when the API does not respond', async () => {
+it('offers Retry when the API does not respond', async () => {
   services.server.on('POST /auth/sessions', () => NO_RESPONSE);
   await renderApp(services);
 
   await signIn();
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('stores nothing when the API does not respond', async () => {
+  services.server.on('POST /auth/sessions', () => NO_RESPONSE);
+  await renderApp(services);
+
+  await signIn();
+  await screen.findByRole('button', { name: 'Retry' });
+
   expect(await services.secureStorage.getAllKeys()).toEqual([]);
 });
 

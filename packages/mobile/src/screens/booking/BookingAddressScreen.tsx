@@ -37,8 +37,6 @@ export function BookingAddressScreen({ route }: RootScreenProps<'BookingAddress'
         hint={url.slice(0, -slug.length) + typedSlug}
         error={save.error ? getErrorMessage(save.error) : undefined}
         autoFocus
-        autoCapitalize="none"
-        autoCorrect={false}
         inputMode="url"
         returnKeyType="done"
         onSubmitEditing={() => void submitForm()}

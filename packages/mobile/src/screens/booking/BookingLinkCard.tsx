@@ -1,14 +1,4 @@
-import {
-  Button,
-  Column,
-  IconButton,
-  ListGroup,
-  Row,
-  showSnackbar,
-  spacing,
-  Text,
-  ToggleRow,
-} from '@courlis/ui';
+import { Button, Column, IconButton, ListGroup, Row, spacing, Text, ToggleRow } from '@courlis/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
@@ -16,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
+import { copyToClipboard } from '../../components/copyToClipboard';
 import type { BookingPageResponse } from '../../data/api/generated';
 import { getServices } from '../../runtime/services';
 
@@ -27,11 +18,6 @@ export function BookingLinkCard({
   onToggle: (enabled: boolean) => void;
 }): ReactNode {
   const { t } = useTranslation(['booking', 'common']);
-
-  function copyLink(): void {
-    getServices().copyText(page.url);
-    showSnackbar(t('common:copied'));
-  }
 
   return (
     <ListGroup>
@@ -55,7 +41,12 @@ export function BookingLinkCard({
               flex
               onPress={() => void getServices().shareText(page.url)}
             />
-            <IconButton icon={Copy} label={t('copyLink')} outlined onPress={copyLink} />
+            <IconButton
+              icon={Copy}
+              label={t('copyLink')}
+              outlined
+              onPress={() => copyToClipboard(page.url)}
+            />
             <IconButton
               icon={ExternalLink}
               label={t('openPage')}

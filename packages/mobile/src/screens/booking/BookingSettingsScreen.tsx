@@ -7,6 +7,7 @@ import {
   Section,
   type SelectOption,
   SelectRow,
+  SettingsSkeleton,
   ToggleRow,
 } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
@@ -149,7 +150,9 @@ export function BookingSettingsScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('title')} />}>
       <OfflineBanner />
-      <QueryView query={query}>{(page) => <BookingSettings page={page} />}</QueryView>
+      <QueryView query={query} skeleton={<SettingsSkeleton />}>
+        {(page) => <BookingSettings page={page} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import {
   Chip,
   Column,
+  FieldError,
   IconButton,
   ListGroup,
   Row,
@@ -99,9 +100,9 @@ function WeekdayHours({ weekday, periods, onChange }: WeekdayHoursProps): ReactN
         </Row>
       ))}
       {!arePeriodsOrdered(periods) && (
-        <Text role="alert" variant="caption" color="error" style={styles.error}>
-          {t('hours.invalid')}
-        </Text>
+        <Column style={styles.error}>
+          <FieldError message={t('hours.invalid')} />
+        </Column>
       )}
     </Column>
   );

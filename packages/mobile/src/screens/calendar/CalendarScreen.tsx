@@ -125,7 +125,7 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
         selectedDay={view === 'week' ? null : selectedDay}
         onSelect={(day) => navigation.setParams({ view: 'day', date: formatIsoDate(day) })}
       />
-      <SwipePager onPage={changePage}>
+      <SwipePager onPageChange={changePage}>
         <QueryView query={query} skeleton={<ScheduleSkeleton />}>
           {(weekEvents) => <Schedule days={days} weekEvents={weekEvents} now={now} />}
         </QueryView>

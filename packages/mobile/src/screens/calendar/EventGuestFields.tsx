@@ -27,8 +27,6 @@ export function EventGuestFields({
         label={t('form.guestEmail')}
         hint={t('form.guestEmailHint')}
         inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('attendeePhone')}

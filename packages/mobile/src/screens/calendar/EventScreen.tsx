@@ -3,6 +3,7 @@ import {
   Banner,
   Card,
   Column,
+  DetailSkeleton,
   EmptyState,
   ListGroup,
   ListRow,
@@ -150,7 +151,9 @@ export function EventScreen({ route }: RootScreenProps<'Event'>): ReactNode {
           message={t('removedMessage')}
         />
       ) : (
-        <QueryView query={query}>{(loadedEvent) => <EventDetails event={loadedEvent} />}</QueryView>
+        <QueryView query={query} skeleton={<DetailSkeleton />}>
+          {(loadedEvent) => <EventDetails event={loadedEvent} />}
+        </QueryView>
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { Chip, Column, ListGroup, ListRow, Row, Text, ToggleRow } from '@courlis/ui';
+import { Chip, Column, FieldError, ListGroup, ListRow, Row, ToggleRow } from '@courlis/ui';
 import { addMilliseconds, differenceInMilliseconds, format, set, startOfMinute } from 'date-fns';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
@@ -70,11 +70,7 @@ export function EventTimeFields({ control }: { control: Control<EventFormValues>
           onChange={(end) => field.onChange({ ...times, end })}
         />
       </ListGroup>
-      {fieldState.error && (
-        <Text role="alert" variant="caption" color="error">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import { Column, EmptyState, SCREEN_MARGIN, spacing, Text } from '@courlis/ui';
+import { CardListSkeleton, Column, EmptyState, SCREEN_MARGIN, spacing, Text } from '@courlis/ui';
 import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
@@ -58,7 +58,11 @@ export function CallLog({ header, expectsCalls }: CallLogProps): ReactNode {
         <CallLogItem call={item} previousCall={query.data?.[index - 1]} />
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
+      ListEmptyComponent={
+        <QueryView query={query} skeleton={<CardListSkeleton inset={false} />}>
+          {() => emptyState}
+        </QueryView>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => loadNextPage(query)}
       refreshControl={refreshControl}

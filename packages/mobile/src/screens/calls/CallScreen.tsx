@@ -1,4 +1,13 @@
-import { Button, Card, ListGroup, ListRow, Screen, ScrollContent, Section } from '@courlis/ui';
+import {
+  Button,
+  Card,
+  ConversationSkeleton,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScrollContent,
+  Section,
+} from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Phone from 'lucide-react-native/icons/phone';
@@ -73,7 +82,9 @@ export function CallScreen({ route }: RootScreenProps<'Call'>): ReactNode {
   return (
     <Screen header={<StackHeader title={t('calls.title')} />} footer={callBackButton}>
       <OfflineBanner />
-      <QueryView query={query}>{(call) => <CallDetails call={call} />}</QueryView>
+      <QueryView query={query} skeleton={<ConversationSkeleton />}>
+        {(call) => <CallDetails call={call} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -24,12 +24,12 @@ export function useVoicemailPlayback(callId: string): VoicemailPlayback {
   const playbackId = useId();
   const isPlaying = usePlaybackStore(({ activeId }) => activeId === playbackId);
   const [positionSeconds, setPositionSeconds] = useState(0);
-  const loading = useMutation({
+  const loadMutation = useMutation({
     mutationFn: () => loadVoicemail(callId),
     onSuccess: (loadedPlayer) => loadedPlayer.seek(positionSeconds),
     onError: stopPlayback,
   });
-  const player = loading.data;
+  const player = loadMutation.data;
 
   useEffect(() => {
     if (!player || !isPlaying) {
@@ -56,8 +56,8 @@ export function useVoicemailPlayback(callId: string): VoicemailPlayback {
     positionSeconds,
     togglePlayback() {
       usePlaybackStore.setState({ activeId: isPlaying ? null : playbackId });
-      if (!player && !loading.isPending) {
-        loading.mutate();
+      if (!player && !loadMutation.isPending) {
+        loadMutation.mutate();
       }
     },
     seekTo(seconds) {

@@ -50,7 +50,6 @@ function DisconnectButton({ integration }: { integration: IntegrationResponse })
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
-        destructive
         visible={isConfirming}
         title={t('connectors.disconnectTitle', { name })}
         message={t('connectors.disconnectMessage')}
@@ -70,37 +69,34 @@ export function ConnectorCard({ kind }: { kind: IntegrationKind }): ReactNode {
   const { name, icon } = CONNECTORS[kind];
   return (
     <Card>
-      <Column gap="md">
-        <Row gap="md">
-          <Icon source={icon} color={integration ? 'primary' : 'textSecondary'} />
-          <Text variant="bodyStrong" flex>
-            {name}
-          </Text>
-          {integration && (
-            <Tag
-              label={t(`connectors.statuses.${integration.status}`)}
-              tone={integration.status === 'error' ? 'error' : 'primary'}
-            />
-          )}
-        </Row>
-        <Text variant="bodySmall" color="textSecondary">
-          {t(`connectors.purposes.${kind}`)}
+      <Row gap="md">
+        <Icon source={icon} color={integration ? 'primary' : 'textSecondary'} />
+        <Text variant="bodyStrong" flex>
+          {name}
         </Text>
-        {integration && <ConnectionState integration={integration} />}
-        <Row gap="sm">
-          <Button
-            flex
-            size="small"
-            label={t(integration ? 'common:edit' : 'connectors.connect')}
-            accessibilityLabel={t(
-              integration ? 'connectors.editNamed' : 'connectors.connectNamed',
-              { name },
-            )}
-            onPress={() => navigation.navigate('ConnectorForm', { kind })}
+        {integration && (
+          <Tag
+            label={t(`connectors.statuses.${integration.status}`)}
+            tone={integration.status === 'error' ? 'error' : 'primary'}
           />
-          {integration && <DisconnectButton integration={integration} />}
-        </Row>
-      </Column>
+        )}
+      </Row>
+      <Text variant="bodySmall" color="textSecondary">
+        {t(`connectors.purposes.${kind}`)}
+      </Text>
+      {integration && <ConnectionState integration={integration} />}
+      <Row gap="sm">
+        <Button
+          flex
+          size="small"
+          label={t(integration ? 'common:edit' : 'connectors.connect')}
+          accessibilityLabel={t(integration ? 'connectors.editNamed' : 'connectors.connectNamed', {
+            name,
+          })}
+          onPress={() => navigation.navigate('ConnectorForm', { kind })}
+        />
+        {integration && <DisconnectButton integration={integration} />}
+      </Row>
     </Card>
   );
 }

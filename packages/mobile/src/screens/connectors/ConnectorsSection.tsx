@@ -1,4 +1,4 @@
-import { Section } from '@courlis/ui';
+import { CardListSkeleton, Section } from '@courlis/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
@@ -13,7 +13,7 @@ export function ConnectorsSection(): ReactNode {
   const query = useIntegrationsQuery(STATUS_REFETCH_INTERVAL_MS);
   return (
     <Section title={t('connectors.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CardListSkeleton inset={false} />}>
         {() =>
           Object.values(IntegrationKind).map((kind) => <ConnectorCard key={kind} kind={kind} />)
         }

@@ -1,4 +1,12 @@
-import { colors, Column, IconButton, ListRow, SCREEN_MARGIN, Sheet } from '@courlis/ui';
+import {
+  colors,
+  Column,
+  IconButton,
+  ListRow,
+  RowListSkeleton,
+  SCREEN_MARGIN,
+  Sheet,
+} from '@courlis/ui';
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import File from 'lucide-react-native/icons/file';
 import Folder from 'lucide-react-native/icons/folder';
@@ -68,7 +76,7 @@ function DriveBrowser({ onPick }: DrivePickerProps): ReactNode {
           onPress={() => setSegments(segments.slice(0, -1))}
         />
       )}
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<RowListSkeleton rowCount={3} />}>
         {(entries) =>
           entries.length === 0 ? <ListRow label={t('drive.empty')} /> : entries.map(renderEntry)
         }

@@ -1,4 +1,4 @@
-import { EmptyState, Screen, ScrollContent } from '@courlis/ui';
+import { EmptyState, Screen } from '@courlis/ui';
 import { useMutation } from '@tanstack/react-query';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -21,14 +21,12 @@ export function ContactImportScreen(): ReactNode {
   }
   return (
     <Screen header={<StackHeader title={t('import.title')} />}>
-      <ScrollContent>
-        <EmptyState
-          icon={FileDown}
-          title={t('import.introTitle')}
-          message={t('import.introMessage')}
-          action={{ label: t('import.chooseFile'), variant: 'primary', onPress: picker.mutate }}
-        />
-      </ScrollContent>
+      <EmptyState
+        icon={FileDown}
+        title={t('import.introTitle')}
+        message={t('import.introMessage')}
+        action={{ label: t('import.chooseFile'), variant: 'primary', onPress: picker.mutate }}
+      />
     </Screen>
   );
 }

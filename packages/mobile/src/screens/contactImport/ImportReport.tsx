@@ -8,7 +8,7 @@ const SKIPPED_ROW_PAGE_SIZE = 25;
 
 export function ImportCounts({ report }: { report: ContactImportReport }): ReactNode {
   const { t } = useTranslation('contacts');
-  const figures = [
+  const counts = [
     { label: t('import.counts.created'), count: report.createdCount },
     { label: t('import.counts.updated'), count: report.updatedCount },
     { label: t('import.counts.skipped'), count: report.skippedRows.length },
@@ -16,7 +16,7 @@ export function ImportCounts({ report }: { report: ContactImportReport }): React
   return (
     <Card>
       <Row gap="sm" align="flex-start">
-        {figures.map(({ label, count }) => (
+        {counts.map(({ label, count }) => (
           <Column key={label} accessible flex>
             <Text variant="title">{formatNumber(count)}</Text>
             <Text variant="label">{label}</Text>
@@ -29,13 +29,13 @@ export function ImportCounts({ report }: { report: ContactImportReport }): React
 
 export function SkippedRows({ report }: { report: ContactImportReport }): ReactNode {
   const { t } = useTranslation('contacts');
-  const [shownCount, setShownCount] = useState(SKIPPED_ROW_PAGE_SIZE);
+  const [visibleRowCount, setVisibleRowCount] = useState(SKIPPED_ROW_PAGE_SIZE);
   const { skippedRows } = report;
   return (
     skippedRows.length > 0 && (
       <Section title={t('import.skippedRows')}>
         <ListGroup>
-          {skippedRows.slice(0, shownCount).map(({ lineNumber, reason, excerpt }) => (
+          {skippedRows.slice(0, visibleRowCount).map(({ lineNumber, reason, excerpt }) => (
             <ListRow
               key={lineNumber}
               label={t(`import.reasons.${reason}`)}
@@ -44,11 +44,11 @@ export function SkippedRows({ report }: { report: ContactImportReport }): ReactN
             />
           ))}
         </ListGroup>
-        {shownCount < skippedRows.length && (
+        {visibleRowCount < skippedRows.length && (
           <Button
             label={t('import.showMore')}
             variant="text"
-            onPress={() => setShownCount(shownCount * 2)}
+            onPress={() => setVisibleRowCount(visibleRowCount * 2)}
           />
         )}
       </Section>

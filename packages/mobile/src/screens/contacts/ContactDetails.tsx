@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { callPhoneNumber } from '../../components/callPhoneNumber';
 import type { ContactResponse } from '../../data/api/generated';
 import { useContactOverviewQuery } from '../../data/contacts';
-import { formatDate } from '../../i18n/formats';
-import { formatPhoneNumber } from '../../i18n/formats';
+import { formatDate, formatPhoneNumber } from '../../i18n/formats';
 
 /** Every address, with its owner's answer about tracking, and every phone number. */
 export function ContactDetails({ contact }: { contact: ContactResponse }): ReactNode {

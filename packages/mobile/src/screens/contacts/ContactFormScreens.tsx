@@ -15,6 +15,7 @@ import type { ContactCreate, ContactResponse } from '../../data/api/generated';
 import { CreateContactBody } from '../../data/api/generatedSchemas';
 import { getErrorMessage, hasErrorCode } from '../../data/apiError';
 import { useCreateContactMutation, useUpdateContactMutation } from '../../data/contacts';
+import { formatPhoneNumber } from '../../i18n/formats';
 import type { RootScreenProps } from '../../navigation/routes';
 
 /** react-hook-form edits a list as objects. Blank items are dropped. */
@@ -65,7 +66,7 @@ function getInitialValues(contact: Partial<ContactResponse>): FormValues {
     nextAction,
     nextActionDate,
     emails: toListItems(contact.emails),
-    phones: toListItems(contact.phones),
+    phones: toListItems(contact.phones?.map(formatPhoneNumber)),
   };
 }
 

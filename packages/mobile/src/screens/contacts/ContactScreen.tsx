@@ -4,6 +4,7 @@ import {
   Column,
   ListGroup,
   ListRow,
+  PersonSkeleton,
   Row,
   Screen,
   ScrollContent,
@@ -110,7 +111,7 @@ export function ContactScreen({ navigation, route }: RootScreenProps<'Contact'>)
       header={<StackHeader>{query.data && <ContactActions contact={query.data} />}</StackHeader>}
     >
       <OfflineBanner />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<PersonSkeleton />}>
         {(contact) => (
           <ScrollContent>
             <ContactHeading contact={contact} />

@@ -1,4 +1,12 @@
-import { Button, EmptyState, Row, RowListSkeleton, SCREEN_MARGIN, Text } from '@courlis/ui';
+import {
+  Button,
+  EmptyState,
+  Row,
+  RowListSkeleton,
+  SCREEN_MARGIN,
+  spacing,
+  Text,
+} from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
@@ -78,5 +86,5 @@ export function ContactsView({ searchText }: { searchText: string }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  sortRow: { paddingLeft: SCREEN_MARGIN },
+  sortRow: { paddingLeft: SCREEN_MARGIN, paddingRight: spacing.xs },
 });

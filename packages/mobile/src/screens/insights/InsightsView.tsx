@@ -40,8 +40,8 @@ function ValueCharts({ insights }: { insights: InsightsResponse }): ReactNode {
   const currencies = [
     ...new Set(insights.stages.flatMap(({ totals }) => totals.map((total) => total.currency))),
   ];
-  const [chosenCurrency, setChosenCurrency] = useState<string>();
-  const currency = chosenCurrency ?? currencies[0];
+  const [selectedCurrency, setSelectedCurrency] = useState<string>();
+  const currency = selectedCurrency ?? currencies[0];
   if (!currency) {
     return (
       <Text color="textTertiary" align="center">
@@ -72,7 +72,7 @@ function ValueCharts({ insights }: { insights: InsightsResponse }): ReactNode {
               key={code}
               label={code}
               selected={code === currency}
-              onPress={() => setChosenCurrency(code)}
+              onPress={() => setSelectedCurrency(code)}
             />
           ))}
         </Row>

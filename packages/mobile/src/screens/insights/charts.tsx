@@ -5,9 +5,9 @@ import Svg, { Circle } from 'react-native-svg';
 import { getLanguage } from '../../i18n';
 
 const RING_SIZE = 56;
-const RING_WIDTH = 5;
-const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
-const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+const RING_STROKE_WIDTH = 5;
+const RING_RADIUS = (RING_SIZE - RING_STROKE_WIDTH) / 2;
+const RING_CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 const COLUMN_CHART_HEIGHT = 96;
 
 interface ChartItem {
@@ -69,7 +69,7 @@ export function RateRing({ count, total }: { count: number; total: number }): Re
     cy: RING_SIZE / 2,
     r: RING_RADIUS,
     fill: 'none',
-    strokeWidth: RING_WIDTH,
+    strokeWidth: RING_STROKE_WIDTH,
   };
   return (
     <Column align="center" justify="center">
@@ -79,7 +79,7 @@ export function RateRing({ count, total }: { count: number; total: number }): Re
           <Circle
             {...ring}
             stroke={colors.primary}
-            strokeDasharray={`${rate * RING_LENGTH} ${RING_LENGTH}`}
+            strokeDasharray={`${rate * RING_CIRCUMFERENCE} ${RING_CIRCUMFERENCE}`}
           />
         </Svg>
       </View>

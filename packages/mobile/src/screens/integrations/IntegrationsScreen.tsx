@@ -1,4 +1,4 @@
-import { Screen, ScrollContent } from '@courlis/ui';
+import { Screen, ScrollContent, SettingsSkeleton } from '@courlis/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -16,7 +16,7 @@ export function IntegrationsScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('integrations')} />}>
       <OfflineBanner />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SettingsSkeleton />}>
         {() => (
           <ScrollContent>
             <AssistantTokensSection />

@@ -5,6 +5,7 @@ import {
   Screen,
   ScrollContent,
   Section,
+  SettingsSkeleton,
   ToggleRow,
 } from '@courlis/ui';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -83,7 +84,7 @@ export function NotificationSettingsScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('title')} />}>
       <OfflineBanner />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SettingsSkeleton />}>
         {(preferences) => (
           <ScrollContent>
             {permission === 'undetermined' && <NotificationPermissionCard />}

@@ -19,7 +19,7 @@ import { isFieldRefused } from '../../data/apiError';
 import { useCreateDealMutation, useUpdateDealMutation } from '../../data/deals';
 import { formatNumber } from '../../i18n/formats';
 import type { RootScreenProps } from '../../navigation/routes';
-import { listStageOptions } from './MoveDealSheet';
+import { listStageOptions } from './stageChanges';
 
 const CURRENCY_OPTIONS = 'EUR USD GBP CHF CAD AUD SEK NOK DKK PLN MAD XOF JPY'
   .split(' ')

@@ -3,12 +3,14 @@ import {
   colors,
   Column,
   ConfirmDialog,
+  DetailSkeleton,
   IconButton,
   ListGroup,
   radius,
   Row,
   Screen,
   ScrollContent,
+  spacing,
   Tag,
   Text,
 } from '@courlis/ui';
@@ -51,12 +53,17 @@ function StageProgress({ deal }: { deal: DealResponse }): ReactNode {
         ))}
       </Row>
       <Row gap="sm">
-        <Tag label={t(`stages.${deal.stage}`)} tone={deal.stage === 'lost' ? 'error' : 'primary'} />
-        <Text variant="caption" color="textTertiary" flex>
-          {t(deal.closedAt ? 'closedOn' : 'addedOn', {
-            date: formatDate(deal.closedAt ?? deal.createdAt),
-          })}
-        </Text>
+        <Row flex wrap style={styles.stage}>
+          <Tag
+            label={t(`stages.${deal.stage}`)}
+            tone={deal.stage === 'lost' ? 'error' : 'primary'}
+          />
+          <Text variant="caption" color="textTertiary">
+            {t(deal.closedAt ? 'closedOn' : 'addedOn', {
+              date: formatDate(deal.closedAt ?? deal.createdAt),
+            })}
+          </Text>
+        </Row>
         <Button
           label={t('moveTo')}
           size="small"
@@ -129,12 +136,15 @@ export function DealScreen({ route }: RootScreenProps<'Deal'>): ReactNode {
   return (
     <Screen header={<StackHeader>{query.data && <DealActions deal={query.data} />}</StackHeader>}>
       <OfflineBanner />
-      <QueryView query={query}>{(deal) => <DealDetail deal={deal} />}</QueryView>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {(deal) => <DealDetail deal={deal} />}
+      </QueryView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  stage: { columnGap: spacing.sm, rowGap: spacing.xs },
   step: { flex: 1, height: 6, borderRadius: radius.round, backgroundColor: colors.border },
   reachedStep: { backgroundColor: colors.primary },
 });

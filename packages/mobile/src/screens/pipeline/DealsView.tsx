@@ -8,6 +8,7 @@ import { QueryView } from '../../components/QueryView';
 import type { PipelineResponse } from '../../data/api/generated';
 import { usePipelineQuery } from '../../data/deals';
 import { Board } from './board/Board';
+import { BoardSkeleton } from './board/BoardSkeleton';
 import { PipelineSummary } from './PipelineSummary';
 
 const INITIAL_CARD_LIMIT = 10;
@@ -54,5 +55,9 @@ export function DealsView({ searchText }: { searchText: string }): ReactNode {
     );
   }
 
-  return <QueryView query={query}>{renderPipeline}</QueryView>;
+  return (
+    <QueryView query={query} skeleton={<BoardSkeleton />}>
+      {renderPipeline}
+    </QueryView>
+  );
 }

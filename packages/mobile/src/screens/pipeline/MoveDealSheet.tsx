@@ -1,25 +1,8 @@
-import { SelectSheet, showSnackbar } from '@courlis/ui';
-import { t } from 'i18next';
+import { SelectSheet } from '@courlis/ui';
 import type { ReactNode } from 'react';
-import { type DealResponse, DealStage } from '../../data/api/generated';
-import { moveDeal } from '../../data/deals';
-import { getServices } from '../../runtime/services';
-
-export function listStageOptions(): { value: DealStage; label: string }[] {
-  return Object.values(DealStage).map((value) => ({ value, label: t(`pipeline:stages.${value}`) }));
-}
-
-export function moveDealWithUndo(deal: DealResponse, stage: DealStage, position = 0): void {
-  moveDeal({ dealId: deal.id, stage, position });
-  getServices().triggerHaptic(stage === 'won' ? 'success' : 'impact');
-  if (stage !== deal.stage) {
-    const onPress = (): void =>
-      moveDeal({ dealId: deal.id, stage: deal.stage, position: deal.position });
-    showSnackbar(t('pipeline:moved', { stage: t(`pipeline:stages.${stage}`) }), {
-      action: { label: t('undo'), onPress },
-    });
-  }
-}
+import { useTranslation } from 'react-i18next';
+import type { DealResponse } from '../../data/api/generated';
+import { listStageOptions, moveDealWithUndo } from './stageChanges';
 
 export function MoveDealSheet({
   deal,
@@ -28,10 +11,11 @@ export function MoveDealSheet({
   deal: DealResponse;
   onClose: () => void;
 }): ReactNode {
+  const { t } = useTranslation('pipeline');
   return (
     <SelectSheet
       visible
-      title={t('pipeline:moveTo')}
+      title={t('moveTo')}
       options={listStageOptions()}
       value={deal.stage}
       onChange={(stage) => moveDealWithUndo(deal, stage)}

@@ -1,19 +1,9 @@
-import {
-  Chip,
-  ChipBar,
-  Column,
-  Header,
-  IconButton,
-  Screen,
-  SCREEN_MARGIN,
-  spacing,
-} from '@courlis/ui';
+import { Chip, ChipBar, Header, IconButton, Screen } from '@courlis/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SearchField } from '../../components/SearchField';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
@@ -29,9 +19,9 @@ export function PipelineScreen({ navigation, route }: TabScreenProps<'Pipeline'>
   const { t } = useTranslation(['pipeline', 'contacts', 'common']);
   const section = route.params?.section ?? 'deals';
   // Null while the search field is closed.
-  const [typedText, setTypedText] = useState<string | null>(null);
-  const searchText = useDebouncedValue(typedText?.trim() ?? '');
-  const isSearching = typedText !== null;
+  const [inputText, setInputText] = useState<string | null>(null);
+  const searchText = useDebouncedValue(inputText?.trim() ?? '');
+  const isSearching = inputText !== null;
 
   const header = (
     <Header title={t('common:tabs.pipeline')}>
@@ -39,7 +29,7 @@ export function PipelineScreen({ navigation, route }: TabScreenProps<'Pipeline'>
         <IconButton
           icon={isSearching ? X : Search}
           label={t(isSearching ? 'closeSearch' : 'common:search')}
-          onPress={() => setTypedText(isSearching ? null : '')}
+          onPress={() => setInputText(isSearching ? null : '')}
         />
       )}
       {section === 'deals' && (
@@ -63,21 +53,19 @@ export function PipelineScreen({ navigation, route }: TabScreenProps<'Pipeline'>
             label={t(`sections.${name}`)}
             selected={name === section}
             onPress={() => {
-              setTypedText(null);
+              setInputText(null);
               navigation.setParams({ section: name });
             }}
           />
         ))}
       </ChipBar>
       {isSearching && (
-        <Column style={styles.search}>
-          <SearchField
-            autoFocus
-            label={t(section === 'deals' ? 'search' : 'contacts:list.search')}
-            value={typedText}
-            onChangeText={setTypedText}
-          />
-        </Column>
+        <SearchField
+          autoFocus
+          label={t(section === 'deals' ? 'search' : 'contacts:list.search')}
+          value={inputText}
+          onChangeText={setInputText}
+        />
       )}
       {section === 'deals' && <DealsView searchText={searchText} />}
       {section === 'contacts' && <ContactsView searchText={searchText} />}
@@ -85,7 +73,3 @@ export function PipelineScreen({ navigation, route }: TabScreenProps<'Pipeline'>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.xs },
-});

@@ -17,8 +17,8 @@ export const STAGE_FILLS: Record<DealStage, ViewStyle> = {
 
 export function PipelineSummary({ stages }: { stages: StageSummary[] }): ReactNode {
   const { t } = useTranslation('pipeline');
-  const shownStages = stages.filter(({ stage, dealCount }) => stage !== 'lost' && dealCount > 0);
-  const openStages = shownStages.filter(({ stage }) => stage !== 'won');
+  const visibleStages = stages.filter(({ stage, dealCount }) => stage !== 'lost' && dealCount > 0);
+  const openStages = visibleStages.filter(({ stage }) => stage !== 'won');
   const openValue = formatTotals(sumByCurrency(openStages.flatMap(({ totals }) => totals)));
   const openCount = openStages.reduce((sum, { dealCount }) => sum + dealCount, 0);
   const wonValue = formatTotals(stages.find(({ stage }) => stage === 'won')?.totals ?? []);
@@ -36,7 +36,7 @@ export function PipelineSummary({ stages }: { stages: StageSummary[] }): ReactNo
         ) : null}
       </Row>
       <Row aria-hidden gap="xs">
-        {shownStages.map(({ stage, dealCount }) => (
+        {visibleStages.map(({ stage, dealCount }) => (
           <View key={stage} style={[styles.segment, STAGE_FILLS[stage], { flex: dealCount }]} />
         ))}
       </Row>

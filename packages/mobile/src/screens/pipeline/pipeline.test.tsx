@@ -30,7 +30,7 @@ it('shows one total per currency', async () => {
   expect(screen.getAllByText('€8,400 · $500.50')).toHaveLength(2);
 });
 
-it('renders no card again during the frames of a drag', async () => {
+it('does not re-render a card during the frames of a drag', async () => {
   await openBoard();
   const drag = createGestureController('card-drag');
   await act(async () => {
@@ -50,12 +50,18 @@ it('renders no card again during the frames of a drag', async () => {
   expect(renderedTitles.length).toBe(0);
 });
 
-it('shows an offline move at once and sends it when the network returns', async () => {
+it('shows an offline move at once', async () => {
   await openBoard();
   act(() => services.setOnline(false));
 
   await moveDealToWon();
   expect(await screen.findByText('€8,400 won')).toBeOnTheScreen();
+});
+
+it('sends an offline move when the network returns', async () => {
+  await openBoard();
+  act(() => services.setOnline(false));
+  await moveDealToWon();
 
   act(() => services.setOnline(true));
   await waitFor(() =>

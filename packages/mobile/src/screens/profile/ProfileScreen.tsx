@@ -1,4 +1,4 @@
-import { Text } from '@courlis/ui';
+import { CardListSkeleton, Text } from '@courlis/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
@@ -29,7 +29,7 @@ export function ProfileScreen(): ReactNode {
       saveStatus={updateUser.status}
       onSave={submitForm}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CardListSkeleton cardCount={1} inset={false} />}>
         {({ email }) => (
           <>
             <Text color="textSecondary">{t('profile.description')}</Text>

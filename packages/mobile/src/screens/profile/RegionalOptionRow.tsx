@@ -1,18 +1,14 @@
 import {
-  Column,
   type IconSource,
   ListGroup,
   ListRow,
   OptionRow,
   RowListSkeleton,
-  SCREEN_MARGIN,
   Section,
   Sheet,
-  spacing,
 } from '@courlis/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { SearchField } from '../../components/SearchField';
 import type { RegionalOption, RegionalOptions } from '../../data/api/generated';
@@ -51,13 +47,12 @@ function OptionList({ listName, value, onChange }: OptionListProps): ReactNode {
   const matches = query.data && searchOptions(query.data[listName], searchText, value);
   return (
     <>
-      <Column style={styles.search}>
-        <SearchField
-          label={t(`regional.${listName}.search`)}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </Column>
+      <SearchField
+        label={t(`regional.${listName}.search`)}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+
       <QueryView query={{ ...query, data: matches }} skeleton={<RowListSkeleton rowCount={3} />}>
         {(options) => (
           <>
@@ -120,7 +115,3 @@ export function RegionalOptionRow({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
-});

@@ -1,4 +1,11 @@
-import { ListGroup, OptionRow, Screen, ScrollContent, Section } from '@courlis/ui';
+import {
+  ListGroup,
+  OptionRow,
+  Screen,
+  ScrollContent,
+  Section,
+  SettingsSkeleton,
+} from '@courlis/ui';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -52,7 +59,9 @@ export function RegionalSettingsScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('regional.title')} />}>
       <OfflineBanner />
-      <QueryView query={query}>{(user) => <RegionalSettings user={user} />}</QueryView>
+      <QueryView query={query} skeleton={<SettingsSkeleton />}>
+        {(user) => <RegionalSettings user={user} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -7,13 +7,14 @@ import {
   Screen,
   ScrollContent,
   Section,
-  showSnackbar,
+  SettingsSkeleton,
 } from '@courlis/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { copyToClipboard } from '../../components/copyToClipboard';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { StackHeader } from '../../components/StackHeader';
@@ -23,14 +24,13 @@ import {
   useReceptionistQuery,
   useUpdateReceptionistMutation,
 } from '../../data/receptionist';
-import { getServices } from '../../runtime/services';
 
 function NumberPicker(): ReactNode {
   const { t } = useTranslation('receptionist');
   const query = useFreeNumbersQuery();
   const update = useUpdateReceptionistMutation();
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<SettingsSkeleton />}>
       {(numbers) =>
         numbers.length === 0 ? (
           <EmptyState
@@ -62,17 +62,13 @@ function NumberPicker(): ReactNode {
 }
 
 function CopyRow({ label, text }: { label: string; text: string }): ReactNode {
-  const { t } = useTranslation();
   return (
     <ListRow
       icon={Copy}
       label={label}
       description={text}
       chevron={false}
-      onPress={() => {
-        getServices().copyText(text);
-        showSnackbar(t('copied'));
-      }}
+      onPress={() => copyToClipboard(text)}
     />
   );
 }
@@ -96,7 +92,6 @@ function ForwardingInstructions({ number, displayNumber }: PhoneNumberResponse):
       </Section>
       <Button label={t('number.release')} onPress={() => setIsConfirming(true)} />
       <ConfirmDialog
-        destructive
         visible={isConfirming}
         title={t('number.releaseTitle')}
         message={t('number.releaseMessage')}
@@ -115,7 +110,7 @@ export function ReceptionistNumberScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('number.title')} />}>
       <OfflineBanner />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SettingsSkeleton />}>
         {({ phoneNumber }) =>
           phoneNumber ? <ForwardingInstructions {...phoneNumber} /> : <NumberPicker />
         }

@@ -1,6 +1,6 @@
-import { Button, EmptyState, Screen, spacing } from '@courlis/ui';
+import { Button, EmptyState, Screen, SettingsSkeleton, spacing } from '@courlis/ui';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LockedByPlan } from '../../components/billing/LockedByPlan';
@@ -9,33 +9,43 @@ import { QueryView } from '../../components/QueryView';
 import { StackHeader } from '../../components/StackHeader';
 import type { ReceptionistResponse } from '../../data/api/generated';
 import { useHasFeature } from '../../data/billing';
+import { useCallListQuery } from '../../data/calls';
 import { useReceptionistQuery } from '../../data/receptionist';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CallLog } from '../calls/CallLog';
 import { ReceptionistSettings } from './ReceptionistSettings';
 
+function ReceptionistContent({ receptionist }: { receptionist: ReceptionistResponse }): ReactNode {
+  const { t } = useTranslation('receptionist');
+  const isIncluded = useHasFeature('receptionist');
+  const callQuery = useCallListQuery();
+
+  if (receptionist.isAvailable && isIncluded) {
+    return (
+      <CallLog
+        header={<ReceptionistSettings receptionist={receptionist} />}
+        expectsCalls={receptionist.enabled}
+      />
+    );
+  }
+  const notice = receptionist.isAvailable ? (
+    <LockedByPlan reason="receptionist" />
+  ) : (
+    <EmptyState
+      icon={PhoneOff}
+      tone="neutral"
+      title={t('unavailable.title')}
+      message={t('unavailable.message')}
+    />
+  );
+  const hasCallLog = callQuery.isError || Boolean(callQuery.data?.length);
+  return hasCallLog ? <CallLog header={notice} expectsCalls={false} /> : notice;
+}
+
 export function ReceptionistScreen({ navigation }: RootScreenProps<'Receptionist'>): ReactNode {
   const { t } = useTranslation('receptionist');
   const query = useReceptionistQuery();
   const isIncluded = useHasFeature('receptionist');
-
-  function renderSettings(receptionist: ReceptionistResponse): ReactElement {
-    if (!receptionist.isAvailable) {
-      return (
-        <EmptyState
-          icon={PhoneOff}
-          tone="neutral"
-          title={t('unavailable.title')}
-          message={t('unavailable.message')}
-        />
-      );
-    }
-    return isIncluded ? (
-      <ReceptionistSettings receptionist={receptionist} />
-    ) : (
-      <LockedByPlan reason="receptionist" />
-    );
-  }
 
   return (
     <Screen
@@ -54,13 +64,8 @@ export function ReceptionistScreen({ navigation }: RootScreenProps<'Receptionist
       }
     >
       <OfflineBanner />
-      <QueryView query={query}>
-        {(receptionist) => (
-          <CallLog
-            header={renderSettings(receptionist)}
-            expectsCalls={isIncluded && receptionist.enabled}
-          />
-        )}
+      <QueryView query={query} skeleton={<SettingsSkeleton />}>
+        {(receptionist) => <ReceptionistContent receptionist={receptionist} />}
       </QueryView>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { Chip, ListGroup, Row, Text } from '@courlis/ui';
+import { Chip, FieldError, ListGroup, Row } from '@courlis/ui';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -38,11 +38,7 @@ export function TransferHoursFields({ control }: { control: Control<TransferRule
         <TimeOfDayRow label={t('transfers.start')} value={start.value} onChange={start.onChange} />
         <TimeOfDayRow label={t('transfers.end')} value={end.value} onChange={end.onChange} />
       </ListGroup>
-      {fieldState.error && (
-        <Text role="alert" variant="caption" color="error">
-          {t('transfers.invalidHours')}
-        </Text>
-      )}
+      {fieldState.invalid && <FieldError message={t('transfers.invalidHours')} />}
     </>
   );
 }

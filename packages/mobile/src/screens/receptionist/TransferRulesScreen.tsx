@@ -1,4 +1,12 @@
-import { EmptyState, IconButton, ListGroup, ListRow, Screen, ScrollContent } from '@courlis/ui';
+import {
+  EmptyState,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScrollContent,
+  SettingsSkeleton,
+} from '@courlis/ui';
 import Info from 'lucide-react-native/icons/info';
 import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
 import Plus from 'lucide-react-native/icons/plus';
@@ -34,7 +42,7 @@ export function TransferRulesScreen({ navigation }: RootScreenProps<'TransferRul
       }
     >
       <OfflineBanner />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SettingsSkeleton />}>
         {() =>
           rules.length === 0 ? (
             <EmptyState

@@ -1,4 +1,12 @@
-import { Button, Screen, SCREEN_MARGIN, Skeleton, SkeletonLines, spacing } from '@courlis/ui';
+import {
+  Button,
+  ConversationSkeleton,
+  Screen,
+  SCREEN_MARGIN,
+  Skeleton,
+  SkeletonLines,
+  spacing,
+} from '@courlis/ui';
 import Info from 'lucide-react-native/icons/info';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
@@ -64,7 +72,7 @@ export function TrialCallScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('trial.title')} />} footer={footer}>
       <OfflineBanner />
-      <QueryView query={openingQuery}>
+      <QueryView query={openingQuery} skeleton={<ConversationSkeleton />}>
         {(opening) => (
           <ScrollView
             ref={scrollRef}

@@ -1,4 +1,12 @@
-import { ListGroup, ListRow, Screen, ScrollContent, Section, Tag } from '@courlis/ui';
+import {
+  ListGroup,
+  ListRow,
+  Screen,
+  ScrollContent,
+  Section,
+  SettingsSkeleton,
+  Tag,
+} from '@courlis/ui';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
@@ -49,7 +57,7 @@ export function SecurityScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('securityTitle')} />}>
       <OfflineBanner />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SettingsSkeleton />}>
         {(sessions) => (
           <ScrollContent>
             <PasskeySection />

@@ -1,4 +1,4 @@
-import { EmptyState, Screen, ScrollContent } from '@courlis/ui';
+import { EmptyState, Screen } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import MicOff from 'lucide-react-native/icons/mic-off';
@@ -104,13 +104,11 @@ export function VideoRoomScreen({ route }: RootScreenProps<'VideoRoom'>): ReactN
       {access?.microphone && (access.camera || isAudioOnly) ? (
         <RoomPage url={url} isAudioOnly={isAudioOnly} />
       ) : (
-        <ScrollContent>
-          <AccessNotice
-            access={access}
-            onRetry={requestAccess}
-            onJoinWithAudio={() => setIsAudioOnly(true)}
-          />
-        </ScrollContent>
+        <AccessNotice
+          access={access}
+          onRetry={requestAccess}
+          onJoinWithAudio={() => setIsAudioOnly(true)}
+        />
       )}
     </Screen>
   );

@@ -1,4 +1,13 @@
-import { Avatar, ListGroup, ListRow, Screen, ScrollContent, Section, Text } from '@courlis/ui';
+import {
+  Avatar,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScrollContent,
+  Section,
+  SettingsSkeleton,
+  Text,
+} from '@courlis/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../../components/OfflineBanner';
@@ -35,7 +44,7 @@ export function CalendarConnectionsScreen({
   return (
     <Screen header={<StackHeader title={t('connections.title')} />}>
       <OfflineBanner />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SettingsSkeleton />}>
         {(connections) => (
           <ScrollContent refreshControl={refreshControl}>
             <Text color="textSecondary">{t('connections.introduction')}</Text>

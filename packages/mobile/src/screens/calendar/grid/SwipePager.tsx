@@ -10,25 +10,24 @@ const ACTIVATION_DISTANCE = 16;
 const PAGE_DISTANCE = 60;
 
 interface SwipePagerProps {
-  onPage: (direction: 1 | -1) => void;
+  onPageChange: (direction: 1 | -1) => void;
   children: ReactNode;
 }
 
 /** Follows a horizontal drag, then slides the next page in from the opposite edge. */
-export function SwipePager({ onPage, children }: SwipePagerProps): ReactNode {
+export function SwipePager({ onPageChange, children }: SwipePagerProps): ReactNode {
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
   const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   function changePage(direction: 1 | -1): void {
     getServices().triggerHaptic('selection');
-    onPage(direction);
+    onPageChange(direction);
     offset.set(direction * width);
     offset.set(withTiming(0, motion.slow));
   }
 
   const gesture = usePanGesture({
-    testID: 'calendar-swipe',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: ({ translationX }) => offset.set(translationX),

@@ -42,10 +42,7 @@ function getFirstVisibleHour({ days, events, now }: TimeGridProps): number {
 
 function NowIndicator({ now, isWeek }: { now: Date; isWeek: boolean }): ReactNode {
   return (
-    <View
-      testID="now-indicator"
-      style={[styles.nowLine, { top: convertMinutesToHeight(getMinuteOfDay(now), isWeek) }]}
-    >
+    <View style={[styles.nowLine, { top: convertMinutesToHeight(getMinuteOfDay(now), isWeek) }]}>
       <View style={styles.nowDot} />
     </View>
   );

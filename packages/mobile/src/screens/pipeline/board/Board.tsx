@@ -9,7 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { DealResponse, PipelineColumn, PipelineDeal } from '../../../data/api/generated';
 import { getServices } from '../../../runtime/services';
-import { MoveDealSheet, moveDealWithUndo } from '../MoveDealSheet';
+import { MoveDealSheet } from '../MoveDealSheet';
+import { moveDealWithUndo } from '../stageChanges';
 import { BoardColumn } from './BoardColumn';
 import { DragOverlay } from './DragOverlay';
 import { type BoardLayout, COLUMN_GAP, type DropTarget, getEdgeDepth, type Slot } from './geometry';
@@ -18,7 +19,7 @@ import { useCardDrag } from './useCardDrag';
 
 const MAX_COLUMN_WIDTH = 278;
 /** Keeps the start of the next column visible on a narrow screen. */
-const NEXT_COLUMN_ALLOWANCE = 60;
+const NEXT_COLUMN_OFFSET = 60;
 const CARD_SPACING_HEIGHT = 40;
 const CARD_TEXT_HEIGHT = 70;
 
@@ -38,7 +39,7 @@ export function Board({ columns, isFiltered, onLoadMore }: BoardProps): ReactNod
   const layout: BoardLayout = {
     width,
     height,
-    columnWidth: Math.min(MAX_COLUMN_WIDTH, width - NEXT_COLUMN_ALLOWANCE),
+    columnWidth: Math.min(MAX_COLUMN_WIDTH, width - NEXT_COLUMN_OFFSET),
     cardHeight: CARD_SPACING_HEIGHT + CARD_TEXT_HEIGHT * Math.max(1, window.fontScale),
     cardCounts: columns.map(({ cards }) => cards.length),
   };
@@ -51,7 +52,7 @@ export function Board({ columns, isFiltered, onLoadMore }: BoardProps): ReactNod
     }
   }, [isFiltered, firstMatchOffset, scrollRef]);
 
-  function handleLift({ columnIndex, cardIndex }: Slot): void {
+  function handleDragStart({ columnIndex, cardIndex }: Slot): void {
     getServices().triggerHaptic('selection');
     setDraggedCard(columns[columnIndex]?.cards[cardIndex]);
   }
@@ -67,7 +68,7 @@ export function Board({ columns, isFiltered, onLoadMore }: BoardProps): ReactNod
   }
 
   const [gesture, drag] = useCardDrag(layout, {
-    onLift: handleLift,
+    onDragStart: handleDragStart,
     onDrop: handleDrop,
     onCancel: () => setDraggedCard(undefined),
   });

@@ -15,7 +15,7 @@ import { DealCard } from './DealCard';
 import {
   type BoardLayout,
   COLUMN_HEADER_HEIGHT,
-  GAP,
+  CARD_GAP,
   getEdgeDepth,
   getSlotOrigin,
   TRAY_HEIGHT,
@@ -49,7 +49,7 @@ function InsertionLine({
     const slot = { columnIndex, cardIndex: target.cardIndex + (isBelowSource ? 1 : 0) };
     return {
       opacity: 1,
-      transform: [{ translateY: getSlotOrigin(slot, drag.scroll.get(), layout).y - GAP / 2 }],
+      transform: [{ translateY: getSlotOrigin(slot, drag.scroll.get(), layout).y - CARD_GAP / 2 }],
     };
   });
   return <Animated.View style={[styles.insertionLine, position]} />;
@@ -153,7 +153,7 @@ export function BoardColumn({
 const styles = StyleSheet.create({
   header: { height: COLUMN_HEADER_HEIGHT },
   cards: { paddingBottom: TRAY_HEIGHT },
-  slot: { marginBottom: GAP },
+  slot: { marginBottom: CARD_GAP },
   card: { flex: 1 },
   hidden: { opacity: 0 },
   emptySlot: {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { DealStage, type PipelineDeal } from '../../../data/api/generated';
 import { DealCard } from './DealCard';
-import { type BoardLayout, GAP, TRAY_HEIGHT } from './geometry';
+import { type BoardLayout, CARD_GAP, TRAY_HEIGHT } from './geometry';
 import type { CardDrag } from './useCardDrag';
 
 function TrayCell({
@@ -50,7 +50,7 @@ export function DragOverlay({ card, layout, drag }: DragOverlayProps): ReactNode
     // The card stops above the tray, so that it never hides the stage under the finger.
     const translateY = Math.min(
       start.cardOrigin.y + pointer.y - start.pointer.y,
-      layout.height - TRAY_HEIGHT - layout.cardHeight - GAP,
+      layout.height - TRAY_HEIGHT - layout.cardHeight - CARD_GAP,
     );
     return { opacity: 1, transform: [{ translateX }, { translateY }, { rotate: '-2deg' }] };
   });
@@ -80,15 +80,15 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    gap: GAP,
+    gap: CARD_GAP,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: GAP,
+    paddingVertical: CARD_GAP,
     backgroundColor: colors.background,
   },
   cell: {
     flexBasis: '30%',
     flexGrow: 1,
-    height: (TRAY_HEIGHT - 3 * GAP) / 2,
+    height: (TRAY_HEIGHT - 3 * CARD_GAP) / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

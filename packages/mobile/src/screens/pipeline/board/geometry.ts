@@ -2,7 +2,7 @@
 
 import { SCREEN_MARGIN, spacing } from '@courlis/ui';
 
-export const GAP = spacing.sm;
+export const CARD_GAP = spacing.sm;
 export const COLUMN_GAP = spacing.md;
 export const COLUMN_HEADER_HEIGHT = 32;
 export const TRAY_HEIGHT = 108;
@@ -49,7 +49,7 @@ export function findSlot(point: Point, scroll: BoardScroll, layout: BoardLayout)
   const columnOffset = (point.x + scroll.x - SCREEN_MARGIN) / (layout.columnWidth + COLUMN_GAP);
   const columnIndex = clamp(Math.floor(columnOffset), layout.cardCounts.length - 1);
   const contentY = point.y + (scroll.y[columnIndex] ?? 0) - COLUMN_HEADER_HEIGHT;
-  return { columnIndex, cardIndex: Math.floor(contentY / (layout.cardHeight + GAP)) };
+  return { columnIndex, cardIndex: Math.floor(contentY / (layout.cardHeight + CARD_GAP)) };
 }
 
 export function getSlotOrigin(slot: Slot, scroll: BoardScroll, layout: BoardLayout): Point {
@@ -58,7 +58,7 @@ export function getSlotOrigin(slot: Slot, scroll: BoardScroll, layout: BoardLayo
     x: SCREEN_MARGIN + slot.columnIndex * (layout.columnWidth + COLUMN_GAP) - scroll.x,
     y:
       COLUMN_HEADER_HEIGHT +
-      slot.cardIndex * (layout.cardHeight + GAP) -
+      slot.cardIndex * (layout.cardHeight + CARD_GAP) -
       (scroll.y[slot.columnIndex] ?? 0),
   };
 }

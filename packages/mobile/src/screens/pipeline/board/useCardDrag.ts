@@ -35,7 +35,7 @@ export interface CardDrag {
 }
 
 interface DragCallbacks {
-  onLift: (slot: Slot) => void;
+  onDragStart: (slot: Slot) => void;
   /** `target` is null when the card was released without moving. */
   onDrop: (target: DropTarget | null) => void;
   onCancel: () => void;
@@ -43,7 +43,7 @@ interface DragCallbacks {
 
 export function useCardDrag(
   layout: BoardLayout,
-  { onLift, onDrop, onCancel }: DragCallbacks,
+  { onDragStart, onDrop, onCancel }: DragCallbacks,
 ): [ReturnType<typeof usePanGesture>, CardDrag] {
   const start = useSharedValue<DragStart | null>(null);
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
@@ -78,7 +78,7 @@ export function useCardDrag(
           pointer: { x, y },
           cardOrigin: getSlotOrigin(slot, scroll.get(), layout),
         });
-        scheduleOnRN(onLift, slot);
+        scheduleOnRN(onDragStart, slot);
       }
     },
     onUpdate: ({ x, y }) => pointer.set({ x, y }),

@@ -1,6 +1,6 @@
 import { Sheet } from '@courlis/ui';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Keyboard } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import { initializeI18n } from '../i18n';
@@ -34,6 +34,32 @@ it('pads a sheet when the keyboard opens', async () => {
   emitKeyboardEvent('keyboardDidShow');
 
   expect(sheet).toHaveStyle({ paddingBottom: KEYBOARD_METRICS.height });
+});
+
+it('closes only the top sheet on the Android back button', async () => {
+  await initializeI18n('en');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const closedTitles: string[] = [];
+  const closeTopSheet = () => closedTitles.push('Top');
+  const buildSheets = () => (
+    <GestureHandlerRootView>
+      <Portal.Host>
+        <Sheet visible title="Bottom" onClose={() => closedTitles.push('Bottom')}>
+          {null}
+        </Sheet>
+        <Sheet visible title="Top" onClose={closeTopSheet}>
+          {null}
+        </Sheet>
+      </Portal.Host>
+    </GestureHandlerRootView>
+  );
+  await renderAsync(buildSheets());
+  await screen.rerenderAsync(buildSheets());
+
+  const newestListener = addListener.mock.lastCall?.[1];
+  newestListener?.({ type: 'hardwareBackPress', timeStamp: 0 });
+
+  expect(closedTitles).toEqual(['Top']);
 });
 
 describe('a sheet that mounts while the keyboard is open', () => {

@@ -1,9 +1,7 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
-import { buildUser } from '../../../dev/testing/fixtures/user';
 import { ErrorReply } from '../../../dev/testing/inMemoryServer';
 import { pressButton, renderScreen } from '../../../dev/testing/renderApp';
-import type { UserResponse, UserUpdate } from '../../data/api/generated';
 
 let services: FakeServices;
 
@@ -16,26 +14,7 @@ async function submitDeletionCode() {
 
 beforeEach(() => {
   services = createFakeServices();
-  services.server.on<UserResponse, UserUpdate>('PATCH /user', ({ body }) => buildUser(body));
   services.server.on('POST /account-deletion/codes', () => undefined);
-});
-
-it('shows the new name after the profile is saved', async () => {
-  await renderScreen(services, 'Tabs', { screen: 'More' });
-  await pressButton('Profile');
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Alexandra Vidal');
-
-  await pressButton('Save');
-
-  expect(await screen.findByText('Alexandra Vidal')).toBeOnTheScreen();
-});
-
-it('switches the interface language at once', async () => {
-  await renderScreen(services, 'RegionalSettings');
-
-  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Français' }));
-
-  expect(await screen.findByText('Langue et fuseau horaire')).toBeOnTheScreen();
 });
 
 it('shows the field error for a wrong deletion code', async () => {
