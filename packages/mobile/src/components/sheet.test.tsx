@@ -36,25 +36,26 @@ it('pads a sheet when the keyboard opens', async () => {
   expect(sheet).toHaveStyle({ paddingBottom: KEYBOARD_METRICS.height });
 });
 
-it('closes only the top sheet on the Android back button', async () => {
+it('closes the top sheet on the Android back button after the bottom one re-renders', async () => {
   await initializeI18n('en');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   const closedTitles: string[] = [];
   const closeTopSheet = () => closedTitles.push('Top');
-  const buildSheets = () => (
+  const buildSheets = (isTopVisible: boolean) => (
     <GestureHandlerRootView>
       <Portal.Host>
         <Sheet visible title="Bottom" onClose={() => closedTitles.push('Bottom')}>
           {null}
         </Sheet>
-        <Sheet visible title="Top" onClose={closeTopSheet}>
+        <Sheet visible={isTopVisible} title="Top" onClose={closeTopSheet}>
           {null}
         </Sheet>
       </Portal.Host>
     </GestureHandlerRootView>
   );
-  await renderAsync(buildSheets());
-  await screen.rerenderAsync(buildSheets());
+  await renderAsync(buildSheets(false));
+  await screen.rerenderAsync(buildSheets(true));
+  await screen.rerenderAsync(buildSheets(true));
 
   const newestListener = addListener.mock.lastCall?.[1];
   newestListener?.({ type: 'hardwareBackPress', timeStamp: 0 });

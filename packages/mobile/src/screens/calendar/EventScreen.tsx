@@ -41,14 +41,23 @@ import { getEventTitle, getSourceLabel, SOURCE_TONES } from './eventAppearance';
 import { formatEventDays, formatEventHours } from './eventTimes';
 import { JoinButton } from './JoinButton';
 
+const REPLY_TONES = { accepted: 'primary', declined: 'error', tentative: 'warning' } as const;
+
 function GuestSection({ event }: { event: EventResponse }): ReactNode {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
-  const { contactId, attendeeName, attendeeEmail, attendeePhone } = event;
+  const { contactId, attendeeName, attendeeEmail, attendeePhone, attendeeStatus } = event;
   const name = attendeeName || attendeeEmail || attendeePhone;
   return (
     name && (
-      <Section title={t('guest')}>
+      <Section
+        title={t('guest')}
+        accessory={
+          attendeeStatus && (
+            <Tag label={t(`guestReplies.${attendeeStatus}`)} tone={REPLY_TONES[attendeeStatus]} />
+          )
+        }
+      >
         <ListGroup>
           <ListRow
             leading={<Avatar name={name} size={36} />}

@@ -85,6 +85,16 @@ it('sends only the edited fields', async () => {
   expect(await saveForm('PATCH /events/event-1')).toEqual({ location: 'Studio' });
 });
 
+it('shows the reply of the guest', async () => {
+  services.server.on('GET /events/event-1', () =>
+    buildEvent({ attendeeEmail: 'paul@client.example', attendeeStatus: 'declined' }),
+  );
+
+  await renderScreen(services, 'Event', { eventId: 'event-1' });
+
+  expect(await screen.findByText('Declined')).toBeOnTheScreen();
+});
+
 it('offers no edit for a read-only event', async () => {
   services.server.on('GET /events/event-1', () =>
     buildEvent({ source: 'external', calendarKind: 'caldav', isEditable: false }),

@@ -2,6 +2,7 @@ import {
   Chip,
   ChipBar,
   colors,
+  ConversationSkeleton,
   IconButton,
   radius,
   Screen,
@@ -77,7 +78,7 @@ export function ConversationView({ conversationId, onStartNew }: ConversationVie
       footer={<QuestionField isBusy={isBusy} onSend={askQuestion} />}
     >
       <OfflineBanner />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ConversationSkeleton />}>
         {(messages) => (
           <FlatList
             inverted

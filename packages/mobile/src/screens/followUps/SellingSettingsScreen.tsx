@@ -1,4 +1,11 @@
-import { ListGroup, Screen, ScrollContent, Section, ToggleRow } from '@courlis/ui';
+import {
+  ListGroup,
+  Screen,
+  ScrollContent,
+  Section,
+  SettingsSkeleton,
+  ToggleRow,
+} from '@courlis/ui';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -16,9 +23,9 @@ export function SellingSettingsScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('settings.title')} />}>
       <OfflineBanner />
-      <QueryView query={trackingSettings.query}>
+      <QueryView query={trackingSettings.query} skeleton={<SettingsSkeleton />}>
         {({ requiresConsent }) => (
-          <QueryView query={followUpSettings.query}>
+          <QueryView query={followUpSettings.query} skeleton={<SettingsSkeleton />}>
             {({ autoSend }) => (
               <ScrollContent>
                 <Section title={t('settings.tracking')} footnote={t('settings.consentFootnote')}>

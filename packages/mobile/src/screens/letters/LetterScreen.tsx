@@ -1,6 +1,7 @@
 import {
   Banner,
   Card,
+  DetailSkeleton,
   ListGroup,
   ListRow,
   Screen,
@@ -104,7 +105,9 @@ export function LetterScreen({ route }: RootScreenProps<'Letter'>): ReactNode {
       footer={draft && <SubmitLetterButton letter={draft} />}
     >
       <OfflineBanner />
-      <QueryView query={query}>{(letter) => <LetterDetails letter={letter} />}</QueryView>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {(letter) => <LetterDetails letter={letter} />}
+      </QueryView>
     </Screen>
   );
 }

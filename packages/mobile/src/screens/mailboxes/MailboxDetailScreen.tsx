@@ -1,6 +1,7 @@
 import {
   Button,
   Column,
+  DetailSkeleton,
   EmptyState,
   Row,
   Screen,
@@ -103,7 +104,7 @@ export function MailboxDetailScreen({ route }: RootScreenProps<'MailboxDetail'>)
   return (
     <Screen header={<StackHeader />}>
       <OfflineBanner />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(mailboxes) => (
           <MailboxDetail mailbox={mailboxes.find(({ id }) => id === route.params.mailboxId)} />
         )}

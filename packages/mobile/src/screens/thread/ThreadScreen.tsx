@@ -1,4 +1,4 @@
-import { Column, Screen, ScrollContent, spacing, Text } from '@courlis/ui';
+import { Column, DetailSkeleton, Screen, ScrollContent, spacing, Text } from '@courlis/ui';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -77,7 +77,7 @@ export function ThreadScreen({ route }: RootScreenProps<'Thread'>): ReactNode {
         }
       >
         <OfflineBanner />
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<DetailSkeleton />}>
           {(thread) => <ThreadContent key={thread.id} thread={thread} />}
         </QueryView>
       </Screen>
