@@ -33,7 +33,13 @@ export function Chip({ label, onPress, selected, icon, count = 0, flex }: ChipPr
     >
       <Row style={[styles.chip, flex && styles.centered, selected && styles.selected]}>
         {icon && <Icon source={icon} size={14} color={color} />}
-        <Text variant="caption" color={color} style={styles.label}>
+        <Text
+          variant="caption"
+          color={color}
+          numberOfLines={flex ? 1 : undefined}
+          adjustsFontSizeToFit={flex}
+          style={styles.label}
+        >
           {label}
         </Text>
         {count > 0 && (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { colors, radius, spacing } from '../tokens';
 import { Button } from './Button';
@@ -34,6 +34,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const keyboardHeight = useKeyboardMetrics()?.height ?? 0;
+  const maxTextHeight = (useWindowDimensions().height - keyboardHeight) / 2;
   if (!visible) {
     return null;
   }
@@ -47,10 +48,16 @@ export function ConfirmDialog({
         contentContainerStyle={styles.dialog}
       >
         <Column role="alertdialog" aria-label={title} gap="md">
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text color="textSecondary">{message}</Text>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={{ maxHeight: maxTextHeight }}
+            contentContainerStyle={styles.text}
+          >
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <Text color="textSecondary">{message}</Text>
+          </ScrollView>
           <Row gap="sm" wrap style={styles.actions}>
             <Button label={cancelLabel ?? t('cancel')} onPress={onClose} flex />
             <Button
@@ -76,5 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     backgroundColor: colors.surfaceRaised,
   },
+  text: { gap: spacing.md },
   actions: { marginTop: spacing.sm },
 });

@@ -27,7 +27,7 @@ export function TransferHoursFields({ control }: { control: Control<TransferRule
         {WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
-            label={formatWeekday(weekday, 'EEE')}
+            label={formatWeekday(weekday, 'EEE').replace('.', '')}
             selected={isSelected(weekday)}
             onPress={() => toggleWeekday(weekday)}
             flex
