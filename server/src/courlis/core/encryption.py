@@ -7,7 +7,9 @@ from courlis.core.settings import get_settings
 
 
 def get_cipher() -> MultiFernet:
-    return MultiFernet([Fernet(key.get_secret_value()) for key in get_settings().encryption_keys])
+    keys = (key.get_secret_value() for key in get_settings().encryption_keys)
+    # `openssl rand -base64` writes the standard alphabet, and Fernet takes only the URL-safe one.
+    return MultiFernet([Fernet(key.replace("+", "-").replace("/", "_")) for key in keys])
 
 
 class EncryptedText(TypeDecorator[str]):
