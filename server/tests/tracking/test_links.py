@@ -81,3 +81,9 @@ def test_html_attachment_is_served_as_a_download(mail):
 
     assert response.mimetype == "application/octet-stream"
     assert response.headers["Content-Disposition"].startswith("attachment")
+
+
+def test_attachment_is_not_cached(mail):
+    response = mail.fetch_path(f"{create_attachment_path(mail.message)}/content")
+
+    assert response.headers["Cache-Control"] == "no-store"

@@ -30,9 +30,11 @@ def render_page(template_name: str, status: int = HTTPStatus.OK, **context: obje
 
 
 def add_security_headers(response: Response) -> Response:
-    """Apply the strict defaults to each header that the route has not set itself."""
+    """A route can set its own Content-Security-Policy. Only static files can be cached."""
     response.headers.setdefault("Content-Security-Policy", CONTENT_SECURITY_POLICY)
     response.headers.setdefault("X-Content-Type-Options", "nosniff")
     response.headers.setdefault("Referrer-Policy", "no-referrer")
-    response.headers.setdefault("Cache-Control", "no-store")
+    # This replaces the `no-cache` of `send_file`, which lets a browser keep a private file.
+    if not str(request.endpoint).endswith("static"):
+        response.headers["Cache-Control"] = "no-store"
     return response

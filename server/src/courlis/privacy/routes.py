@@ -88,7 +88,6 @@ def download_data_export() -> Response:
         download_name="courlis-export.zip",
     )
     response.content_length = export.size
-    response.headers["Cache-Control"] = "no-store"
     return response
 
 

@@ -39,7 +39,7 @@ def lock_secure_message(token: str) -> SecureMessage:
         .where(SecureMessage.token == token, User.deleted_at.is_(None))
         .with_for_update(of=SecureMessage)
     )
-    secure_message = db.session.scalar(statement) if token.isprintable() else None
+    secure_message = db.session.scalar(statement)
     if secure_message is None:
         raise NotFoundError("SecureMessage")
     return secure_message
