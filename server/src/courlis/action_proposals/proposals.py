@@ -1,4 +1,4 @@
-"""The life of a proposal. Only `confirm_proposal` executes one."""
+"""State transitions of a proposal. Only `confirm_proposal` executes one."""
 
 from collections.abc import Sequence
 from operator import attrgetter

@@ -6,7 +6,7 @@ from dns.exception import DNSException
 from courlis.adapters.network_policy import is_public_address
 
 MX_TIMEOUT_SECONDS = 2
-# A reverse look-up delays a recipient's redirect, so it gives up early.
+# A reverse look-up delays a recipient's redirect, so its timeout is short.
 REVERSE_TIMEOUT_SECONDS = 0.15
 
 

@@ -43,7 +43,7 @@ def count_uses_today(user: User) -> int:
 
 
 def check_daily_limit(user: User, kind: AiActivityKind) -> None:
-    """Background work stops at half of the limit, so that a flood of mail cannot use it all."""
+    """Background work stops at half of the limit, so that incoming mail cannot exhaust it."""
     daily_limit = get_settings().ai_daily_limit
     acquire_transaction_lock("ai_usage", user.id)
     if count_uses_today(user) >= (daily_limit // 2 if kind in BACKGROUND_KINDS else daily_limit):

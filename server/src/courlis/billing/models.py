@@ -31,7 +31,7 @@ class Subscription(UserOwnedEntity):
     grace_until: Mapped[datetime | None]
     will_renew: Mapped[bool] = mapped_column(default=True)
     is_revoked: Mapped[bool]
-    # Set for good when a change of plan on Google Play issues a new purchase token.
+    # Set permanently when a change of plan on Google Play issues a new purchase token.
     is_replaced: Mapped[bool] = mapped_column(default=False)
 
     user: Mapped[User] = relationship()

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from courlis.auth.current_user import get_current_user, get_owned_row
 from courlis.briefing.events import BriefingUpdatedEvent
 from courlis.briefing.models import BriefingItem
-from courlis.briefing.reminders import count_hot_leads, list_due_actions, list_unanswered_threads
+from courlis.briefing.overview import count_hot_leads, list_due_actions, list_unanswered_threads
 from courlis.briefing.schemas import BriefingItemResponse, BriefingItemUpdate, BriefingResponse
 from courlis.core.database import db
 from courlis.core.realtime import emit_after_commit

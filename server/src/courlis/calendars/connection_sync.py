@@ -84,16 +84,16 @@ def build_login(connection: CalendarConnection) -> CalendarLogin:
 
 def update_calendar_list(session: CalendarSession, connection: CalendarConnection) -> None:
     remote_calendars = session.list_calendars()
-    unlisted = {
+    unlisted_calendars = {
         calendar.external_id: calendar for calendar in list_connection_calendars(connection)
     }
     for remote in remote_calendars:
-        calendar = unlisted.pop(remote.external_id, None) or SyncedCalendar(
+        calendar = unlisted_calendars.pop(remote.external_id, None) or SyncedCalendar(
             user_id=connection.user_id, connection_id=connection.id, external_id=remote.external_id
         )
         calendar.is_writable = remote.is_writable
         db.session.add(calendar)
-    for calendar in unlisted.values():
+    for calendar in unlisted_calendars.values():
         remove_calendar(calendar)
 
 

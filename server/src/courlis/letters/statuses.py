@@ -1,4 +1,4 @@
-"""The life of a letter after its draft."""
+"""Status transitions of a letter, from its submission onwards."""
 
 from datetime import datetime
 

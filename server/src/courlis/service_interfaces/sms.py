@@ -11,7 +11,7 @@ class IncomingSms:
 
 
 class SmsError(Exception):
-    """The gateway refused the message for good, or may have accepted it without an answer."""
+    """The gateway refused the message permanently, or may have accepted it without an answer."""
 
 
 class TemporarySmsError(SmsError):

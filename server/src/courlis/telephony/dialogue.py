@@ -1,4 +1,4 @@
-"""The state machine that chooses an action for each thing that a caller does."""
+"""The state machine that chooses an action for each input from the caller."""
 
 from courlis.core.i18n import gettext
 from courlis.service_interfaces.language_model import InvalidAnswerError, LanguageModelError

@@ -99,7 +99,7 @@ class Call(UserOwnedEntity):
 
     @property
     def summary(self) -> str:
-        """The voicemail's words, or else the first thing that the caller said."""
+        """The voicemail's transcript, or else the caller's first utterance."""
         utterances = (turn["text"] for turn in self.turns if turn["speaker"] == "caller")
         return self.voicemail_transcript or next((text for text in utterances if len(text) > 1), "")
 

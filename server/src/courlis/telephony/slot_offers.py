@@ -1,4 +1,4 @@
-"""Which free slots to read out. A caller can keep only two in mind."""
+"""Selecting the free slots to offer a caller, at most two at a time."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -33,7 +33,7 @@ class TimePreference(BaseModel):
         )
 
 
-def pick_two_starts(starts: Sequence[datetime]) -> list[datetime]:
+def select_two_starts(starts: Sequence[datetime]) -> list[datetime]:
     later_starts = [start for start in starts[1:] if start - starts[0] >= PREFERRED_GAP]
     return [*starts[:1], *(later_starts or starts[1:])[:1]]
 
@@ -41,7 +41,7 @@ def pick_two_starts(starts: Sequence[datetime]) -> list[datetime]:
 def select_offer(local_starts: Sequence[datetime], preference: TimePreference) -> list[datetime]:
     """Return slots that match `preference`, or else the next ones after the preferred time."""
     earliest_text = f"{preference.day} {preference.clock_time}"
-    return pick_two_starts(
+    return select_two_starts(
         list(filter(preference.matches_start, local_starts))
         or [start for start in local_starts if f"{start:%Y-%m-%d %H:%M}" >= earliest_text]
         or local_starts

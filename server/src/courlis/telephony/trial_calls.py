@@ -16,7 +16,7 @@ def get_serializer() -> URLSafeSerializer:
 
 
 def load_state(signed_state: str) -> tuple[DialogueState, str]:
-    """Return the state and the receptionist's last words."""
+    """Return the state and the receptionist's last reply."""
     try:
         state_fields, last_question = get_serializer().loads(signed_state)
     except BadSignature as error:

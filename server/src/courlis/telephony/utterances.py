@@ -6,7 +6,7 @@ from courlis.telephony.audio import BYTES_PER_SECOND, FRAME_BYTES, FRAME_SECONDS
 
 # From 0 to 3. A higher value rejects more noise, and more quiet speech.
 VAD_AGGRESSIVENESS = 2
-# The detector holds its verdict for about five frames, so a click stays below this.
+# The detector keeps reporting speech for about five frames, so a click stays below this.
 MIN_SPEECH_FRAME_COUNT = 9
 LEADING_AUDIO_BYTES = 20 * FRAME_BYTES
 

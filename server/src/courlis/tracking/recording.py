@@ -39,7 +39,7 @@ def take_pending_requests(message: Message) -> Sequence[TrackingRequest]:
     ).all()
 
 
-def filter_recordable(
+def filter_recordable_requests(
     message: Message, requests: Sequence[TrackingRequest]
 ) -> list[TrackingRequest]:
     """Drop what must leave no record: refused tracking, the sender's devices and early opens."""
@@ -100,11 +100,11 @@ def record_pending_requests(link_id: UUID) -> int:
     """Process the pending requests of the link's message and return how many there were."""
     message = db.session.scalar(select(Message).join(TrackedLink).where(TrackedLink.id == link_id))
     if message is None:
-        orphans = delete(TrackingRequest).where(TrackingRequest.link_id == link_id)
-        return len(db.session.execute(orphans.returning(TrackingRequest.id)).all())
+        orphan_deletion = delete(TrackingRequest).where(TrackingRequest.link_id == link_id)
+        return len(db.session.execute(orphan_deletion.returning(TrackingRequest.id)).all())
     lock_threads([message.thread_id])
     requests = take_pending_requests(message)
-    if recordable_requests := filter_recordable(message, requests):
+    if recordable_requests := filter_recordable_requests(message, requests):
         new_events = store_events(message, recordable_requests)
         recompute_scores([message.thread_id])
         for event in new_events:

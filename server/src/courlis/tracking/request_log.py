@@ -24,7 +24,7 @@ INSERT_REQUEST = text("""
 """)
 
 
-def clean_header(value: str) -> str:
+def sanitize_header(value: str) -> str:
     return value[:MAX_HEADER_LENGTH].replace("\x00", "")
 
 
@@ -42,9 +42,9 @@ def store_request(token: str, kind: TrackingEventKind) -> None:
         "classification": classify_request(
             request.method, user_agent, services.dns_resolver.find_host_name(address)
         ).value,
-        "user_agent": clean_header(user_agent),
+        "user_agent": sanitize_header(user_agent),
         "ip_country": country_lookup.find_country(address) if country_lookup else "",
-        "device_id": clean_header(device_id),
+        "device_id": sanitize_header(device_id),
     }
     row = db.session.connection().execute(INSERT_REQUEST, parameters).first()
     # The task that an earlier pending request queued also takes this one.

@@ -10,7 +10,7 @@ from courlis.core.locks import acquire_transaction_lock
 from courlis.video.models import VideoParticipant, VideoRoom
 
 MAX_PARTICIPANT_COUNT = 4
-# Frees the place of a participant whose API instance stopped without a disconnect.
+# Removes a participant whose API instance stopped without a disconnect.
 PARTICIPANT_TIMEOUT = timedelta(minutes=2)
 
 
@@ -33,7 +33,7 @@ def find_open_room(token: str) -> VideoRoom | None:
 
 
 def add_participant(room: VideoRoom, socket_id: str, client_id: UUID) -> Sequence[VideoParticipant]:
-    """Take a place in `room` and return the other participants."""
+    """Add a participant to `room` and return the other participants."""
     acquire_transaction_lock("video_room", room.id)
     is_in_room = VideoParticipant.room_id == room.id
     is_stale = VideoParticipant.last_seen_at < get_current_time() - PARTICIPANT_TIMEOUT
@@ -42,8 +42,8 @@ def add_participant(room: VideoRoom, socket_id: str, client_id: UUID) -> Sequenc
             is_in_room, is_stale | (VideoParticipant.client_id == client_id)
         )
     )
-    others = db.session.scalars(select(VideoParticipant).where(is_in_room)).all()
-    if len(others) >= MAX_PARTICIPANT_COUNT:
+    other_participants = db.session.scalars(select(VideoParticipant).where(is_in_room)).all()
+    if len(other_participants) >= MAX_PARTICIPANT_COUNT:
         raise RoomFullError
     db.session.add(VideoParticipant(socket_id=socket_id, room_id=room.id, client_id=client_id))
-    return others
+    return other_participants

@@ -38,7 +38,7 @@ def join_video_room(auth: object = None) -> None:
     if room is None:
         raise ConnectionRefusedError("ended")
     try:
-        others = add_participant(room, get_socket_id(), request.client_id)
+        peers = add_participant(room, get_socket_id(), request.client_id)
     except RoomFullError as error:
         raise ConnectionRefusedError("full") from error
     db.session.commit()
@@ -46,7 +46,7 @@ def join_video_room(auth: object = None) -> None:
     emit(
         "joined",
         {
-            "peerIds": [str(other.client_id) for other in others],
+            "peerIds": [str(peer.client_id) for peer in peers],
             "iceServers": list_ice_servers(request.client_id),
         },
     )
