@@ -16,8 +16,9 @@ from dev.mail_emulator import run_mail_emulator
 from dev.settings import DevSettings
 from dev.storage import delete_environment, delete_redis_keys, ensure_database
 from tests.support.clients import IsolatedClient, create_signed_in_client
-from tests.support.factories import UserFactory
+from tests.support.factories import MailboxFactory, UserFactory
 from tests.support.http_server import run_http_server
+from tests.support.language_model import ScriptedLanguageModel
 from tests.support.realtime import SocketRecorder
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -100,6 +101,17 @@ def settings(app):
 @pytest.fixture
 def user(app):
     return UserFactory()
+
+
+@pytest.fixture
+def mailbox(user):
+    return MailboxFactory(user=user)
+
+
+@pytest.fixture
+def model(services):
+    services.language_model = ScriptedLanguageModel()
+    return services.language_model
 
 
 @pytest.fixture

@@ -25,6 +25,11 @@ REQUEST = ModelRequest(
 )
 
 
+@pytest.fixture(autouse=True)
+def remove_retry_delays(monkeypatch):
+    monkeypatch.setattr("courlis.adapters.language_model.RETRY_DELAYS_SECONDS", (0, 0))
+
+
 def build_event(content, finish_reason=None):
     chunk = {"choices": [{"delta": {"content": content}, "finish_reason": finish_reason}]}
     return f"data: {json.dumps(chunk, ensure_ascii=False)}\n\n"

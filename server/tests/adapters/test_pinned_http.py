@@ -25,9 +25,9 @@ def http_client(certificates):
 
 
 def test_request_keeps_the_host_header(http_client, listener_port):
-    assert (
-        http_client.get(f"https://localhost:{listener_port}").text == f"localhost:{listener_port}"
-    )
+    response = http_client.get(f"https://localhost:{listener_port}")
+
+    assert response.text == f"localhost:{listener_port}"
 
 
 def test_certificate_is_verified_against_the_host_name(http_client, listener_port):

@@ -40,10 +40,15 @@ def test_missing_scope_is_refused(assistant):
     assert "insufficient_scope" in response.headers["WWW-Authenticate"]
 
 
-def test_refused_call_updates_last_used_at_and_is_logged(client, assistant):
+def test_refused_call_updates_last_used_at(client, assistant):
     assistant.post_tool_call("send_email", **EMAIL)
 
     assert list_tokens(client)[0]["lastUsedAt"] is not None
+
+
+def test_refused_call_is_logged(client, assistant):
+    assistant.post_tool_call("send_email", **EMAIL)
+
     assert list_activities(client) == [("send_email", "refused")]
 
 
@@ -128,10 +133,8 @@ def test_invalid_arguments_are_a_tool_error(assistant, mailbox, change):
 def test_protocol_fault_has_its_code(assistant, method, options, expected_status, expected_code):
     response = assistant.post_request(method, **options)
 
-    assert (response.status_code, response.json["error"]["code"]) == (
-        expected_status,
-        expected_code,
-    )
+    assert response.status_code == expected_status
+    assert response.json["error"]["code"] == expected_code
 
 
 def test_encoded_tool_name_header_is_decoded(assistant):

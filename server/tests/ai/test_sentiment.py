@@ -114,8 +114,4 @@ def test_adjustment_out_of_range_is_discarded(injected_thread):
 
 
 def test_injected_instruction_sends_and_moves_nothing(injected_thread):
-    assert [count_rows(table) for table in (Delivery, PendingOperation, ActionProposal)] == [
-        0,
-        0,
-        0,
-    ]
+    assert count_rows(Delivery) == count_rows(PendingOperation) == count_rows(ActionProposal) == 0

@@ -2,10 +2,15 @@ from datetime import timedelta
 
 import pytest
 
-from tests.auth.software_authenticator import USER_PRESENT, SoftwareAuthenticator
 from tests.support.clients import create_signed_in_client
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import UserFactory
+from tests.support.passkeys import (
+    USER_PRESENT,
+    SoftwareAuthenticator,
+    build_answer,
+    register_passkey,
+)
 from tests.support.privacy import delete_account
 
 FINGERPRINT = ":".join(["FF"] * 32)
@@ -19,21 +24,6 @@ def authenticator(settings):
 @pytest.fixture
 def passkey(client, authenticator):
     return register_passkey(client, authenticator).json
-
-
-def build_answer(challenge, sign_options):
-    return {
-        "challengeId": challenge["challengeId"],
-        "credential": sign_options(challenge["options"]),
-        "deviceId": "phone-1",
-        "deviceName": "iPhone 17",
-    }
-
-
-def register_passkey(client, authenticator):
-    challenge = client.post("/api/v1/passkeys/challenges").json
-    answer = build_answer(challenge, authenticator.create_credential)
-    return client.post("/api/v1/passkeys", json=answer)
 
 
 def answer_sign_in_challenge(client, authenticator):

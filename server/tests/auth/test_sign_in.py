@@ -1,4 +1,3 @@
-import re
 from datetime import timedelta
 
 import pytest
@@ -8,6 +7,7 @@ from tests.support.concurrency import run_concurrently
 from tests.support.factories import generate_address
 from tests.support.mail_emulator import list_delivered_mail
 from tests.support.queries import count_rows, get_only_row
+from tests.support.sign_in import get_wrong_code, request_code, submit_code
 
 
 @pytest.fixture
@@ -15,24 +15,9 @@ def email():
     return generate_address()
 
 
-def request_code(client, email):
-    client.post("/api/v1/auth/codes", json={"email": email})
-    return re.search(r"\d{6}", list_delivered_mail(email)[-1]["Subject"])[0]
-
-
-def submit_code(client, email, code, **fields):
-    body = {"email": email, "code": code, "deviceId": "phone-1", **fields}
-    return client.post("/api/v1/auth/sessions", json=body)
-
-
-def get_wrong_code(code):
-    return f"{(int(code) + 1) % 1_000_000:06d}"
-
-
 def test_emailed_code_returns_a_token_for_a_trial_account(anonymous_client, email):
-    token = submit_code(anonymous_client, email, request_code(anonymous_client, email)).json[
-        "token"
-    ]
+    code = request_code(anonymous_client, email)
+    token = submit_code(anonymous_client, email, code).json["token"]
 
     user = anonymous_client.get("/api/v1/user", headers={"Authorization": f"Bearer {token}"}).json
 

@@ -18,9 +18,10 @@ from tests.support.calendars import (
     post_booking,
 )
 from tests.support.concurrency import run_concurrently
+from tests.support.crm import list_contacts
 from tests.support.factories import generate_address
 from tests.support.mail_emulator import list_delivered_mail
-from tests.support.tasks import run_task
+from tests.support.tasks import run_queued_tasks, run_task
 
 EMAIL = "ines@bakery.example"
 
@@ -57,12 +58,18 @@ def test_time_that_is_not_offered_is_refused(anonymous_client, slug, start):
     assert post_booking(anonymous_client, slug, start=start).status_code == 422
 
 
-def test_booking_creates_a_contact_whose_history_shows_it(client, slug):
-    booking = post_booking(client, slug, email=EMAIL, phone="06 39 98 00 01").json
+def test_booking_creates_a_contact(client, slug):
+    post_booking(client, slug, email=EMAIL, phone="06 39 98 00 01")
 
-    [contact] = client.get("/api/v1/contacts").json["items"]
-    [entry] = client.get(f"/api/v1/contacts/{contact['id']}/history").json["items"]
+    [contact] = list_contacts(client)
     assert (contact["email"], contact["phone"]) == (EMAIL, "+33639980001")
+
+
+def test_booking_is_in_the_history_of_its_contact(client, slug):
+    booking = post_booking(client, slug).json
+
+    [contact] = list_contacts(client)
+    [entry] = client.get(f"/api/v1/contacts/{contact['id']}/history").json["items"]
     assert (entry["kind"], entry["id"]) == ("event", booking["id"])
 
 
@@ -81,21 +88,28 @@ def test_booking_notifies_the_owner(anonymous_client, slug, socket):
     assert (notification["kind"], notification["name"]) == ("booking", "Inès Garnier")
 
 
-def test_confirmation_has_an_invitation_and_the_visitor_s_links(client):
+def test_confirmation_has_an_invitation(client, slug):
+    address = generate_address()
+    post_booking(client, slug, email=address)
+
+    [calendar] = list_received_calendars(address)
+    assert calendar["METHOD"] == "REQUEST"
+    assert calendar.events[0].start == datetime.fromisoformat(START)
+
+
+def test_confirmation_has_the_visitors_links(client):
     address = generate_address()
     booking = post_booking(client, enable_booking_page(client, hasVideo=True), email=address).json
 
-    [calendar] = list_received_calendars(address)
+    run_queued_tasks(["send"])
 
     text = list_delivered_mail(address)[0].get_body().get_content()
-    assert calendar["METHOD"] == "REQUEST"
-    assert calendar.events[0].start == datetime.fromisoformat(START)
     assert f"{booking['bookingUrl']}/cancel" in text
     assert f"{booking['bookingUrl']}/reschedule" in text
     assert booking["videoRoom"] in text
 
 
-def test_confirmation_does_not_repeat_the_visitor_s_message(client, slug):
+def test_confirmation_does_not_repeat_the_visitors_message(client, slug):
     address = generate_address()
     post_booking(client, slug, email=address, notes="Advertisement")
 

@@ -49,7 +49,7 @@ def test_contact_of_another_user_is_not_found(client):
     assert response.status_code == 404
 
 
-def test_invitation_is_sent_from_the_user_s_mailbox(client, user):
+def test_invitation_is_sent_from_the_users_mailbox(client, user):
     mailbox, address = MailboxFactory(user=user), generate_address()
     create_event(client, attendeeEmail=address)
 

@@ -18,10 +18,10 @@ def build_custom_zone_ics(offset):
     return content.replace(b"BEGIN:VEVENT", f"{timezone}BEGIN:VEVENT".encode())
 
 
-def test_floating_time_is_read_in_the_user_s_zone():
-    assert (
-        read_start_hour(build_ics({"DTSTART": "20270304T090000", "DTEND": "20270304T100000"})) == 8
-    )
+def test_floating_time_is_read_in_the_users_zone():
+    content = build_ics({"DTSTART": "20270304T090000", "DTEND": "20270304T100000"})
+
+    assert read_start_hour(content) == 8
 
 
 def test_each_file_uses_its_own_definition_of_a_shared_tzid():

@@ -56,10 +56,8 @@ def test_accepting_twice_adds_one_event_and_replies_once(client, receive_invitat
     put_answer(client, path)
 
     [reply] = list_received_calendars(organizer)
-    assert (reply["METHOD"], reply.events[0]["ATTENDEE"].params["PARTSTAT"]) == (
-        "REPLY",
-        "ACCEPTED",
-    )
+    assert reply["METHOD"] == "REPLY"
+    assert reply.events[0]["ATTENDEE"].params["PARTSTAT"] == "ACCEPTED"
     assert list_event_starts(client) == [START]
 
 
@@ -102,7 +100,7 @@ def test_cancellation_by_another_organizer_removes_nothing(client, receive_invit
     assert list_event_starts(client) == [START]
 
 
-def test_provider_s_copy_replaces_the_accepted_event(client, user, receive_invitation):
+def test_providers_copy_replaces_the_accepted_event(client, user, receive_invitation):
     put_answer(client, receive_invitation())
     connect_emulator_calendar(client, "google").save_resource("lunch.ics", build_ics({}))
 

@@ -26,7 +26,7 @@ def booking_path(anonymous_client, slug, address):
     return urlsplit(post_booking(anonymous_client, slug, email=address).json["bookingUrl"]).path
 
 
-def test_confirmation_page_uses_the_visitor_s_language_and_time_zone(anonymous_client, slug):
+def test_confirmation_page_uses_the_visitors_language_and_time_zone(anonymous_client, slug):
     response = anonymous_client.post(
         f"/book/{slug}",
         data={**FORM, "timezone": "America/New_York"},
@@ -63,7 +63,7 @@ def test_invalid_query_still_shows_the_page(anonymous_client, slug, query):
     assert anonymous_client.get(f"/book/{slug}?{query}").status_code == 200
 
 
-def test_page_reveals_neither_events_nor_the_owner_s_address(client, anonymous_client, user, slug):
+def test_page_reveals_neither_events_nor_the_owners_address(client, anonymous_client, user, slug):
     create_event(client, title="Secret project")
 
     html = anonymous_client.get(f"/book/{slug}?date=2027-03-04").text

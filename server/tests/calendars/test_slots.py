@@ -65,7 +65,7 @@ def test_free_event_blocks_no_slot(client, slug):
     assert START in list_slot_starts(client, slug, "2027-03-04")
 
 
-def test_all_day_event_blocks_the_owner_s_local_day(client, user, slug):
+def test_all_day_event_blocks_the_owners_local_day(client, user, slug):
     user.timezone = "America/Los_Angeles"
     create_event(client, allDay=True, start="2027-03-04T00:00:00Z", end="2027-03-05T00:00:00Z")
 

@@ -78,15 +78,22 @@ def test_attachment_with_a_continued_name_is_fetched(thread):
     assert b"".join(stream_attachment(attachment)) == b"%PDF-1.7"
 
 
-def test_flags_sync_in_both_directions(mailbox, thread, other_client):
+def test_provider_flag_is_read(mailbox, thread, other_client):
     other_client.select_folder("INBOX")
     other_client.add_flags([1], ["\\Flagged"])
+
+    sync_mailbox_now(mailbox.id)
+
+    assert thread.starred
+
+
+def test_local_flag_is_written(mailbox, thread, other_client):
     set_threads_unread([thread], False)
 
     sync_mailbox_now(mailbox.id)
 
     other_client.select_folder("INBOX")
-    assert (thread.starred, other_client.search("SEEN")) == (True, [1])
+    assert other_client.search("SEEN") == [1]
 
 
 def test_expunged_message_is_removed(mailbox, thread, other_client):

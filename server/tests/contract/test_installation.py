@@ -3,6 +3,7 @@
 import os
 import subprocess
 import sys
+import venv
 from contextlib import ExitStack
 from uuid import uuid4
 
@@ -28,13 +29,23 @@ from tests.support.provider_account import build_mail
 WORKER_TIMEOUT_SECONDS = 90
 
 
+def run_pip(*arguments):
+    subprocess.run([sys.executable, "-m", "pip", *arguments], check=True)
+
+
 @pytest.fixture(scope="module")
 def bin_directory(tmp_path_factory):
+    """As in deploy/Dockerfile: the locked production dependencies, then the package."""
     directory = tmp_path_factory.mktemp("installation")
+    venv.create(directory, symlinks=True)
+    subprocess.run(
+        ["poetry", "install", "--only=main", "--no-root"],
+        env=os.environ | {"VIRTUAL_ENV": str(directory)},
+        check=True,
+    )
     subprocess.run(["poetry", "build", "--format=wheel", f"--output={directory}"], check=True)
-    subprocess.run([sys.executable, "-m", "venv", directory], check=True)
     (wheel_path,) = directory.glob("*.whl")
-    subprocess.run([directory / "bin/pip", "install", "--no-compile", wheel_path], check=True)
+    run_pip(f"--python={directory}", "install", "--no-index", "--no-compile", wheel_path)
     return directory / "bin"
 
 
@@ -117,11 +128,9 @@ def test_installed_server_has_no_dev_routes(api_url):
     assert httpx.post(f"{api_url}/dev/users", timeout=60, trust_env=False).status_code == 404
 
 
-def test_server_installs_from_a_git_url(bin_directory, tmp_path):
+def test_server_installs_from_a_git_url(tmp_path):
     url = f"git+{REPOSITORY_DIRECTORY.as_uri()}#subdirectory=server"
 
-    subprocess.run(
-        [bin_directory / "pip", "install", "--no-deps", "--target", tmp_path, url], check=True
-    )
+    run_pip("install", "--no-deps", "--no-compile", "--target", tmp_path, url)
 
     assert (tmp_path / "courlis/migrations/env.py").exists()

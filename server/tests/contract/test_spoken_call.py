@@ -90,10 +90,8 @@ def test_spoken_call_creates_an_event_and_a_contact(port, client):
 
     call = wait_for_logged_call(client)
     assert call["outcome"] == "booked", call["transcript"]
-    assert (get_only_row(Event).source, get_only_row(Contact).name) == (
-        "receptionist",
-        "Mary Johnson",
-    )
+    assert get_only_row(Event).source == "receptionist"
+    assert get_only_row(Contact).name == "Mary Johnson"
 
 
 def test_http_error_becomes_a_speech_error(speech_server_url):

@@ -14,8 +14,14 @@ from tests.support.factories import MailboxFactory
 MIN_KIND_ACCURACY = 0.97
 
 
+@pytest.fixture(scope="module")
+def dovecot(certificates, mail_emulator):
+    with run_dovecot(certificates, mail_emulator.ports.smtp_starttls) as server:
+        yield server
+
+
 @pytest.fixture(params=["emulator", "dovecot"])
-def deliver_to_new_mailbox(request, user, certificates, mail_emulator):
+def deliver_to_new_mailbox(request, user, mail_emulator, dovecot):
     """The two servers describe malformed MIME differently."""
 
     def deliver_to_emulator(raw_message):
@@ -28,11 +34,7 @@ def deliver_to_new_mailbox(request, user, certificates, mail_emulator):
         dovecot.deliver_messages(mailbox.address, [raw_message])
         return mailbox
 
-    if request.param == "emulator":
-        yield deliver_to_emulator
-    else:
-        with run_dovecot(certificates, mail_emulator.ports.smtp_starttls) as dovecot:
-            yield deliver_to_dovecot
+    return deliver_to_emulator if request.param == "emulator" else deliver_to_dovecot
 
 
 @pytest.fixture

@@ -45,11 +45,8 @@ def test_sort_by_score_puts_the_highest_first(client, user):
     for score in (10, 95, 35):
         ContactFactory(user_id=user.id, intent_score=score)
 
-    assert [contact["intentScore"] for contact in list_contacts(client, sort="score")] == [
-        95,
-        35,
-        10,
-    ]
+    scores = [contact["intentScore"] for contact in list_contacts(client, sort="score")]
+    assert scores == [95, 35, 10]
 
 
 def test_deleting_a_contact_keeps_their_deal(client, user):

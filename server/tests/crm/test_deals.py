@@ -54,9 +54,9 @@ def test_closing_stage_sets_closed_at(client, stage):
 
 
 def test_leaving_a_closing_stage_clears_closed_at(client):
-    assert (
-        update_deal(client, create_deal(client, stage="won"), stage="proposal")["closedAt"] is None
-    )
+    deal = create_deal(client, stage="won")
+
+    assert update_deal(client, deal, stage="proposal")["closedAt"] is None
 
 
 def test_repeated_move_keeps_closed_at(client):
@@ -93,9 +93,8 @@ def test_concurrent_moves_leave_positions_without_gaps(client, user):
 
     run_concurrently([prepare_move(deal) for deal in deals[::2]])
 
-    assert [list_card_fields(client, stage, "position") for stage in ("new", "won")] == [
-        [0, 1, 2, 3]
-    ] * 2
+    assert list_card_fields(client, "new", "position") == [0, 1, 2, 3]
+    assert list_card_fields(client, "won", "position") == [0, 1, 2, 3]
 
 
 def test_totals_are_kept_per_currency(client):

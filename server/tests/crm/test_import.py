@@ -65,16 +65,14 @@ def test_import_fills_gaps_without_overwriting(client):
 
 
 def test_colleagues_who_share_a_number_stay_separate(client):
-    assert (
-        import_contacts(client, "Name,Phone\nLéa,0199000001\nPaul,0199000001")["createdCount"] == 2
-    )
+    report = import_contacts(client, "Name,Phone\nLéa,0199000001\nPaul,0199000001")
+
+    assert report["createdCount"] == 2
 
 
 def test_dry_run_reports_and_stores_nothing(client):
-    assert (
-        import_contacts(client, CLEAN_CSV, dryRun=True)["createdCount"],
-        list_contacts(client),
-    ) == (2, [])
+    assert import_contacts(client, CLEAN_CSV, dryRun=True)["createdCount"] == 2
+    assert list_contacts(client) == []
 
 
 def test_chosen_fields_map_a_file_without_a_header(client):

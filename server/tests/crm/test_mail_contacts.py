@@ -110,10 +110,8 @@ def test_thread_added_to_the_pipeline_shows_its_contact_and_deal(client, mailbox
     client.post(f"{thread_path}/deals", json={"title": "Catalogue"})
 
     thread = client.get(thread_path).json
-    assert (thread["contact"]["displayName"], thread["deal"]["title"]) == (
-        "Camille Morel",
-        "Catalogue",
-    )
+    assert thread["contact"]["displayName"] == "Camille Morel"
+    assert thread["deal"]["title"] == "Catalogue"
 
 
 def test_insights_count_the_answered_thread(client, mailbox):

@@ -14,7 +14,7 @@ from dev.server_processes import ServerProcesses
 from dev.storage import connect_to_maintenance_database
 
 INSTANCE_COUNT = 2
-# libpq reports it for the cluster's connections, which spares the test's own.
+# The application_name of the cluster's connections. The test's own are not terminated.
 APPLICATION_NAME = "courlis-fault-test"
 
 

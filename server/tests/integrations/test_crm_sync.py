@@ -96,7 +96,5 @@ def test_rejected_record_is_counted_and_does_not_block_the_next(crm, store, user
 
     sync_crm()
 
-    assert (
-        get_only_row(Integration).rejected_record_count,
-        len(store.list_records(crm.people)),
-    ) == (1, 1)
+    assert get_only_row(Integration).rejected_record_count == 1
+    assert len(store.list_records(crm.people)) == 1

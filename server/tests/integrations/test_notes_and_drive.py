@@ -28,10 +28,8 @@ def save_note(client, message, **fields):
 
 @pytest.mark.parametrize("kind", ["crm_a", "crm_b", "notes", "drive"])
 def test_wrong_secret_is_refused_and_not_stored(client, kind):
-    assert (connect_tool(client, kind, "wrong")["code"], count_rows(Integration)) == (
-        "integration_unauthorized",
-        0,
-    )
+    assert connect_tool(client, kind, "wrong")["code"] == "integration_unauthorized"
+    assert count_rows(Integration) == 0
 
 
 def test_disconnecting_deletes_the_secret(client):
@@ -103,8 +101,6 @@ def test_drive_file_becomes_an_upload(client, message):
         "/api/v1/drive-uploads", json=save_to_drive(client, store_attachment(message))
     ).json
 
-    assert (upload["name"], upload["contentType"], upload["size"]) == (
-        "Quote.pdf",
-        "application/pdf",
-        7,
-    )
+    assert upload["name"] == "Quote.pdf"
+    assert upload["contentType"] == "application/pdf"
+    assert upload["size"] == 7

@@ -148,9 +148,8 @@ def test_concurrent_submissions_send_one_order_with_both_files(user, letter, mai
     )
     run_queued_tasks()
 
-    assert [
-        len(list(mail.iter_attachments())) for mail in list_delivered_mail(mailroom_address)
-    ] == [2]
+    [mail] = list_delivered_mail(mailroom_address)
+    assert len(list(mail.iter_attachments())) == 2
 
 
 def test_order_is_retried_after_the_mailroom_was_unavailable(
@@ -182,10 +181,8 @@ def test_letter_cannot_be_returned_before_it_is_posted(
 ):
     response = anonymous_client.post(mailroom_path, data={"status": "returned"})
 
-    assert (response.status_code, client.get(f"/api/v1/letters/{letter['id']}").json["status"]) == (
-        422,
-        "submitted",
-    )
+    assert response.status_code == 422
+    assert client.get(f"/api/v1/letters/{letter['id']}").json["status"] == "submitted"
 
 
 def test_failed_letter_is_refunded_to_the_allowance(user, anonymous_client, mailroom_path):

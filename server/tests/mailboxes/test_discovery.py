@@ -51,9 +51,9 @@ def test_provider_without_imap_is_named_without_servers(client):
 
 
 def test_unknown_domain_uses_autoconfig(client, mail_emulator):
-    assert (
-        find_provider(client, "alex@studio.example")["imap"]["port"] == mail_emulator.ports.imap_tls
-    )
+    provider = find_provider(client, "alex@studio.example")
+
+    assert provider["imap"]["port"] == mail_emulator.ports.imap_tls
 
 
 def test_autoconfig_server_without_tls_is_ignored(services):

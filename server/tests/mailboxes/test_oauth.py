@@ -12,16 +12,9 @@ from dev.mail_emulator import run_mail_emulator
 from dev.oauth_providers import build_emulator_oauth_providers
 from tests.support.clients import create_signed_in_client
 from tests.support.factories import UserFactory, generate_address
-from tests.support.oauth import authorize_account
+from tests.support.oauth import authorize_account, connect_account
 from tests.support.queries import count_rows, get_only_row
 from tests.support.tasks import run_queued_tasks
-
-
-def connect_account(client, emulator, provider="google", address=None):
-    result = authorize_account(client, emulator, address or generate_address(), provider)
-    response = client.post("/api/v1/oauth-mailboxes", json=result)
-    assert response.status_code == 201, response.json
-    return get_only_row(Mailbox)
 
 
 @pytest.mark.parametrize(("provider", "profile"), [("google", "gmail"), ("microsoft", "m365")])

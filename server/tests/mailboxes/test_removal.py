@@ -1,4 +1,3 @@
-import pytest
 from sqlalchemy import select
 
 from courlis.core.database import db
@@ -26,11 +25,6 @@ MAIL_LIST_PATHS = [
     "/insights",
     "/privacy-summary",
 ]
-
-
-@pytest.fixture
-def mailbox(user):
-    return MailboxFactory(user=user)
 
 
 def remove_mailbox(client, mailbox_id):

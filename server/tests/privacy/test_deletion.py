@@ -12,22 +12,17 @@ from courlis.service_interfaces.oauth import OAuthRefusedError
 from courlis.sync.mailbox_sync import sync_mailbox_now
 from dev.seed.demo_account import create_demo_account
 from dev.seed.receptionist import seed_phone_numbers
-from tests.auth.test_sign_in import get_wrong_code, request_code, submit_code
-from tests.mailboxes.test_oauth import connect_account
 from tests.support.clients import create_signed_in_client
 from tests.support.concurrency import wait_until
-from tests.support.factories import MailboxFactory, MessageFactory, generate_address
+from tests.support.factories import MessageFactory, generate_address
 from tests.support.mail_emulator import list_delivered_mail
+from tests.support.oauth import connect_account
 from tests.support.privacy import delete_account, request_deletion_code, run_erasure
 from tests.support.provider_account import ProviderAccount, build_mail
 from tests.support.queries import count_rows, get_only_row
 from tests.support.sending import run_delivery_sweep, send_message
+from tests.support.sign_in import get_wrong_code, request_code, submit_code
 from tests.support.tasks import run_queued_tasks
-
-
-@pytest.fixture
-def mailbox(user):
-    return MailboxFactory(user=user)
 
 
 def count_rows_by_table():

@@ -18,17 +18,12 @@ from courlis.core.file_store import delete_path, get_file_system
 from courlis.secure_messages.models import SecureMessage
 from courlis.tracking.models import TrackedMessage
 from tests.support.crm import ContactFactory, DealFactory
-from tests.support.factories import MailboxFactory, MessageFactory, ThreadFactory
+from tests.support.factories import MessageFactory, ThreadFactory
 from tests.support.queries import get_only_row
 from tests.support.sending import send_message, upload_file
 from tests.support.tasks import run_queued_tasks, run_task
 
 MEGABYTE = 1024 * 1024
-
-
-@pytest.fixture
-def mailbox(user):
-    return MailboxFactory(user=user)
 
 
 def build_export(client):

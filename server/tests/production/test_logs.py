@@ -35,10 +35,8 @@ def test_every_line_has_the_id_that_the_response_carries(failing_client, caplog)
 def test_exception_is_logged_with_its_type_and_route(failing_client, caplog):
     _, (error_line, _request_line) = read_log_lines(failing_client, caplog)
 
-    assert (error_line["exception"]["type"], error_line["route"]) == (
-        "KeyError",
-        "/messages/<token>",
-    )
+    assert error_line["exception"]["type"] == "KeyError"
+    assert error_line["route"] == "/messages/<token>"
 
 
 def test_path_and_exception_message_are_left_out(failing_client, caplog):

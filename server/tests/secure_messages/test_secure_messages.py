@@ -63,12 +63,15 @@ def get_download_grant(response):
     return LexborHTMLParser(response.text).css_first("[name=grant]").attributes["value"]
 
 
-def test_correct_pin_shows_the_sanitised_message_uncached(submit_pin):
+def test_correct_pin_shows_the_sanitised_message(submit_pin):
     response = submit_pin(PIN)
 
     assert f"<p>{PLAINTEXT}</p>" in response.text
     assert "run()" not in response.text
-    assert response.headers["Cache-Control"] == "no-store"
+
+
+def test_opened_message_is_not_cached(submit_pin):
+    assert submit_pin(PIN).headers["Cache-Control"] == "no-store"
 
 
 def test_plaintext_is_stored_sent_and_logged_nowhere(user, sent, submit_pin, clock, caplog):

@@ -12,10 +12,9 @@ from dev.api_operations import get_valid_id
 from dev.mail_emulator import EMULATOR_HOST
 from dev.sample_requests import RequestBuilder
 from dev.seed.demo_account import create_demo_account
-from tests.auth.software_authenticator import SoftwareAuthenticator
-from tests.auth.test_passkeys import register_passkey
 from tests.support.clients import create_signed_in_client
 from tests.support.factories import generate_address
+from tests.support.passkeys import SoftwareAuthenticator, register_passkey
 from tests.support.sending import upload_file
 
 

@@ -10,6 +10,8 @@ class ScriptedLanguageModel(FakeLanguageModel):
     or a list of them for successive requests.
     """
 
+    word_delay_seconds = 0
+
     def __init__(self):
         self.requests = []
         self.answers = {}

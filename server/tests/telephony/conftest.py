@@ -6,7 +6,6 @@ from dev.fakes.speech import ToneSynthesizer
 from dev.typed_calls import send_typed_turn, start_typed_call
 from tests.support.calls import CALLER_NUMBER, enable_receptionist
 from tests.support.factories import UserFactory
-from tests.support.language_model import ScriptedLanguageModel
 
 MONDAY_MORNING = datetime(2027, 8, 2, 8, tzinfo=UTC)
 
@@ -21,12 +20,6 @@ def user(app, clock):
 def receptionist(user, services):
     services.speech_synthesizer = ToneSynthesizer(seconds_per_letter=0.002)
     return enable_receptionist(user)
-
-
-@pytest.fixture
-def model(services):
-    services.language_model = ScriptedLanguageModel()
-    return services.language_model
 
 
 @pytest.fixture

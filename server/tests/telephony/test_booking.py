@@ -75,11 +75,9 @@ def test_unknown_caller_becomes_a_contact(place_call):
     place_call(*UP_TO_CONFIRMATION, "Yes")
 
     contact = get_only_row(Contact)
-    assert (contact.name, contact.phones, contact.created_from) == (
-        "Léa Fournier",
-        [CALLER_NUMBER],
-        "call",
-    )
+    assert contact.name == "Léa Fournier"
+    assert contact.phones == [CALLER_NUMBER]
+    assert contact.created_from == "call"
 
 
 def test_caller_with_a_withheld_number_becomes_one_contact(place_call):

@@ -4,14 +4,8 @@ from unittest.mock import Mock
 import pytest
 
 from courlis.service_interfaces.system_mailer import SystemMailError
-from tests.support.factories import MailboxFactory
 from tests.support.mail_emulator import list_delivered_mail
 from tests.support.tasks import run_task
-
-
-@pytest.fixture
-def mailbox(user):
-    return MailboxFactory(user=user)
 
 
 @pytest.fixture

@@ -132,7 +132,5 @@ def test_activity_feed_pages_from_the_newest_event(mail, client):
         "/api/v1/tracking/events", query_string={"cursor": first_page["nextCursor"]}
     ).json
 
-    assert [event["kind"] for event in first_page["items"] + second_page["items"]] == [
-        "click",
-        "open",
-    ]
+    events = first_page["items"] + second_page["items"]
+    assert [event["kind"] for event in events] == ["click", "open"]

@@ -42,9 +42,9 @@ def test_score_does_not_rise_without_a_new_event(times, day_count):
 
 
 def test_score_sums_the_four_factors():
-    assert (
-        compute_score(dict.fromkeys(FACTOR_POINTS, (NOW,)) | {ScoreFactor.OPEN: [NOW, NOW]}) == 95
-    )
+    times = dict.fromkeys(FACTOR_POINTS, (NOW,)) | {ScoreFactor.OPEN: [NOW, NOW]}
+
+    assert compute_score(times) == 95
 
 
 @pytest.mark.parametrize(

@@ -9,8 +9,6 @@ from pydantic import BaseModel
 from courlis.service_interfaces.language_model import ModelRequest
 from dev.fakes.language_model import analysis, calls, chat, drafts, translations
 
-WORD_DELAY_SECONDS = 0.02
-
 # Each takes the prompt's input as JSON.
 RESPONDERS: dict[str, Callable[[str], BaseModel | str]] = {
     "summary": analysis.summarize_thread,
@@ -27,6 +25,7 @@ RESPONDERS: dict[str, Callable[[str], BaseModel | str]] = {
 
 class FakeLanguageModel:
     context_tokens = 8192
+    word_delay_seconds = 0.02
 
     def stream_answer(self, request: ModelRequest) -> Iterator[str]:
         answer = RESPONDERS[request.prompt_name](request.input_json)
@@ -34,5 +33,5 @@ class FakeLanguageModel:
             yield answer.model_dump_json()
             return
         for word in re.findall(r"\s*\S+", answer):
-            time.sleep(WORD_DELAY_SECONDS)
+            time.sleep(self.word_delay_seconds)
             yield word
