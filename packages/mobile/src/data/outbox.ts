@@ -6,12 +6,11 @@ import {
   type DeliveryResponse,
   listDeliveries,
   type Participant,
-  releaseMessage,
   retryMessage,
 } from './api/generated';
 import { type Draft, findLocalDraft, listRecipients } from './compose/draftStore';
 import { OUTBOX_QUERY_KEY, refreshDraftsAndOutbox } from './compose/queryKeys';
-import { type QueuedSend, sendHandler, withdrawSend } from './compose/sending';
+import { type QueuedSend, releaseSend, sendHandler, withdrawSend } from './compose/sending';
 import { type PagedQuery, usePagedQuery } from './pagination';
 import { queryClient } from './queryClient';
 import { useRealtimeEvent } from './realtimeEvents';
@@ -34,7 +33,7 @@ export interface OutboxItem {
 }
 
 const DELIVERY_REQUESTS = {
-  release: releaseMessage,
+  release: releaseSend,
   retry: retryMessage,
   acknowledge: acknowledgeDelivery,
 };

@@ -41,12 +41,20 @@ export function findQueuedSend(draftId: string): QueuedWrite<QueuedSend> | undef
   return listQueuedWrites(sendHandler).find(({ payload }) => payload.draftId === draftId);
 }
 
+function cancelScheduledRelease(messageId: string): void {
+  clearTimeout(releaseTimers.get(messageId));
+  releaseTimers.delete(messageId);
+}
+
+/** Ends the undo window of a queued message, so that the server sends it now. */
+export function releaseSend(messageId: string): Promise<void> {
+  cancelScheduledRelease(messageId);
+  return releaseMessage(messageId);
+}
+
 /** The server's periodic sweep also sends the message, so a failed release only delays it. */
 function scheduleRelease(messageId: string, delayMs: number): void {
-  const timer = setTimeout(() => {
-    releaseTimers.delete(messageId);
-    releaseMessage(messageId).catch(() => undefined);
-  }, delayMs);
+  const timer = setTimeout(() => releaseSend(messageId).catch(() => undefined), delayMs);
   releaseTimers.set(messageId, timer);
 }
 
@@ -125,7 +133,7 @@ async function recoverDraft(messageId: string, knownPin?: string | null): Promis
 /** Turns an unsent message, on the phone or on the server, back into a draft. */
 export function withdrawSend(messageId: string, knownPin?: string | null): Promise<Draft> {
   return runSerially(async () => {
-    clearTimeout(releaseTimers.get(messageId));
+    cancelScheduledRelease(messageId);
     const draft = await recoverDraft(messageId, knownPin);
     saveLocalDraft(draft);
     const write = findQueuedSend(messageId);

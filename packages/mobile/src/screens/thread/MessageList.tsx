@@ -25,9 +25,19 @@ function getInitialHiddenCount(messages: ThreadMessage[]): number {
   return hiddenCount >= MIN_HIDDEN_COUNT ? hiddenCount : 0;
 }
 
+/** Returns the first expanded message. New mail changes it; marking the thread as read does not. */
+function useTargetMessageId(messages: ThreadMessage[]): string | undefined {
+  const current = { id: listExpandedMessages(messages)[0]?.id, messageCount: messages.length };
+  const [target, setTarget] = useState(current);
+  if (target.messageCount !== current.messageCount) {
+    setTarget(current);
+  }
+  return target.id;
+}
+
 interface MessageListProps {
   messages: ThreadMessage[];
-  /** Reports the first message that was expanded when the list mounted. */
+  /** Reports the position of the message to read first. */
   onTargetLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -36,19 +46,14 @@ export function MessageList({ messages, onTargetLayout }: MessageListProps): Rea
   const { t } = useTranslation('thread');
   const [hiddenCount, setHiddenCount] = useState(() => getInitialHiddenCount(messages));
   const expandedMessages = listExpandedMessages(messages);
-  const [targetId] = useState(expandedMessages[0]?.id);
+  const targetId = useTargetMessageId(messages);
 
   function renderMessage(message: ThreadMessage): ReactNode {
     const isExpanded = expandedMessages.includes(message);
-    const item = (
-      <MessageItem key={message.id} message={message} isInitiallyExpanded={isExpanded} />
-    );
-    return message.id === targetId ? (
-      <HeightObserver key={message.id} onChange={onTargetLayout}>
-        {item}
+    return (
+      <HeightObserver key={message.id} onChange={(event) => message.id === targetId && onTargetLayout(event)}>
+        <MessageItem message={message} isInitiallyExpanded={isExpanded} />
       </HeightObserver>
-    ) : (
-      item
     );
   }
 
