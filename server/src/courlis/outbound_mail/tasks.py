@@ -1,7 +1,9 @@
+from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import Select, exists, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import InstrumentedAttribute
 
 from courlis.auth.models import User
@@ -33,24 +35,29 @@ def lock_due_delivery(delivery_id: UUID, due_column: DueColumn) -> Delivery | No
     )
 
 
+def select_due_deliveries(due_column: DueColumn) -> Select[UUID]:
+    return select(Delivery.id).join(Message).where(due_column <= get_current_time())
+
+
 def enqueue_due_deliveries(task_name: str, due_column: DueColumn) -> None:
-    statement = select(Delivery.id).where(due_column <= get_current_time()).order_by(due_column)
+    """Enqueue each mailbox's oldest due delivery. Its task enqueues the next one."""
+    statement = (
+        select_due_deliveries(due_column)
+        .ext(distinct_on(Message.mailbox_id))
+        .order_by(Message.mailbox_id, due_column)
+    )
     for delivery_id in db.session.scalars(statement):
         enqueue_after_commit(task_name, delivery_id)
 
 
-def enqueue_next_delivery(mailbox_id: UUID, previous_id: UUID) -> None:
-    statement = (
-        select(Delivery.id)
-        .join(Message)
-        .where(
-            Message.mailbox_id == mailbox_id,
-            Delivery.id != previous_id,
-            Delivery.due_at <= get_current_time(),
-        )
+def enqueue_next_delivery(
+    task_name: str, due_column: DueColumn, mailbox_id: UUID, previous_id: UUID
+) -> None:
+    statement = select_due_deliveries(due_column).where(
+        Message.mailbox_id == mailbox_id, Delivery.id != previous_id
     )
-    if delivery_id := db.session.scalar(statement.order_by(Delivery.due_at).limit(1)):
-        enqueue_after_commit("send.deliver_message", delivery_id)
+    if delivery_id := db.session.scalar(statement.order_by(due_column).limit(1)):
+        enqueue_after_commit(task_name, delivery_id)
 
 
 def confirm_filed_messages() -> None:
@@ -91,7 +98,7 @@ def deliver_message(delivery_id: UUID) -> None:
         if not is_acquired:
             return
         deliver_if_due(delivery_id)
-    enqueue_next_delivery(mailbox_id, delivery_id)
+    enqueue_next_delivery("send.deliver_message", Delivery.due_at, mailbox_id, delivery_id)
     db.session.commit()
 
 
@@ -104,13 +111,13 @@ def save_sent_copy(delivery_id: UUID) -> None:
     now = get_current_time()
     delivery.sent_copy_due_at = now + max(MIN_SENT_COPY_RETRY_DELAY, now - delivery.message.sent_at)
     db.session.commit()
-    try:
-        file_sent_copy(
-            delivery.message.thread.mailbox, delivery.message.provider_id, build_sent_copy(delivery)
-        )
-    except MailConnectionError:
-        return
-    delivery.sent_copy_due_at = None
+    mailbox = delivery.message.thread.mailbox
+    with suppress(MailConnectionError):
+        file_sent_copy(mailbox, delivery.message.provider_id, build_sent_copy(delivery))
+        delivery.sent_copy_due_at = None
+    enqueue_next_delivery(
+        "default.save_sent_copy", Delivery.sent_copy_due_at, mailbox.id, delivery_id
+    )
     db.session.commit()
 
 
