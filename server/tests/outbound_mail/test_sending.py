@@ -194,3 +194,9 @@ def test_bare_address_of_a_contact_gets_their_name(client, user, mailbox, recipi
     send_message(client, mailbox, to=[recipient])
 
     assert list_delivered_mail(recipient)[0]["To"] == f"Nora Petit <{recipient}>"
+
+
+def test_encrypted_message_is_listed_without_its_text_or_notice(client, mailbox):
+    post_message(client, mailbox, pin="123456")
+
+    assert client.get("/api/v1/threads").json["items"][0]["snippet"] == "Encrypted message"

@@ -10,6 +10,7 @@ from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.core.errors import ConflictError
 from courlis.core.file_store import save_file
+from courlis.core.i18n import gettext, use_locale
 from courlis.mail.models import Attachment, Message, SearchEntry, Thread
 from courlis.mail.plain_text import build_snippet, convert_html_to_text
 from courlis.mail.search_index import build_search_columns
@@ -113,6 +114,8 @@ def store_content(message: Message, outgoing: OutgoingMessage) -> None:
             message, outgoing.body_html + quote_html, outgoing.attachments, outgoing.pin
         )
         set_message_body(message, build_notice_html(secure_message, user.locale))
+        with use_locale(user.locale):
+            message.snippet = gettext("Encrypted message")
     else:
         message.attachments = build_attachments(outgoing)
         set_message_body(message, outgoing.body_html, quote_html)
