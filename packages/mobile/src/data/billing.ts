@@ -36,7 +36,7 @@ export function useEntitlementQuery(): UseQueryResult<Entitlement> {
   return useQuery(entitlementQuery);
 }
 
-/** True until the entitlement has loaded, because the server has the last word. */
+/** True until the entitlement has loaded, because the server enforces the plan anyway. */
 export function useHasFeature(feature: Feature): boolean {
   return useEntitlementQuery().data?.features.includes(feature) ?? true;
 }

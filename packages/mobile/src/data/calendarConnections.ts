@@ -16,9 +16,7 @@ import {
   updateCalendarConnection,
 } from './api/generated';
 import { CALENDAR_KEY, refetchCalendar } from './events';
-
-/** These requests wait for the provider's servers or for a running sync. */
-const PROVIDER_REQUEST = { timeout: 60_000 };
+import { SLOW_REQUEST_OPTIONS } from './httpClient';
 
 export function useCalendarConnectionListQuery(): UseQueryResult<CalendarConnectionResponse[]> {
   return useQuery({
@@ -32,7 +30,7 @@ export async function syncCalendars(): Promise<void> {
 }
 
 export async function completeCalendarOAuth(result: OAuthResult): Promise<void> {
-  await connectOauthCalendar(result, PROVIDER_REQUEST);
+  await connectOauthCalendar(result, SLOW_REQUEST_OPTIONS);
   await refetchCalendar();
 }
 
@@ -42,7 +40,7 @@ export function useConnectCaldavMutation(): UseMutationResult<
   CaldavConnectionRequest
 > {
   return useMutation({
-    mutationFn: (request) => connectCaldavCalendar(request, PROVIDER_REQUEST),
+    mutationFn: (request) => connectCaldavCalendar(request, SLOW_REQUEST_OPTIONS),
     onSuccess: refetchCalendar,
     meta: { showsOwnError: true },
   });
@@ -61,7 +59,7 @@ export function useSetDestinationMutation(): UseMutationResult<
 
 export function useDisconnectCalendarMutation(): UseMutationResult<void, Error, string> {
   return useMutation({
-    mutationFn: (connectionId) => deleteCalendarConnection(connectionId, PROVIDER_REQUEST),
+    mutationFn: (connectionId) => deleteCalendarConnection(connectionId, SLOW_REQUEST_OPTIONS),
     onSuccess: refetchCalendar,
   });
 }

@@ -13,7 +13,7 @@ import { queryClient } from './queryClient';
 const TEMPLATES_QUERY_KEY = ['messageTemplates'];
 const PAGE_SIZE = 200;
 
-function refreshTemplates(): Promise<void> {
+function refetchTemplates(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: TEMPLATES_QUERY_KEY });
 }
 
@@ -29,13 +29,13 @@ export function useSaveTemplateMutation(
   return useMutation({
     mutationFn: (request) =>
       templateId ? updateMessageTemplate(templateId, request) : createMessageTemplate(request),
-    onSuccess: refreshTemplates,
+    onSuccess: refetchTemplates,
   });
 }
 
 export function useDeleteTemplateMutation(): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: (templateId) => deleteMessageTemplate(templateId),
-    onSuccess: () => void refreshTemplates(),
+    onSuccess: () => void refetchTemplates(),
   });
 }

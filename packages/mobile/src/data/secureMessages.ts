@@ -31,7 +31,7 @@ function getQueryKey(messageId: string): string[] {
   return ['secureMessage', messageId];
 }
 
-function refreshSecureMessage(messageId: string): Promise<void> {
+function refetchSecureMessage(messageId: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: getQueryKey(messageId) });
 }
 
@@ -41,7 +41,7 @@ export function useSecureMessageQuery(
 ): UseQueryResult<SecureMessageResponse> {
   useRealtimeEvent('thread:updated', ({ threadIds }) => {
     if (threadIds.includes(threadId)) {
-      void refreshSecureMessage(messageId);
+      void refetchSecureMessage(messageId);
     }
   });
   return useQuery({
@@ -55,7 +55,7 @@ export function useSecureMessageQuery(
 export function useRevokeMutation(messageId: string): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => revokeSecureMessage(messageId),
-    onSuccess: () => refreshSecureMessage(messageId),
+    onSuccess: () => refetchSecureMessage(messageId),
   });
 }
 
@@ -64,7 +64,7 @@ export function useResendMutation(
 ): UseMutationResult<QueuedMessageResponse, Error, SecureMessageResend> {
   return useMutation({
     mutationFn: (request) => resendSecureMessage(messageId, request),
-    onSuccess: () => refreshSecureMessage(messageId),
+    onSuccess: () => refetchSecureMessage(messageId),
   });
 }
 

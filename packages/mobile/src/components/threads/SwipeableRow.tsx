@@ -46,7 +46,7 @@ function triggerThresholdHaptic(): void {
 }
 
 interface SwipeableRowProps {
-  /** The list recycles rows; a new id puts the row back in place. */
+  /** The list recycles rows; a new id resets the offset. */
   itemId: string;
   rightSwipeCommand?: ThreadCommand;
   leftSwipeCommand?: ThreadCommand;

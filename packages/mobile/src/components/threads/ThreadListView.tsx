@@ -81,7 +81,7 @@ export function ThreadListView({
 }
 
 const styles = StyleSheet.create({
-  emptyContent: { flexGrow: 1 },
+  emptyContent: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_INSET },
   footer: {
     minHeight: FLOATING_BUTTON_INSET,
     padding: SCREEN_MARGIN,

@@ -3,8 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { ScoreComponentResponse, TrackingEventResponse } from '../../data/api/generated';
-import { formatDayAndTime, formatRelativeTime } from '../../i18n/formats';
+import { formatDayAndTime } from '../../i18n/formats';
 import { describeEvent, getEventIcon, isCountedEvent } from './eventDescriptions';
+import { EventSummary } from './EventSummary';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { TrackingEventSheet } from './TrackingEventSheet';
 
@@ -25,17 +26,9 @@ function EventLine({ event }: { event: TrackingEventResponse }): ReactNode {
   return (
     <Row gap="md">
       <EventIcon event={event} />
-      <Text
-        variant="bodySmall"
-        color={isCountedEvent(event) ? 'text' : 'textTertiary'}
-        numberOfLines={2}
-        flex
-      >
-        {describeEvent(event)}
-      </Text>
-      <Text variant="figureSmall" color="textTertiary">
-        {formatRelativeTime(event.at)}
-      </Text>
+      <Column flex>
+        <EventSummary event={event} />
+      </Column>
     </Row>
   );
 }

@@ -41,8 +41,10 @@ export function BriefingItemCard({ item, onClose }: BriefingItemCardProps): Reac
         <Row gap="md" align="flex-start">
           <Avatar name={item.contactName} />
           <Column flex>
-            <Row justify="space-between" gap="xs" wrap>
-              <Text variant="bodyStrong">{item.action}</Text>
+            <Row gap="sm" align="flex-start">
+              <Text variant="bodyStrong" flex>
+                {item.action}
+              </Text>
               {kind === 'hot_thread' && <ScoreBadge score={item.intentScore} />}
               {kind === 'overdue_follow_up' && (
                 <Tag tone="warning" label={t('followUps:overdue')} />

@@ -15,7 +15,13 @@ import { BriefingItemCard } from './BriefingItemCard';
 import { GreetingCard } from './GreetingCard';
 import { DueActionsSection, UnansweredMailSection } from './ReminderSections';
 
-function BriefingItems({ items }: { items: BriefingItemResponse[] }): ReactNode {
+interface BriefingItemsProps {
+  items: BriefingItemResponse[];
+  /** The empty state fills the screen, so it would hide the sections below it. */
+  hasOtherSections: boolean;
+}
+
+function BriefingItems({ items, hasOtherSections }: BriefingItemsProps): ReactNode {
   const { t } = useTranslation(['today', 'common']);
   const navigation = useNavigation();
   const { mutate } = useBriefingItemMutation();
@@ -31,6 +37,9 @@ function BriefingItems({ items }: { items: BriefingItemResponse[] }): ReactNode 
     mutate({ item, state }, { onSuccess: offerUndo });
   }
 
+  if (openItems.length === 0 && hasOtherSections) {
+    return null;
+  }
   if (openItems.length === 0) {
     const isFinished = items.length > 0;
     return (
@@ -65,7 +74,14 @@ export function BriefingView(): ReactNode {
       {(briefing) => (
         <ScrollContent refreshControl={refreshControl}>
           <GreetingCard hotLeadCount={briefing.hotLeadCount} />
-          <BriefingItems items={briefing.items} />
+          <BriefingItems
+            items={briefing.items}
+            hasOtherSections={[
+              proposalsQuery.data ?? [],
+              briefing.unansweredThreads,
+              briefing.dueActions,
+            ].some(({ length }) => length > 0)}
+          />
           <PendingProposalsSection />
           <UnansweredMailSection threads={briefing.unansweredThreads} />
           <DueActionsSection actions={briefing.dueActions} />

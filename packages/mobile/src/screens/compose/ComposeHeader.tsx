@@ -41,7 +41,10 @@ export function ComposeHeader({ mailboxes, finishDraft }: ComposeHeaderProps): R
   const { control, getValues, setValue, handleSubmit } = useFormContext<DraftContent>();
   const [mailboxId, signature] = useWatch({ control, name: ['mailboxId', 'signature'] });
   const [overlay, setOverlay] = useState<'menu' | 'sendLater' | 'discard'>();
-  const [heldSend, setHeldSend] = useState<{ warning: SendWarning; sendAt: Date | null }>();
+  const [unconfirmedSend, setUnconfirmedSend] = useState<{
+    warning: SendWarning;
+    sendAt: Date | null;
+  }>();
   const closeOverlay = (): void => setOverlay(undefined);
 
   function commitTypedRecipients(): void {
@@ -60,7 +63,7 @@ export function ComposeHeader({ mailboxes, finishDraft }: ComposeHeaderProps): R
     commitTypedRecipients();
     void handleSubmit((content) => {
       const warning = findSendWarning(content);
-      return warning ? setHeldSend({ warning, sendAt }) : sendDraft(finishDraft(), sendAt);
+      return warning ? setUnconfirmedSend({ warning, sendAt }) : sendDraft(finishDraft(), sendAt);
     })();
   }
 
@@ -116,16 +119,16 @@ export function ComposeHeader({ mailboxes, finishDraft }: ComposeHeaderProps): R
         }}
         onClose={closeOverlay}
       />
-      {heldSend && (
+      {unconfirmedSend && (
         <ConfirmDialog
           visible
           destructive={false}
-          title={t(`warnings.${heldSend.warning}.title`)}
-          message={t(`warnings.${heldSend.warning}.message`)}
+          title={t(`warnings.${unconfirmedSend.warning}.title`)}
+          message={t(`warnings.${unconfirmedSend.warning}.message`)}
           confirmLabel={t('warnings.confirm')}
           cancelLabel={t('warnings.cancel')}
-          onConfirm={() => sendDraft(finishDraft(), heldSend.sendAt)}
-          onClose={() => setHeldSend(undefined)}
+          onConfirm={() => sendDraft(finishDraft(), unconfirmedSend.sendAt)}
+          onClose={() => setUnconfirmedSend(undefined)}
         />
       )}
     </StackHeader>

@@ -62,7 +62,7 @@ interface ComposeToolbarProps {
   onSuggestDraft: () => void;
 }
 
-/** Where the buttons do not all fit, a toggle switches between formatting and insertion. */
+/** When the buttons do not all fit, a toggle switches between formatting and insertion. */
 export function ComposeToolbar({
   editorRef,
   activeFormats,

@@ -4,6 +4,7 @@ import { addDays, max } from 'date-fns';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { FollowUpResponse } from '../../data/api/generated';
 import {
   useApproveFollowUpMutation,
@@ -54,11 +55,12 @@ export function FollowUpActions({ followUp, onNavigate }: FollowUpActionsProps):
           onPress={approval.mutate}
         />
       )}
-      <Row gap="sm">
-        <Button label={t('common:edit')} size="small" onPress={openEditor} />
+      <Row gap="sm" style={styles.grow}>
+        <Button label={t('common:edit')} size="small" onPress={openEditor} style={styles.grow} />
         <Button
           label={t('snooze')}
           size="small"
+          style={styles.grow}
           loading={update.isPending}
           onPress={() => setOverlay('snooze')}
         />
@@ -93,3 +95,7 @@ export function FollowUpActions({ followUp, onNavigate }: FollowUpActionsProps):
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+});

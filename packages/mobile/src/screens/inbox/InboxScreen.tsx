@@ -13,10 +13,10 @@ import { type InboxScope, useThreadCountsQuery, useThreadList } from '../../data
 import { formatRelativeTime } from '../../i18n/formats';
 import type { TabScreenProps } from '../../navigation/routes';
 import { OutboxBanner } from '../outbox/OutboxBanner';
+import { AccountBanner } from './AccountBanner';
 import { FilterBar } from './FilterBar';
 import { InboxEmptyState } from './InboxEmptyState';
 import { InboxHeader } from './InboxHeader';
-import { MissingNameBanner } from './MissingNameBanner';
 import { NewslettersRow } from './NewslettersRow';
 import { NoMailboxScreen } from './NoMailboxScreen';
 import { useInboxScope } from './useInboxScope';
@@ -66,7 +66,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
       <OfflineBanner message={offlineMessage} />
       <MailboxStatusBanners />
       <OutboxBanner />
-      <MissingNameBanner />
+      <AccountBanner />
       <FilterBar scope={scope} counts={counts} onChangeScope={changeScope} />
       <ThreadListView
         key={JSON.stringify(scope)}

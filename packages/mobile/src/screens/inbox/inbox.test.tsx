@@ -1,7 +1,10 @@
-import { act, cleanupAsync, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { createMemoryBilling } from '../../../dev/testing/fakeAccountServices';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
+import { buildExpiredEntitlement } from '../../../dev/testing/fixtures/billing';
 import { buildMailbox } from '../../../dev/testing/fixtures/mailbox';
 import { buildThreadListItem } from '../../../dev/testing/fixtures/threads';
+import { buildUser } from '../../../dev/testing/fixtures/user';
 import { NO_RESPONSE } from '../../../dev/testing/inMemoryServer';
 import { pressButton, renderSignedInApp } from '../../../dev/testing/renderApp';
 import type {
@@ -55,6 +58,33 @@ it('invites a user with no mailbox to connect one', async () => {
   await renderSignedInApp(services);
 
   expect(await screen.findByRole('button', { name: 'Connect a mailbox' })).toBeOnTheScreen();
+});
+
+it('leads a user with no name to the profile', async () => {
+  services.server.on('GET /user', () => buildUser({ name: '' }));
+  await renderSignedInApp(services);
+
+  await pressButton('Add name');
+
+  expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
+});
+
+it('says that sending is paused when the plan has expired', async () => {
+  services.billing = createMemoryBilling(buildExpiredEntitlement());
+
+  await renderSignedInApp(services);
+
+  expect(await screen.findByText(/Sending and follow-ups are paused/)).toBeOnTheScreen();
+});
+
+it('refetches the list when the socket reconnects', async () => {
+  await renderSignedInApp(services);
+  await screen.findByText('Quote');
+  serveThreads([buildThreadListItem({ subject: 'Missed offer' })]);
+
+  services.realtime.reconnect();
+
+  expect(await screen.findByText('Missed offer')).toBeOnTheScreen();
 });
 
 it('renders the empty state when the inbox has no thread', async () => {
@@ -165,7 +195,7 @@ describe('after a restart', () => {
   });
 
   it('renders the stored threads under the offline banner', async () => {
-    act(() => services.setOnline(false));
+    services.setOnline(false);
 
     await renderSignedInApp(services);
 

@@ -2,9 +2,17 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
 import { buildMailbox } from '../../../dev/testing/fixtures/mailbox';
+import { buildUser } from '../../../dev/testing/fixtures/user';
 import { ErrorReply } from '../../../dev/testing/inMemoryServer';
-import { pressButton, renderScreen, renderSignedInApp } from '../../../dev/testing/renderApp';
+import {
+  openScreen,
+  pressButton,
+  renderScreen,
+  renderSignedInApp,
+} from '../../../dev/testing/renderApp';
 import type { MailboxPage, MailboxResponse, MailProviderResponse } from '../../data/api/generated';
+import { queryClient } from '../../data/queryClient';
+import { USER_QUERY_KEY } from '../../data/user';
 
 const UNKNOWN_PROVIDER: MailProviderResponse = {
   name: null,
@@ -52,6 +60,15 @@ it('connects with the discovered server settings', async () => {
       smtpPort: 587,
     }),
   );
+});
+
+it('suggests the sign-in address for the first mailbox', async () => {
+  await renderSignedInApp(services);
+  await waitFor(() => expect(queryClient.getQueryData(USER_QUERY_KEY)).toBeDefined());
+
+  await openScreen('ImapConnection');
+
+  expect(screen.getByLabelText('Email address')).toHaveDisplayValue(buildUser().email);
 });
 
 it('explains that the provider needs an app password', async () => {

@@ -51,7 +51,10 @@ export function MessageList({ messages, onTargetLayout }: MessageListProps): Rea
   function renderMessage(message: ThreadMessage): ReactNode {
     const isExpanded = expandedMessages.includes(message);
     return (
-      <HeightObserver key={message.id} onChange={(event) => message.id === targetId && onTargetLayout(event)}>
+      <HeightObserver
+        key={message.id}
+        onChange={(event) => message.id === targetId && onTargetLayout(event)}
+      >
         <MessageItem message={message} isInitiallyExpanded={isExpanded} />
       </HeightObserver>
     );

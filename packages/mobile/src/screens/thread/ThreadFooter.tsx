@@ -15,7 +15,7 @@ export function ThreadFooter({
   const { reply, replyAll, forward } = useReplyActions(message);
   return (
     <Row gap="sm">
-      <Button {...reply} variant="primary" flex />
+      <Button {...reply} icon={replyAll ? undefined : reply.icon} variant="primary" flex />
       <DraftReplyButton message={message} isIconOnly={!!replyAll} />
       {replyAll && <IconButton {...replyAll} outlined />}
       <FollowUpRuleButton thread={thread} />

@@ -19,17 +19,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { QueryView } from '../../components/QueryView';
-import {
-  describeEvent,
-  getEventIcon,
-  isCountedEvent,
-} from '../../components/tracking/eventDescriptions';
+import { getEventIcon, isCountedEvent } from '../../components/tracking/eventDescriptions';
+import { EventSummary } from '../../components/tracking/EventSummary';
 import { TrackingEventSheet } from '../../components/tracking/TrackingEventSheet';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import type { TrackingEventResponse } from '../../data/api/generated';
 import { loadNextPage } from '../../data/pagination';
 import { useActivityQuery } from '../../data/tracking';
-import { formatRelativeTime } from '../../i18n/formats';
 
 function ActivityRow({
   event,
@@ -49,19 +45,7 @@ function ActivityRow({
       >
         <IconAvatar icon={getEventIcon(event)} tone={isCounted ? 'primary' : 'neutral'} size={36} />
         <Column flex>
-          <Row gap="sm" align="baseline">
-            <Text
-              variant="bodySmall"
-              color={isCounted ? 'text' : 'textTertiary'}
-              numberOfLines={2}
-              flex
-            >
-              {describeEvent(event)}
-            </Text>
-            <Text variant="figureSmall" color="textTertiary">
-              {formatRelativeTime(event.at)}
-            </Text>
-          </Row>
+          <EventSummary event={event} />
           <Text variant="caption" color="textTertiary" numberOfLines={1}>
             {event.subject}
           </Text>

@@ -1,16 +1,30 @@
 import { Banner } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasFeature } from '../../data/billing';
 import { useUserQuery } from '../../data/user';
 
-/** Sign-up asks for no name, but mail, the booking page and the receptionist all show it. */
-export function MissingNameBanner(): ReactNode {
+/** Says what the account lacks: an active plan, or the name that sign-up does not ask for. */
+export function AccountBanner(): ReactNode {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
+  const hasActivePlan = useHasFeature('write');
+  const isNameMissing = useUserQuery().data?.name === '';
+  if (!hasActivePlan) {
+    return (
+      <Banner
+        inset
+        icon={Lock}
+        message={t('expiredPlan.message')}
+        action={{ label: t('expiredPlan.action'), onPress: () => navigation.navigate('Plans') }}
+      />
+    );
+  }
   return (
-    useUserQuery().data?.name === '' && (
+    isNameMissing && (
       <Banner
         inset
         tone="neutral"
