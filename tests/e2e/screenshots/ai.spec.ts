@@ -13,7 +13,7 @@ test('thread summary and translation', async ({ app, page, t }) => {
   await openDemoThread(app);
   await app.capture('ai-thread', app.getButton(t('ai:summary.request')));
   await app.failRequests(/summary/, 503, 'ai_unavailable');
-  await app.getButton(t('ai:summary.request')).click();
+  await app.getButton(t('ai:summary.request')).tap();
   await app.capture('ai-unavailable', app.getText(t('ai:errors.ai_unavailable')));
   await page.unrouteAll();
   await app.getButton(t('retry')).click();

@@ -55,6 +55,26 @@ test('compose', async ({ app, page, t }) => {
   await app.capture('compose-template-editor', app.getButton(t('save')));
 });
 
+test('compose tools', async ({ app, page, t }) => {
+  await app.open(await getDemoAccount(), '/compose?to=camille@lenne.example');
+  await page.getByRole('switch', { name: t('followUps:rule.title') }).click();
+  await app.getText(t('followUps:rule.delayLabel')).click();
+  await app.capture('compose-follow-up-delay', page.getByRole('dialog'));
+  await page.getByRole('radio').last().click();
+
+  await app.getButton(t('compose:templates.insert')).click();
+  await app.capture('compose-template-picker', app.getButton(/^Send a quote/));
+  await app.getButton(/^Send a quote/).click();
+
+  const formattingButton = app.getButton(t('compose:editor.formatting'));
+  if (await formattingButton.isVisible()) {
+    await formattingButton.click();
+  }
+  await app.capture('compose-formatting', app.getButton(t('compose:link.title')));
+  await app.getButton(t('compose:link.title')).click();
+  await app.capture('compose-link', app.getField(t('compose:link.url')));
+});
+
 test('empty states', async ({ app, page, t }) => {
   await app.open(await createAccount(), '/compose');
   await app.capture('compose-no-mailbox', app.getText(t('compose:noMailbox.title')));

@@ -7,6 +7,8 @@ test('sent letters', async ({ app, page, t }) => {
   await app.capture('letters', app.getText('Masson Traiteur'));
   await app.getText('Masson Traiteur').click();
   await app.capture('letters-delivered', app.getText(t('letters:documents.acknowledgement')));
+  await app.getText(t('letters:detail.preview')).click();
+  await app.capture('letters-document', app.getButton(t('share')));
   await openMailroomPage(page, 'Résiliation du contrat');
   await app.capture('public-mailroom', page.getByRole('button'));
 });

@@ -34,3 +34,20 @@ test('managing mailboxes', async ({ app, t }) => {
   await app.getButton(t('mailboxes:detail.remove')).click();
   await app.capture('mailboxes-remove', app.getText(t('mailboxes:detail.removeTitle')));
 });
+
+test('mailbox states', async ({ app, page, t }) => {
+  let overrides: object = { status: 'syncing', syncedMessageCount: 1240, totalMessageCount: 8300 };
+  await page.route('**/api/v1/mailboxes', async (route) => {
+    const response = await route.fetch();
+    const [mailbox] = (await response.json()).items;
+    await route.fulfill({ response, json: { items: [{ ...mailbox, ...overrides }] } });
+  });
+  await app.open(await getDemoAccount());
+  await app.capture('mailboxes-syncing', app.getText(t('mailboxes:sync.title')));
+
+  overrides = { status: 'auth_error' };
+  await page.reload();
+  await app.capture('mailboxes-auth-error', app.getButton(t('mailboxes:reconnect')));
+  await app.getButton(t('mailboxes:reconnect')).click();
+  await app.capture('mailboxes-reconnect', app.getField(t('mailboxes:form.password')));
+});

@@ -1,4 +1,4 @@
-import { type Account, callApi, getDemoAccount } from '../support/api';
+import { type Account, callApi, deliverMail, getDemoAccount } from '../support/api';
 import type { AppPage } from '../support/appPage';
 import { test } from '../support/fixtures';
 import { buildHtmlMail, getMessagePage } from '../support/inbox';
@@ -21,10 +21,23 @@ test('thread', async ({ app, page, t }) => {
   await app.capture('thread-menu', app.getButton(t('inbox:actions.move')));
   await app.getButton(t('inbox:actions.move')).click();
   await app.capture('thread-move', app.getButton('Accounting'));
+  await app.getButton(t('inbox:newFolder.title')).click();
+  await app.capture('thread-new-folder', app.getField(t('inbox:newFolder.name')));
 
   await page.reload();
   await app.getButton(t('thread:details.open')).click();
   await app.capture('thread-message-details', page.getByRole('dialog'));
+});
+
+test('thread in the trash', async ({ app, t }) => {
+  const account = await createConnectedAccount();
+  await deliverMail(account.email, buildHtmlMail({ subject: 'Old offer' }), 'Trash');
+  await callApi(account, `POST /mailboxes/${account.mailboxId}/sync`);
+  await app.open(account, '/inbox?view=trash');
+  await app.getText('Old offer').click();
+
+  await app.getButton(t('inbox:erasure.action')).click();
+  await app.capture('thread-erasure', app.getText(t('inbox:erasure.message')));
 });
 
 test('attachment', async ({ app, page }) => {

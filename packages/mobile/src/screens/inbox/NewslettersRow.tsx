@@ -1,4 +1,4 @@
-import { formatCount, IconAvatar, ListRow, Tag } from '@courlis/ui';
+import { formatCount, IconAvatar, ListRow } from '@courlis/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
@@ -18,7 +18,7 @@ export function NewslettersRow({ unreadCount, onPress }: NewslettersRowProps): R
       <ListRow
         leading={<IconAvatar icon={VIEW_ICONS.newsletters} />}
         label={t('views.newsletters')}
-        trailing={<Tag label={countLabel} />}
+        detail={countLabel}
         onPress={onPress}
       />
       <Divider />
