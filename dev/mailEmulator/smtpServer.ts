@@ -63,6 +63,7 @@ export function createSmtpServer(
     authMethods: ['PLAIN', 'LOGIN', 'XOAUTH2'],
     authOptional: true,
     disableReverseLookup: true,
+    greetingDelay: 0,
     onAuth(auth, session, callback) {
       if (auth.method === 'XOAUTH2') {
         oauthUsers.set(session, auth.username);
