@@ -8,9 +8,10 @@ from collections.abc import Collection, Iterator, Mapping
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import func, insert, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
-from courlis.core.bulk_statements import insert_rows, match_any
+from courlis.core.bulk_statements import copy_rows, match_any
 from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.mail.models import Message, Thread, ThreadReference
@@ -54,19 +55,23 @@ def load_referenced_threads(mailbox: Mailbox, header_ids: Collection[str]) -> di
 def load_outgoing_threads(mailbox: Mailbox, header_ids: Collection[str]) -> dict[str, UUID]:
     """A message written in Courlis has its Message-ID as `provider_id`, and no ThreadReference."""
     statement = select(Message.provider_id, Message.thread_id).where(
-        Message.mailbox_id == mailbox.id, match_any(Message.provider_id, header_ids)
+        Message.mailbox_id == mailbox.id,
+        Message.send_state.is_not(None),
+        match_any(Message.provider_id, header_ids),
     )
     return {row.provider_id: row.thread_id for row in db.session.execute(statement)}
 
 
 def insert_empty_threads(mailbox: Mailbox, thread_ids: Collection[UUID]) -> None:
     values = {
-        "user_id": mailbox.user_id,
-        "mailbox_id": mailbox.id,
-        "subject": "",
-        "last_message_at": get_current_time(),
+        "id": func.unnest(literal(list(thread_ids), ARRAY(Thread.id.type))),
+        "user_id": literal(mailbox.user_id),
+        "mailbox_id": literal(mailbox.id),
+        "subject": literal(""),
+        "last_message_at": literal(get_current_time()),
     }
-    insert_rows(Thread, [{"id": thread_id, **values} for thread_id in thread_ids])
+    statement = insert(Thread).from_select(list(values), select(*values.values()))
+    db.session.connection().execute(statement)
 
 
 def assign_threads(
@@ -96,7 +101,7 @@ def assign_threads(
         }
         for header_id in header_ids - referenced_threads.keys()
     ]
-    insert_rows(ThreadReference, reference_rows)
+    copy_rows(ThreadReference, reference_rows)
     return ThreadAssignment(
         {message_id: thread_ids[message_id] for message_id in header_ids_by_message},
         known_thread_ids.union(thread_ids.values()),

@@ -74,7 +74,6 @@ class MessageColumns(TypedDict):
 class ParsedMessage:
     columns: MessageColumns
     attachments: list[AttachmentColumns]
-    search_columns: SearchColumns
     courlis_message_id: str | None
     header_digest: str
     # Covers the headers too. Senders reuse and omit Message-ID, so that alone is no identity.
@@ -86,14 +85,15 @@ class ParsedMessage:
         return [*self.columns["reference_ids"], *([own_id] if own_id else [])]
 
 
-def index_message(columns: MessageColumns, attachments: list[AttachmentColumns]) -> SearchColumns:
+def index_message(message: ParsedMessage) -> SearchColumns:
+    columns = message.columns
     recipients = (*columns["to"], *columns["cc"], *columns["bcc"])
     return build_search_columns(
         columns["subject"],
         f"{columns['from_name']} {columns['from_address']}",
         [f"{person['name']} {person['address']}" for person in recipients],
         columns["body_text"],
-        [attachment["name"] for attachment in attachments],
+        [attachment["name"] for attachment in message.attachments],
     )
 
 
@@ -186,7 +186,6 @@ def parse_message(
     return ParsedMessage(
         columns=columns,
         attachments=attachments,
-        search_columns=index_message(columns, attachments),
         courlis_message_id=headers.get(COURLIS_ID_HEADER.lower()),
         header_digest=compute_digest(headers, {}, []),
         content_digest=compute_digest(headers, contents, attachments),

@@ -40,7 +40,7 @@ def build_field_lexemes(field_name: str, words: list[str]) -> list[str]:
 
 def hash_words(words: list[str]) -> bytes:
     """Return one byte for each word. Its high bit is set, so it is never a LIKE wildcard."""
-    return bytes([crc32(word.encode()) & 0xFF | 0x80 for word in words])
+    return bytes([checksum & 0xFF | 0x80 for checksum in map(crc32, map(str.encode, words))])
 
 
 def build_search_columns(

@@ -8,12 +8,13 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.orm import selectinload
 
 from courlis.ai.sentiment import request_analysis
-from courlis.core.bulk_statements import insert_rows, match_any
+from courlis.core.bulk_statements import copy_rows, insert_rows, match_any
 from courlis.core.database import db
 from courlis.follow_ups.stop_rules import apply_stop_rules_for_mail
 from courlis.mail.correspondents import record_correspondents, update_bounced_addresses
 from courlis.mail.header_threading import assign_threads
 from courlis.mail.locks import lock_mail_storage
+from courlis.mail.message_parsing import index_message
 from courlis.mail.models import Attachment, Folder, Message, MessageLocation, SearchEntry
 from courlis.mail.subject_threading import link_replies_by_subject
 from courlis.mail.subjects import build_subject_key, has_reply_prefix
@@ -62,12 +63,12 @@ def insert_search_entries(
 ) -> dict[int, UUID]:
     """Index each message under a new id, and return the ids by UID."""
     message_ids = {message.uid: uuid4() for message in messages}
-    rows = [
+    rows = (
         {"message_id": message_ids[message.uid], "user_id": mailbox.user_id}
-        | message.parsed.search_columns
+        | index_message(message.parsed)
         for message in messages
-    ]
-    insert_rows(SearchEntry, rows)
+    )
+    copy_rows(SearchEntry, rows)
     return message_ids
 
 
@@ -170,7 +171,7 @@ def ingest_messages(
         | label_resolver.build_location_state(copy.flags)
         for copy in copies
     ]
-    insert_rows(MessageLocation, location_rows)
+    copy_rows(MessageLocation, location_rows)
     refresh_threads(changed_thread_ids)
     mark_sent_by_user([message_ids[copy.provider_id] for copy in known_copies if copy.is_in_sent])
     refresh_messages({message_ids[copy.provider_id] for copy in known_copies})
