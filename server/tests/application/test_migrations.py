@@ -63,6 +63,13 @@ def test_models_can_read_every_upgraded_row(original_row_counts):
     assert read_counts.items() <= count_rows_by_table().items()
 
 
+def test_upgraded_messages_have_their_text(original_row_counts):
+    messages = db.session.scalars(select(Message).where(Message.snippet != "")).all()
+
+    assert messages
+    assert all(message.snippet.split()[0] in message.body_text for message in messages)
+
+
 def test_upgraded_message_is_found_by_its_subject(original_row_counts):
     message = db.session.scalar(select(Message).order_by(Message.id).limit(1))
     query = parse_search_query(f'subject:"{message.subject}"')

@@ -14,6 +14,7 @@ TABLES_WITHOUT_USER = {
     "phone_numbers",
     "sms_opt_outs",
 }
+TABLES_IN_MBOX = {"message_bodies"}
 TABLES_WITHOUT_USER_CONTENT = {
     "data_exports",
     "oauth_access_tokens",
@@ -35,7 +36,7 @@ def test_deleting_a_user_cascades_to_every_table(app):
 def test_export_covers_every_table(app):
     omitted_tables = set(Base.metadata.tables) - {table.name for table in list_exported_tables()}
 
-    assert omitted_tables == TABLES_WITHOUT_USER | TABLES_WITHOUT_USER_CONTENT
+    assert omitted_tables == TABLES_WITHOUT_USER | TABLES_WITHOUT_USER_CONTENT | TABLES_IN_MBOX
 
 
 def test_every_encrypted_column_is_exported_or_is_a_credential(app):

@@ -3,7 +3,7 @@
 import re
 
 from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import undefer_group
+from sqlalchemy.orm import selectinload
 
 from courlis.core.database import db
 from courlis.core.errors import ConflictError
@@ -81,7 +81,7 @@ def build_thread_context(
     statement = (
         select(Message)
         .where(Message.thread_id == thread.id, IS_SHAREABLE_MESSAGE)
-        .options(undefer_group("body"))
+        .options(selectinload(Message.body))
         .order_by(Message.sent_at.desc())
         .limit(max_message_count)
     )

@@ -10,7 +10,7 @@ from courlis.core.bulk_statements import match_any, split_into_batches
 from courlis.core.database import db
 from courlis.core.text import fold_text
 from courlis.inbox.thread_schemas import SearchMatch
-from courlis.mail.models import Attachment, Message, Thread
+from courlis.mail.models import Attachment, Message, MessageBody, Thread
 from courlis.mail.search import SearchQuery, select_matching_message_id
 from courlis.mail.search_index import CJK_RANGES, WORD_PATTERN
 
@@ -68,15 +68,20 @@ def build_search_matches(threads: Sequence[Thread], query: SearchQuery) -> dict[
         .where(Attachment.message_id == Message.id)
         .scalar_subquery()
     )
+    body_text = (
+        select(func.substr(MessageBody.text, 1, MAX_SCANNED_LENGTH))
+        .where(MessageBody.message_id == Message.id)
+        .scalar_subquery()
+    )
     matching_body = select_matching_message_id(query).with_only_columns(
-        func.concat(func.substr(Message.body_text, 1, MAX_SCANNED_LENGTH), "\n", file_names)
+        func.concat(body_text, "\n", file_names)
     )
     rows = db.session.execute(
         select(Thread.id, matching_body.scalar_subquery()).where(
             match_any(Thread.id, (thread.id for thread in threads))
         )
     )
-    bodies = {thread_id: body_text or "" for thread_id, body_text in rows}
+    bodies = {thread_id: text or "" for thread_id, text in rows}
     pattern = compile_query_pattern(query)
     return {
         thread.id: build_search_match(thread, bodies.get(thread.id, ""), pattern)

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import joinedload, undefer_group
+from sqlalchemy.orm import joinedload
 
 from courlis.core.database import db
 from courlis.follow_ups.scheduling import load_open_follow_ups
@@ -11,7 +11,7 @@ from courlis.inbox.thread_lists import get_thread_fields
 from courlis.inbox.thread_schemas import MessageAttachment, ThreadDetail, ThreadMessage
 from courlis.inbox.unsubscribing import find_subscription
 from courlis.mail.correspondents import find_thread_contact, find_thread_deal
-from courlis.mail.models import Message, Participant, Thread
+from courlis.mail.models import Message, MessageBody, Participant, Thread
 from courlis.tracking.timeline import get_score_breakdown, list_thread_events
 
 # The app requests the bodies beyond these limits one at a time, as the user opens them.
@@ -54,9 +54,10 @@ def build_thread_message(message: Message, includes_body: bool = True) -> Thread
 
 def load_newest_bodies(thread: Thread) -> set[UUID]:
     """Load the bodies that fit the limits into the session and return their message ids."""
-    body_bytes = func.octet_length(Message.body_html) + func.octet_length(Message.body_text)
+    body_bytes = func.octet_length(MessageBody.html) + func.octet_length(MessageBody.text)
     rows = db.session.execute(
         select(Message.id, body_bytes)
+        .join(Message.body)
         .where(Message.thread_id == thread.id)
         .order_by(Message.sent_at.desc(), Message.created_at.desc(), Message.id.desc())
         .limit(MAX_BODY_COUNT)
@@ -67,7 +68,7 @@ def load_newest_bodies(thread: Thread) -> set[UUID]:
         total_bytes += byte_count
         if not message_ids or total_bytes <= MAX_BODY_BYTES:
             message_ids.add(message_id)
-    statement = select(Message).where(Message.id.in_(message_ids)).options(undefer_group("body"))
+    statement = select(Message).where(Message.id.in_(message_ids)).options(joinedload(Message.body))
     db.session.scalars(statement).all()
     return message_ids
 

@@ -1,10 +1,10 @@
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
-from sqlalchemy.orm import undefer
+from sqlalchemy.orm import selectinload
 
 from courlis.core.database import db
-from courlis.mail.models import Message, Thread
+from courlis.mail.models import Message, MessageBody, Thread
 from courlis.mail.quotes import remove_quoted_text
 
 
@@ -24,7 +24,7 @@ def build_note_content(thread: Thread, summary: str, zone: ZoneInfo) -> str:
         select(Message)
         .filter_by(thread_id=thread.id)
         .order_by(Message.sent_at)
-        .options(undefer(Message.body_text))
+        .options(selectinload(Message.body).defer(MessageBody.html))
     )
     body = summary or "\n\n".join(
         format_message(message, zone) for message in db.session.scalars(statement)

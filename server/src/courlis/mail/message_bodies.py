@@ -14,7 +14,7 @@ from courlis.service_interfaces.imap import BodyPart
 PartContents = Mapping[str, bytes]
 
 
-class MessageBody(NamedTuple):
+class BodyContent(NamedTuple):
     text: str
     # Empty if the message has no HTML part.
     html: str
@@ -58,11 +58,11 @@ def render_part_as_html(part: BodyPart, contents: PartContents) -> str:
     return "<div>{}</div>".format(html.escape(text).replace("\n", "<br>"))
 
 
-def assemble_body(structure: BodyPart, contents: PartContents) -> MessageBody:
+def assemble_body(structure: BodyPart, contents: PartContents) -> BodyContent:
     plain_parts = select_body_parts(structure, PLAIN_TYPE)
     rich_parts = select_body_parts(structure, HTML_TYPE)
     text = "\n".join(render_part_as_text(part, contents) for part in plain_parts).strip()
     if all(part.content_type == PLAIN_TYPE for part in rich_parts):
-        return MessageBody(text, "")
+        return BodyContent(text, "")
     body_html = "\n".join(render_part_as_html(part, contents) for part in rich_parts)
-    return MessageBody(text or convert_html_to_text(body_html), body_html)
+    return BodyContent(text or convert_html_to_text(body_html), body_html)

@@ -26,7 +26,7 @@ from courlis.mail.headers import (
     parse_participants,
     parse_sender,
 )
-from courlis.mail.message_bodies import PartContents, assemble_body, decode_part
+from courlis.mail.message_bodies import BodyContent, PartContents, assemble_body, decode_part
 from courlis.mail.message_kinds import classify_headers, classify_report
 from courlis.mail.models import MessageKind, Participant
 from courlis.mail.plain_text import build_snippet
@@ -61,8 +61,6 @@ class MessageColumns(TypedDict):
     reply_to: list[Participant]
     sent_at: datetime
     snippet: str
-    body_text: str
-    body_html: str
     kind: MessageKind
     list_unsubscribe: str | None
     list_unsubscribe_post: str | None
@@ -73,6 +71,7 @@ class MessageColumns(TypedDict):
 @dataclass(frozen=True)
 class ParsedMessage:
     columns: MessageColumns
+    body: BodyContent
     attachments: list[AttachmentColumns]
     courlis_message_id: str | None
     header_digest: str
@@ -92,7 +91,7 @@ def index_message(message: ParsedMessage) -> SearchColumns:
         columns["subject"],
         f"{columns['from_name']} {columns['from_address']}",
         [f"{person['name']} {person['address']}" for person in recipients],
-        columns["body_text"],
+        message.body.text,
         [attachment["name"] for attachment in message.attachments],
     )
 
@@ -174,8 +173,6 @@ def parse_message(
         reply_to=parse_participants(headers.get("reply-to")),
         sent_at=choose_sent_time(headers, received_at),
         snippet=build_snippet(body.text),
-        body_text=body.text,
-        body_html=body.html,
         kind=kind,
         list_unsubscribe=decode_encoded_words(headers.get("list-unsubscribe", "")) or None,
         list_unsubscribe_post=headers.get("list-unsubscribe-post"),
@@ -185,6 +182,7 @@ def parse_message(
     attachments = list_attachments(structure, contents, body.html)
     return ParsedMessage(
         columns=columns,
+        body=body,
         attachments=attachments,
         courlis_message_id=headers.get(COURLIS_ID_HEADER.lower()),
         header_digest=compute_digest(headers, {}, []),

@@ -13,6 +13,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlalchemy.engine.default import DefaultExecutionContext
+from sqlalchemy.ext.associationproxy import AssociationProxy, association_proxy
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 from typing_extensions import TypedDict
 
@@ -176,9 +177,12 @@ class Message(UserOwnedEntity):
     reply_to: Mapped[list[Participant]] = mapped_column(JSONB, default=list)
     sent_at: Mapped[datetime]
     snippet: Mapped[str] = mapped_column(default="")
-    body_text: Mapped[str] = mapped_column(default="", deferred_group="body")
-    # As received. It is sanitised when it is read.
-    body_html: Mapped[str] = mapped_column(default="", deferred_group="body")
+    body_text: AssociationProxy[str] = association_proxy(
+        "body", "text", creator=lambda value: MessageBody(text=value)
+    )
+    body_html: AssociationProxy[str] = association_proxy(
+        "body", "html", creator=lambda value: MessageBody(html=value)
+    )
 
     kind: Mapped[MessageKind] = mapped_column(default=MessageKind.HUMAN)
     # The values of the List-Unsubscribe and List-Unsubscribe-Post headers.
@@ -208,22 +212,36 @@ class Message(UserOwnedEntity):
         cascade="all, delete-orphan",
         passive_deletes=True,
     )
+    body: Mapped["MessageBody"] = relationship(cascade="all, delete-orphan", passive_deletes=True)
     search_entry: Mapped["SearchEntry"] = relationship(
         cascade="all, delete-orphan", passive_deletes=True
     )
 
 
-class SearchEntry(Base):
-    """The words of a message. In their own table, a change of flag does not index them again."""
+class MessageContent(Base):
+    """A large part of a message. Sync inserts it before the message, so the check is deferred."""
 
-    __tablename__ = "search_entries"
-    __table_args__ = (Index(None, "user_id", "search_vector", postgresql_using="gin"),)
+    __abstract__ = True
 
-    # The check is deferred, because sync inserts an entry before its message.
     message_id: Mapped[UUID] = mapped_column(
         ForeignKey("messages.id", ondelete="CASCADE", deferrable=True, initially="DEFERRED"),
         primary_key=True,
+        sort_order=-1,
     )
+
+
+class MessageBody(MessageContent):
+    __tablename__ = "message_bodies"
+
+    text: Mapped[str] = mapped_column(default="")
+    # As received. It is sanitised when it is read.
+    html: Mapped[str] = mapped_column(default="")
+
+
+class SearchEntry(MessageContent):
+    __tablename__ = "search_entries"
+    __table_args__ = (Index(None, "user_id", "search_vector", postgresql_using="gin"),)
+
     user_id: Mapped[UUID]
     search_vector: Mapped[str] = mapped_column(TSVECTOR)
     # One byte for each indexed word, in order. Unlike the vector, it usually fits in the row.

@@ -7,7 +7,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 from pydantic_core import to_json
 from sqlalchemy import Table, func, select
-from sqlalchemy.orm import undefer_group
+from sqlalchemy.orm import selectinload
 
 from courlis.auth.models import User
 from courlis.calendars.ics_writing import write_events_ics
@@ -22,8 +22,6 @@ from courlis.privacy.user_tables import is_exported_column, list_exported_tables
 # A message's row can hold 8 MB of text.
 MESSAGE_BATCH_SIZE = 10
 ROW_BATCH_SIZE = 200
-# The mbox files hold these.
-MBOX_COLUMNS = {"messages.body_text", "messages.body_html"}
 
 
 def open_entry(archive: ZipFile, name: str) -> IO[bytes]:
@@ -36,11 +34,7 @@ def count_user_rows(table: Table, user_id: UUID) -> int:
 
 
 def write_table(archive: ZipFile, table: Table, user_id: UUID) -> Iterator[None]:
-    columns = [
-        column
-        for column in table.columns
-        if is_exported_column(column) and f"{table.name}.{column.name}" not in MBOX_COLUMNS
-    ]
+    columns = [column for column in table.columns if is_exported_column(column)]
     statement = select(*columns).where(match_user_rows(table, user_id))
     rows = db.session.execute(statement.execution_options(yield_per=ROW_BATCH_SIZE)).mappings()
     with open_entry(archive, f"data/{table.name}.json") as entry:
@@ -57,7 +51,7 @@ def write_mailboxes(archive: ZipFile, user: User) -> Iterator[None]:
             select(Message)
             .where(Message.mailbox_id == mailbox.id)
             .order_by(Message.sent_at)
-            .options(undefer_group("body"))
+            .options(selectinload(Message.body))
             .execution_options(yield_per=MESSAGE_BATCH_SIZE)
         )
         file_name = f"{mailbox.address.replace('@', '_')}-{number}.mbox"

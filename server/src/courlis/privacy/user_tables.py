@@ -16,6 +16,8 @@ USERS_TABLE_NAME = "users"
 # These hold credentials of operations in progress, the search index or the export itself.
 UNEXPORTED_TABLE_NAMES = {
     "data_exports",
+    # The mbox files hold these.
+    "message_bodies",
     "oauth_access_tokens",
     "oauth_flows",
     "passkey_challenges",

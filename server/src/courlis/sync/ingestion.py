@@ -1,21 +1,16 @@
 """Storing a batch of downloaded messages, in the caller's transaction."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import delete, select, update
-from sqlalchemy.orm import selectinload
+from sqlalchemy import update
 
-from courlis.ai.sentiment import request_analysis
 from courlis.core.bulk_statements import copy_rows, insert_rows, match_any
 from courlis.core.database import db
-from courlis.follow_ups.stop_rules import apply_stop_rules_for_mail
-from courlis.mail.correspondents import record_correspondents, update_bounced_addresses
 from courlis.mail.header_threading import assign_threads
 from courlis.mail.locks import lock_mail_storage
-from courlis.mail.message_parsing import index_message
-from courlis.mail.models import Attachment, Folder, Message, MessageLocation, SearchEntry
+from courlis.mail.models import Attachment, Folder, Message, MessageLocation
 from courlis.mail.subject_threading import link_replies_by_subject
 from courlis.mail.subjects import build_subject_key, has_reply_prefix
 from courlis.mail.thread_summaries import AUTOMATIC_RESPONSE_KINDS, refresh_threads
@@ -23,6 +18,7 @@ from courlis.mailboxes.models import Mailbox
 from courlis.service_interfaces.imap import ImapSession
 from courlis.sync.downloads import DownloadedMessage, download_messages
 from courlis.sync.locations import LabelResolver, refresh_messages
+from courlis.sync.message_contents import delete_contents, insert_contents
 from courlis.sync.message_identity import (
     MessageCopy,
     OutgoingMessages,
@@ -30,8 +26,7 @@ from courlis.sync.message_identity import (
     find_stored_message_ids,
     load_outgoing_messages,
 )
-from courlis.sync.new_mail_alerts import send_new_mail_alerts
-from courlis.tracking.scores import recompute_scores
+from courlis.sync.new_messages import handle_new_messages
 
 
 def get_ordered_sent_time(copy: MessageCopy, outgoing_messages: OutgoingMessages) -> datetime:
@@ -56,27 +51,6 @@ def build_message_row(copy: MessageCopy) -> dict[str, object]:
         "unread": copy.flags.unread,
         "starred": copy.flags.starred,
     }
-
-
-def insert_search_entries(
-    mailbox: Mailbox, messages: Sequence[DownloadedMessage]
-) -> dict[int, UUID]:
-    """Index each message under a new id, and return the ids by UID."""
-    message_ids = {message.uid: uuid4() for message in messages}
-    rows = (
-        {"message_id": message_ids[message.uid], "user_id": mailbox.user_id}
-        | index_message(message.parsed)
-        for message in messages
-    )
-    copy_rows(SearchEntry, rows)
-    return message_ids
-
-
-def delete_search_entries(message_ids: Collection[UUID]) -> None:
-    if message_ids:
-        db.session.execute(
-            delete(SearchEntry).where(match_any(SearchEntry.message_id, message_ids))
-        )
 
 
 def insert_messages(
@@ -111,29 +85,6 @@ def insert_messages(
     return assignment.changed_thread_ids | link_replies_by_subject(mailbox, subject_keys)
 
 
-def end_snoozes(new_messages: Sequence[Message]) -> None:
-    """Older mail that the backfill adds to a thread does not end its snooze."""
-    for message in new_messages:
-        if not message.sent_by_user and message.sent_at == message.thread.last_message_at:
-            message.thread.snoozed_until = None
-
-
-def handle_new_messages(mailbox: Mailbox, message_ids: Sequence[UUID]) -> None:
-    """Call the features that react to mail, once for each message, in chronological order."""
-    statement = select(Message).where(match_any(Message.id, message_ids), ~Message.is_draft)
-    statement = statement.options(selectinload(Message.thread)).order_by(Message.sent_at)
-    new_messages = db.session.scalars(statement).all()
-    end_snoozes(new_messages)
-    send_new_mail_alerts(mailbox, new_messages)
-    record_correspondents(mailbox, new_messages)
-    update_bounced_addresses(mailbox, new_messages)
-    apply_stop_rules_for_mail(mailbox.user_id, new_messages)
-    recompute_scores(
-        {message.thread_id for message in new_messages if message.thread.message_count > 1}
-    )
-    request_analysis(mailbox, new_messages)
-
-
 def mark_sent_by_user(message_ids: Sequence[UUID]) -> None:
     """A message from an alias is recognised as the user's only when its Sent copy arrives."""
     if message_ids:
@@ -146,8 +97,8 @@ def ingest_messages(
     mailbox: Mailbox, folder: Folder, messages: Sequence[DownloadedMessage]
 ) -> None:
     """Store the new messages and give every message its location. Stored content never changes."""
-    # Indexing is the slowest write. Before the lock, a backfill's batches do it in parallel.
-    new_ids_by_uid = insert_search_entries(mailbox, messages)
+    # These are the slowest writes. Before the lock, a backfill's batches make them in parallel.
+    new_ids_by_uid = insert_contents(mailbox, messages)
     lock_mail_storage(mailbox.id)
     label_resolver = LabelResolver(folder)
     copies = [
@@ -164,7 +115,7 @@ def ingest_messages(
         else:
             message_ids[copy.provider_id] = new_ids_by_uid[copy.uid]
             new_copies[new_ids_by_uid[copy.uid]] = copy
-    delete_search_entries([new_ids_by_uid[copy.uid] for copy in known_copies])
+    delete_contents([new_ids_by_uid[copy.uid] for copy in known_copies])
     changed_thread_ids = insert_messages(mailbox, new_copies, outgoing_messages)
     location_rows = [
         {"folder_id": folder.id, "uid": copy.uid, "message_id": message_ids[copy.provider_id]}
@@ -172,10 +123,10 @@ def ingest_messages(
         for copy in copies
     ]
     copy_rows(MessageLocation, location_rows)
-    refresh_threads(changed_thread_ids)
+    messages_by_thread = refresh_threads(changed_thread_ids)
     mark_sent_by_user([message_ids[copy.provider_id] for copy in known_copies if copy.is_in_sent])
     refresh_messages({message_ids[copy.provider_id] for copy in known_copies})
-    handle_new_messages(mailbox, list(new_copies))
+    handle_new_messages(mailbox, messages_by_thread, new_copies.keys())
 
 
 def ingest_uids(
