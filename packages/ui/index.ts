@@ -30,5 +30,6 @@ export * from './components/Text';
 export * from './components/TextField';
 export * from './components/Toggle';
 export * from './components/Touchable';
+export * from './components/useIsNarrow';
 export * from './paperTheme';
 export * from './tokens';

@@ -50,6 +50,11 @@ export function useVisibleFieldRef(isFocused: boolean, error: string | undefined
   return fieldRef;
 }
 
+/** Returns the height of the enclosing FieldScrollView, once it is known. */
+export function useViewportHeight(): number | undefined {
+  return use(ViewportContext)?.height || undefined;
+}
+
 export interface FieldScrollViewProps extends Omit<ScrollViewProps, 'onLayout' | 'onScroll'> {
   ref?: Ref<ScrollView | null>;
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { radius, SCREEN_MARGIN } from '../tokens';
 import { Icon, type IconSource } from './Icon';
+import { useSnackbarHeight } from './Snackbar';
 
 /** The bottom padding that lets a list's last row scroll above the button. */
 export const FLOATING_BUTTON_INSET = 88;
@@ -14,13 +15,15 @@ interface FloatingButtonProps {
 }
 
 export function FloatingButton({ icon, label, onPress }: FloatingButtonProps): ReactNode {
+  const snackbarHeight = useSnackbarHeight();
+
   return (
     <FAB
       accessibilityLabel={label}
       animated={false}
       icon={({ size }) => <Icon source={icon} size={size} color="background" />}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, { marginBottom: snackbarHeight }]}
     />
   );
 }

@@ -18,7 +18,14 @@ export function Header({ title, leading, children }: HeaderProps): ReactNode {
       {leading}
       <Row flex>
         {typeof title === 'string' ? (
-          <Text role="heading" variant={leading ? 'heading' : 'title'} numberOfLines={2} flex>
+          <Text
+            role="heading"
+            variant={leading ? 'heading' : 'title'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.6}
+            flex
+          >
             {title}
           </Text>
         ) : (

@@ -8,6 +8,7 @@ import { Icon, type IconSource } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { ToggleIndicator, type ToggleProps } from './Toggle';
+import { useIsNarrow } from './useIsNarrow';
 
 interface RowContentProps {
   label: string;
@@ -32,6 +33,18 @@ function RowContent({
   disabled,
   children,
 }: RowContentProps & { children?: ReactNode }): ReactNode {
+  const isNarrow = useIsNarrow();
+  const detailText = detail ? (
+    <Text
+      variant="figure"
+      color="textSecondary"
+      numberOfLines={1}
+      style={!isNarrow && styles.detail}
+    >
+      {detail}
+    </Text>
+  ) : null;
+
   return (
     <Row
       gap="md"
@@ -48,12 +61,9 @@ function RowContent({
             {description}
           </Text>
         ) : null}
+        {isNarrow && detailText}
       </Column>
-      {detail ? (
-        <Text variant="figure" color="textSecondary" numberOfLines={1} style={styles.detail}>
-          {detail}
-        </Text>
-      ) : null}
+      {!isNarrow && detailText}
       {trailing}
       {children}
     </Row>

@@ -19,9 +19,14 @@ interface SnackbarState {
   current: (SnackbarOptions & { message: string }) | null;
   /** Changes with each message, which restarts the timer. */
   sequenceNumber: number;
+  height: number;
 }
 
-const useSnackbarStore = create<SnackbarState>(() => ({ current: null, sequenceNumber: 0 }));
+const useSnackbarStore = create<SnackbarState>(() => ({
+  current: null,
+  sequenceNumber: 0,
+  height: 0,
+}));
 
 export function showSnackbar(message: string, options: SnackbarOptions = {}): void {
   useSnackbarStore.setState(({ sequenceNumber }) => ({
@@ -33,6 +38,11 @@ export function showSnackbar(message: string, options: SnackbarOptions = {}): vo
 
 export function hideSnackbar(): void {
   useSnackbarStore.setState({ current: null });
+}
+
+/** Returns the height of the visible snackbar, or zero. */
+export function useSnackbarHeight(): number {
+  return useSnackbarStore(({ current, height }) => (current ? height : 0));
 }
 
 export function SnackbarHost(): ReactNode {
@@ -55,6 +65,9 @@ export function SnackbarHost(): ReactNode {
             duration={current.durationMs ?? DEFAULT_DURATION_MS}
             action={current.action && { ...current.action, labelStyle: typography.bodyStrong }}
             onDismiss={handleDismiss}
+            onLayout={(event) =>
+              useSnackbarStore.setState({ height: event.nativeEvent.layout.height })
+            }
             wrapperStyle={styles.wrapper}
             style={styles.snackbar}
           >

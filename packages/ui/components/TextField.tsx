@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, fonts, radius, spacing, typography } from '../tokens';
 import { FieldError } from './FieldError';
-import { useVisibleFieldRef } from './FieldScrollView';
+import { useViewportHeight, useVisibleFieldRef } from './FieldScrollView';
 import { Icon, type IconSource } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -55,6 +55,9 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const fieldRef = useVisibleFieldRef(isFocused, error);
+  const viewportHeight = useViewportHeight();
+  // A long text scrolls inside its input, which keeps the cursor above the keyboard.
+  const maxHeight = viewportHeight && viewportHeight - spacing.xxl;
   const isVerbatim = secureTextEntry || props.inputMode === 'email' || props.inputMode === 'url';
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
@@ -82,7 +85,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.framedInput, props.multiline && styles.multiline, style]}
+          style={[styles.framedInput, props.multiline && [styles.multiline, { maxHeight }], style]}
         />
         {secureTextEntry && (
           <IconButton

@@ -1,6 +1,6 @@
 import { createAccount, getDemoAccount } from '../support/api';
 import { test } from '../support/fixtures';
-import { dragRow, getThreadRow, longPress } from '../support/inbox';
+import { buildHtmlMail, dragRow, getThreadRow, longPress } from '../support/inbox';
 import { createConnectedAccount } from '../support/mailbox';
 
 const QUOTE_SUBJECT = 'Quote for the spring catalogue';
@@ -22,6 +22,13 @@ test('inbox', async ({ app, page, t }) => {
   await page.reload();
   await dragRow(getThreadRow(app, 'Website redesign'), 120);
   await app.capture('inbox-offline-swipe', app.getText(t('inbox:actions.moveTo.archive')));
+});
+
+test('snackbar and floating button', async ({ app, t }) => {
+  await app.open(await createConnectedAccount([buildHtmlMail({ subject: 'Proofs' })]));
+  await longPress(getThreadRow(app, 'Proofs'));
+  await app.getButton(t('inbox:actions.moveTo.archive')).click();
+  await app.capture('inbox-snackbar', app.getButton(t('undo')));
 });
 
 test('inbox picker', async ({ app, page, t }) => {

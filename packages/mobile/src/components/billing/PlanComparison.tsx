@@ -1,4 +1,4 @@
-import { Column, Icon, ListGroup, Row, Section, spacing, Text } from '@courlis/ui';
+import { Column, Icon, ListGroup, Row, Section, spacing, Text, useIsNarrow } from '@courlis/ui';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
@@ -40,6 +40,7 @@ interface CellProps {
 
 function Cell({ offer, rowName, isSelected }: CellProps): ReactNode {
   const { t } = useTranslation('billing');
+  const cellStyle = useIsNarrow() ? styles.narrowCell : styles.cell;
   const value = getCellValue(offer, rowName);
   const color = isSelected ? 'primary' : 'textSecondary';
   const isAmount = typeof value === 'number';
@@ -50,7 +51,7 @@ function Cell({ offer, rowName, isSelected }: CellProps): ReactNode {
       role="img"
       aria-label={`${t(`plans.${offer.tier}`)}, ${text}`}
       align="center"
-      style={styles.cell}
+      style={cellStyle}
     >
       {isAmount ? (
         <Text variant="figure" color={color}>
@@ -71,6 +72,7 @@ export function PlanComparison({
   selectedTier: Plan;
 }): ReactNode {
   const { t } = useTranslation('billing');
+  const cellStyle = useIsNarrow() ? styles.narrowCell : styles.cell;
   return (
     <Section title={t('compare')} footnote={t('compareFootnote')}>
       <ListGroup>
@@ -83,7 +85,7 @@ export function PlanComparison({
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
-              style={styles.cell}
+              style={cellStyle}
             >
               {t(`plans.${tier}`)}
             </Text>
@@ -112,4 +114,5 @@ export function PlanComparison({
 const styles = StyleSheet.create({
   row: { minHeight: 40, padding: spacing.sm, paddingLeft: spacing.lg },
   cell: { width: 56 },
+  narrowCell: { width: 46 },
 });

@@ -23,9 +23,15 @@ export function CalendarHeader({
   const title = (
     <PickerTrigger title={t('goToDate')} mode="date" value={day} onConfirm={onSelectDay}>
       {(openPicker) => (
-        <Touchable aria-label={`${month}, ${t('goToDate')}`} onPress={openPicker}>
+        <Touchable
+          aria-label={`${month}, ${t('goToDate')}`}
+          onPress={openPicker}
+          style={styles.shrink}
+        >
           <Row gap="sm" style={styles.title}>
-            <Text variant="title">{month}</Text>
+            <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.shrink}>
+              {month}
+            </Text>
             <Icon source={ChevronDown} size={16} />
           </Row>
         </Touchable>
@@ -49,5 +55,6 @@ export function CalendarHeader({
 }
 
 const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
   title: { minHeight: MIN_TOUCH_SIZE },
 });

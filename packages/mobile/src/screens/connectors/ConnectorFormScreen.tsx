@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { Footnote } from '../../components/Footnote';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { ConnectIntegrationBody } from '../../data/api/generatedSchemas';
+import { getErrorMessage, hasErrorCode, isPlanError } from '../../data/apiError';
 import { useConnectIntegrationMutation, useIntegration } from '../../data/integrations';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CONNECTORS } from './connectorKinds';
@@ -28,17 +28,24 @@ export function ConnectorFormScreen({ route }: RootScreenProps<'ConnectorForm'>)
   const { name, isCrm } = CONNECTORS[kind];
   const { url = '', username = '' } = useIntegration(kind) ?? {};
   const connection = useConnectIntegrationMutation();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { kind, url, username, secret: '' },
   });
+  function showFieldError(error: Error): void {
+    const fieldName = hasErrorCode(error, 'integration_unauthorized') ? 'secret' : 'url';
+    if (!isPlanError(error)) {
+      setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
+    }
+  }
+
   return (
     <FormScreen
       title={name}
       isDirty={formState.isDirty}
       saveLabel={t('connectors.form.submit')}
       saveStatus={connection.status}
-      onSave={handleSubmit((values) => connection.mutate(values))}
+      onSave={handleSubmit((values) => connection.mutate(values, { onError: showFieldError }))}
     >
       <Text color="textSecondary">{t(`connectors.instructions.${kind}`)}</Text>
       <FormTextField
@@ -62,7 +69,6 @@ export function ConnectorFormScreen({ route }: RootScreenProps<'ConnectorForm'>)
         name="secret"
         label={t(isCrm ? 'connectors.form.apiKey' : 'connectors.form.password')}
       />
-      <ErrorBanner error={connection.error} />
       <Footnote icon={Lock} text={t('connectors.form.privacy')} />
     </FormScreen>
   );

@@ -19,7 +19,9 @@ export function ImportCounts({ report }: { report: ContactImportReport }): React
         {counts.map(({ label, count }) => (
           <Column key={label} accessible flex>
             <Text variant="title">{formatNumber(count)}</Text>
-            <Text variant="label">{label}</Text>
+            <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+              {label}
+            </Text>
           </Column>
         ))}
       </Row>

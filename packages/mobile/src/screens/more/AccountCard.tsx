@@ -8,6 +8,7 @@ import {
   Row,
   Text,
   Touchable,
+  useIsNarrow,
 } from '@courlis/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -28,11 +29,20 @@ export function AccountCard(): ReactNode {
   const navigation = useNavigation();
   const user = useUserQuery().data;
   const entitlement = useEntitlementQuery().data;
+  const isNarrow = useIsNarrow();
   if (!user) {
     return null;
   }
   const displayName = user.name || user.email;
   const isSubscribed = Boolean(entitlement?.subscription);
+  const planButton = (
+    <Button
+      label={t(isSubscribed ? 'managePlan' : 'upgrade')}
+      variant={isSubscribed ? 'outline' : 'primary'}
+      size="small"
+      onPress={() => navigation.navigate('Plans')}
+    />
+  );
   return (
     <Card>
       <Row gap="sm">
@@ -58,16 +68,12 @@ export function AccountCard(): ReactNode {
             </Column>
           </Row>
         </Touchable>
-        <Button
-          label={t(isSubscribed ? 'managePlan' : 'upgrade')}
-          variant={isSubscribed ? 'outline' : 'primary'}
-          size="small"
-          onPress={() => navigation.navigate('Plans')}
-        />
+        {!isNarrow && planButton}
       </Row>
       {entitlement?.plan === 'trial' && (
         <ProgressBar label={t('plans.trial')} progress={getTrialProgress(user)} />
       )}
+      {isNarrow && planButton}
     </Card>
   );
 }

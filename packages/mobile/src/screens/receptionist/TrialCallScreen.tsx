@@ -44,6 +44,7 @@ export function TrialCallScreen(): ReactNode {
   const turn = useTrialTurnMutation();
   const [exchanges, setExchanges] = useState<Exchange[]>([]);
   const lastReply = exchanges.at(-1)?.reply ?? openingQuery.data;
+  const scrollToLastTurn = (): void => scrollRef.current?.scrollToEnd();
 
   function sendText(callerText: string, onAccepted: () => void): void {
     turn.mutate(
@@ -76,7 +77,8 @@ export function TrialCallScreen(): ReactNode {
         {(opening) => (
           <ScrollView
             ref={scrollRef}
-            onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
+            onContentSizeChange={scrollToLastTurn}
+            onLayout={scrollToLastTurn}
             contentContainerStyle={styles.content}
           >
             <Footnote icon={Info} text={t('trial.hint')} />

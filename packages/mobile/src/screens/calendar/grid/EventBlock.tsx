@@ -41,7 +41,13 @@ function WeekContent({ event, height }: { event: EventResponse; height: number }
     .split(' ')
     .slice(0, lineCount)
     .map((word, index) => (
-      <Text key={index} variant="captionStrong" numberOfLines={1} style={styles.compactText}>
+      <Text
+        key={index}
+        variant="captionStrong"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.compactText}
+      >
         {word}
       </Text>
     ));

@@ -17,6 +17,7 @@ import { EventBlock } from './EventBlock';
 import { convertMinutesToHeight, getMinuteOfDay, GUTTER_WIDTH, layOutDay } from './geometry';
 
 const HOUR_LABELS = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`);
+const NIGHT_END_HOUR = 6;
 const WORKDAY_START_HOUR = 9;
 const NOW_DOT_SIZE = 8;
 
@@ -26,9 +27,9 @@ interface TimeGridProps {
   now: Date;
 }
 
-/** Today opens at the current hour; other dates at the workday's start or an earlier event. */
+/** The current hour for today in daytime, and otherwise the workday's start or an earlier event. */
 function getFirstVisibleHour({ days, events, now }: TimeGridProps): number {
-  if (days.every((day) => isSameDay(day, now))) {
+  if (days.every((day) => isSameDay(day, now)) && now.getHours() >= NIGHT_END_HOUR) {
     return now.getHours();
   }
   const startMinutes = days
