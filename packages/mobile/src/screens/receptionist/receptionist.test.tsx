@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createMemoryBilling } from '../../../dev/testing/fakeAccountServices';
 import { createFakeServices, type FakeServices } from '../../../dev/testing/fakeServices';
 import { buildExpiredEntitlement } from '../../../dev/testing/fixtures/billing';
@@ -34,10 +34,10 @@ it('plays one voicemail at a time', async () => {
   await renderScreen(services, 'Receptionist');
 
   for (const button of await screen.findAllByRole('button', { name: 'Play voicemail' })) {
-    await fireEventAsync.press(button);
+    fireEvent.press(button);
   }
 
-  expect(screen.getAllByRole('button', { name: 'Pause' })).toHaveLength(1);
+  expect(await screen.findAllByRole('button', { name: 'Pause' })).toHaveLength(1);
 });
 
 it('keeps the log readable but hides the settings once the plan has ended', async () => {
