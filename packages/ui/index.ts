@@ -10,6 +10,7 @@ export * from './components/ContentSkeletons';
 export * from './components/DotGrid';
 export * from './components/EmptyState';
 export * from './components/FieldError';
+export { useViewportHeight } from './components/FieldScrollView';
 export * from './components/FloatingButton';
 export * from './components/Header';
 export * from './components/Icon';

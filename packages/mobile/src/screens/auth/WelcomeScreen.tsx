@@ -10,6 +10,7 @@ import {
   ScrollContent,
   spacing,
   Text,
+  useViewportHeight,
 } from '@courlis/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -18,7 +19,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormTextField } from '../../components/FormTextField';
@@ -29,31 +30,35 @@ import { useSendSignInCodeMutation } from '../../data/session';
 import type { RootScreenProps } from '../../navigation/routes';
 import { getServices } from '../../runtime/services';
 
-const COMPACT_SCREEN_HEIGHT = 700;
+/** The height from which each part of the introduction fits. The keyboard removes them in turn. */
+const MIN_HEIGHTS = { logo: 120, headline: 220, description: 380 };
 
 const formSchema = z.object({ email: z.string().trim().pipe(SendSignInCodeBody.shape.email) });
 
 function Introduction(): ReactNode {
   const { t } = useTranslation('auth');
-  const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
+  const height = useViewportHeight() ?? Infinity;
+  const isCompact = height < MIN_HEIGHTS.description;
   const variant = isCompact ? 'title' : 'display';
   return (
-    <ScrollContent style={styles.introduction} contentContainerStyle={styles.introductionContent}>
+    <>
       <DotGrid />
-      <Logo />
-      <Text role="heading" variant={variant} align="center" style={!isCompact && styles.headline}>
-        {t('welcome.headline')}
-        {'\n'}
-        <Text variant={variant} color="textAccent" style={styles.emphasis}>
-          {t('welcome.headlineEmphasis')}
+      {height >= MIN_HEIGHTS.logo && <Logo />}
+      {height >= MIN_HEIGHTS.headline && (
+        <Text role="heading" variant={variant} align="center" style={!isCompact && styles.headline}>
+          {t('welcome.headline')}
+          {'\n'}
+          <Text variant={variant} color="textAccent" style={styles.emphasis}>
+            {t('welcome.headlineEmphasis')}
+          </Text>
         </Text>
-      </Text>
+      )}
       {!isCompact && (
         <Text color="textSecondary" align="center" style={styles.description}>
           {t('welcome.description')}
         </Text>
       )}
-    </ScrollContent>
+    </>
   );
 }
 
@@ -71,7 +76,9 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
 
   return (
     <Screen>
-      <Introduction />
+      <ScrollContent style={styles.introduction} contentContainerStyle={styles.introductionContent}>
+        <Introduction />
+      </ScrollContent>
       <ScrollContent
         alwaysBounceVertical={false}
         style={styles.form}
