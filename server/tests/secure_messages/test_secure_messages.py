@@ -1,6 +1,6 @@
 import logging
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from urllib.parse import urlsplit
 from uuid import uuid4
 
@@ -89,6 +89,12 @@ def test_plaintext_is_stored_sent_and_logged_nowhere(user, sent, submit_pin, clo
     logs = [record.getMessage() for record in caplog.get_records("setup") + caplog.records]
     assert (len(files), len(mails)) == (2, 2)
     assert PLAINTEXT not in repr([rows, files, parts, logs])
+
+
+def test_expiry_date_is_in_the_senders_time_zone(submit_pin):
+    get_only_row(SecureMessage).expires_at = datetime(2099, 2, 9, 23, 30, tzinfo=UTC)
+
+    assert "10 February 2099" in submit_pin(PIN).text
 
 
 def test_wrong_pin_shows_the_attempts_left(submit_pin):

@@ -79,12 +79,14 @@ def open_secure_message(token: str) -> Response:
     db.session.commit()
     if not is_correct:
         return render_pin_page(secure_message, "wrong_pin")
+    sender = db.session.get_one(User, secure_message.user_id)
+    local_expiry = secure_message.expires_at.astimezone(sender.zone_info)
     return render_page(
         "secure_messages/message.html",
         secure_message=secure_message,
         content=read_content(secure_message),
         grant=get_grant_signer(secure_message).sign(token).decode(),
-        expiry_date=format_date(secure_message.expires_at, "d MMMM y", get_visitor_locale()),
+        expiry_date=format_date(local_expiry, "d MMMM y", get_visitor_locale()),
     )
 
 
