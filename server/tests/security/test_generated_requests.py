@@ -1,8 +1,11 @@
 """Schemathesis sends valid and invalid requests that it generates from openapi.json."""
 
+from functools import cache
+
 import pytest
 import schemathesis
-from hypothesis import HealthCheck, Phase, settings
+from hypothesis import HealthCheck, Phase, given, settings, strategies
+from schemathesis import GenerationMode
 
 from courlis.auth.models import User
 from courlis.core.database import db
@@ -12,14 +15,7 @@ from dev.sample_requests import list_id_fields
 from tests.security.conftest import create_populated_account
 from tests.support.clients import create_signed_in_client
 
-CONFIGURATION = {
-    "seed": 1,
-    "phases": {"examples": {"enabled": False}, "coverage": {"enabled": False}},
-}
-
-schema = schemathesis.openapi.from_dict(
-    OPENAPI_DOCUMENT, config=schemathesis.Config.from_dict(CONFIGURATION)
-)
+schema = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
 
 
 @pytest.fixture(scope="module")
@@ -57,9 +53,18 @@ def token(user_id):
     return create_signed_in_client(db.session.get(User, user_id)).token
 
 
-@schema.parametrize()
+@cache
+def build_case_strategy(path, method):
+    api_operation = schema[path][method]
+    return strategies.one_of(api_operation.as_strategy(mode) for mode in GenerationMode)
+
+
+# `schema.parametrize` gives every operation the same test id, and xdist then runs only one.
+@pytest.mark.parametrize("operation", OPERATIONS, ids=str)
+@given(data=strategies.data())
 @settings(max_examples=20, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
-def test_no_request_causes_an_internal_error(offline_app, token, path_ids, case):
+def test_no_request_causes_an_internal_error(offline_app, token, path_ids, operation, data):
+    case = data.draw(build_case_strategy(operation.path, operation.method))
     if case.method != "DELETE":
         case.path_parameters.update(path_ids[case.path])
 
