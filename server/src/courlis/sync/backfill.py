@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from courlis.core.database import db
 from courlis.mail.models import Folder
@@ -44,6 +44,8 @@ def ingest_next_batch(session: ImapSession, mailbox_id: UUID, *, skip_locked: bo
     if not ingest_batch(session, mailbox, folder, batch):
         folder.needs_full_scan = True
     db.session.delete(batch)
+    # The storage lock is then not held during the disk flush. A lost batch is downloaded again.
+    db.session.execute(text("SET LOCAL synchronous_commit = off"))
     db.session.commit()
     update_progress(mailbox)
     db.session.commit()
