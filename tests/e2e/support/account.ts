@@ -14,7 +14,7 @@ export function setPurchaseOutcome(outcome: 'purchased' | 'pending' | 'cancelled
 }
 
 /** Moves the account to day 15 of its trial and ends its subscription, through the dev console. */
-export function expirePlan({ email }: Account) {
+export function expirePlan({ email }: Pick<Account, 'email'>) {
   return submitStoreForm('plan-changes', { email, action: 'Expire the plan' });
 }
 

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { ParsedMail } from 'mailparser';
-import { apiUrl, callApi, listDeliveredMail } from './api';
+import { type Account, apiUrl, callApi, listDeliveredMail } from './api';
 import type { ConnectedAccount } from './mailbox';
 
 /** Covers the undo window and one sweep of the server's due deliveries. */
@@ -29,6 +29,19 @@ export async function waitForOnlyMail(address: string): Promise<ParsedMail> {
     .poll(() => listDeliveredMail(address), { timeout: DELIVERY_TIMEOUT_MS })
     .toHaveLength(1);
   return (await listDeliveredMail(address))[0]!;
+}
+
+/** Like `waitForOnlyMail`, but ends the undo window of the messages that `sender` has queued. */
+export async function releaseAndWaitForMail(sender: Account, address: string): Promise<ParsedMail> {
+  async function releaseAndListMail() {
+    const outbox = await callApi<{ items: { message: { id: string } }[] }>(sender, 'GET /outbox');
+    for (const { message } of outbox.items) {
+      await callApi(sender, `POST /outbox/${message.id}/release`);
+    }
+    return listDeliveredMail(address);
+  }
+  await expect.poll(releaseAndListMail).toHaveLength(1);
+  return waitForOnlyMail(address);
 }
 
 export function postMessage(account: ConnectedAccount, fields: Record<string, unknown>) {

@@ -33,7 +33,7 @@ export async function liftCard(page: Page, card: Locator) {
   };
 }
 
-export async function chooseContactFile(app: AppPage, buttonName: string) {
+export async function chooseContactFile(app: AppPage, buttonName: string, csv = CONTACTS_CSV) {
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
     app.getButton(buttonName).click(),
@@ -41,6 +41,6 @@ export async function chooseContactFile(app: AppPage, buttonName: string) {
   await fileChooser.setFiles({
     name: 'clients.csv',
     mimeType: 'text/csv',
-    buffer: Buffer.from(CONTACTS_CSV, 'latin1'),
+    buffer: Buffer.from(csv, 'latin1'),
   });
 }

@@ -1,4 +1,4 @@
-import { expect, test as baseTest } from '@playwright/test';
+import { expect, type Page, test as baseTest } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { AppPage } from './appPage';
 import { loadTranslations } from './translations';
@@ -9,6 +9,8 @@ const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 interface Fixtures {
   language: string;
   app: AppPage;
+  /** Another person's browser. */
+  clientPage: Page;
   t: TFunction;
 }
 
@@ -16,6 +18,13 @@ export const test = baseTest.extend<Fixtures>({
   language: ({ locale }, use) => use(locale?.startsWith('fr') ? 'fr' : 'en'),
 
   t: async ({ language }, use) => use(await loadTranslations(language)),
+
+  // A second tab in the app's context would put the app in the background and slow its frames.
+  clientPage: async ({ browser }, use) => {
+    const page = await browser.newPage();
+    await use(page);
+    await page.close();
+  },
 
   app: async ({ page, context, viewport, language }, use) => {
     const insets = viewport?.width === 320 ? SMALL_PHONE_INSETS : NOTCHED_PHONE_INSETS;
