@@ -8,17 +8,13 @@ import {
   generateAddress,
   postDevRoute,
 } from '../support/api';
-import { getEditor, waitForOnlyMail } from '../support/compose';
+import { getEditor, releaseAndWaitForMail } from '../support/compose';
 import { expect, test } from '../support/fixtures';
+import { buildHtmlMail } from '../support/inbox';
 import { createConnectedAccount } from '../support/mailbox';
 
-function buildMail(subject: string): string {
-  const date = new Date().toUTCString();
-  return `From: Camille Morel <camille@client.example>\r\nDate: ${date}\r\nSubject: ${subject}\r\n\r\nHello`;
-}
-
 test('on day 15 mail stays readable, with no upgrade prompt', async ({ app, page }) => {
-  const account = await createConnectedAccount([buildMail('Spring catalogue')]);
+  const account = await createConnectedAccount([buildHtmlMail({ subject: 'Spring catalogue' })]);
   await expirePlan(account);
   await app.open(account, '/inbox');
   const markedAsRead = page.waitForResponse(/thread-actions\/unread/);
@@ -48,7 +44,7 @@ test('on day 15 a tracked send opens the prompt, and a purchase unlocks it', asy
   await expect(app.getText('You’re on Pro')).toBeVisible();
   await app.getButton('Send').click();
 
-  const mail = await waitForOnlyMail(recipient);
+  const mail = await releaseAndWaitForMail(account, recipient);
   expect(mail.text).toContain('See you on Monday');
   expect(mail.html).toContain('/t/o/');
 });
@@ -88,7 +84,7 @@ test('new mail notifies, and a tap opens its thread', async ({ app, page }) => {
   await app.open(account, '/settings/notifications');
   await app.getButton('Turn on').click();
 
-  await deliverMail(account.email, buildMail('Revised budget'));
+  await deliverMail(account.email, buildHtmlMail({ subject: 'Revised budget' }));
   await callApi(account, `POST /mailboxes/${account.mailboxId}/sync`);
   await app.getButton('Open').click();
 
@@ -96,7 +92,10 @@ test('new mail notifies, and a tap opens its thread', async ({ app, page }) => {
 });
 
 test('an export opens in a standard ZIP tool', async ({ app, page }) => {
-  await app.open(await createConnectedAccount([buildMail('Quote')]), '/settings/privacy');
+  await app.open(
+    await createConnectedAccount([buildHtmlMail({ subject: 'Quote' })]),
+    '/settings/privacy',
+  );
   await app.getButton('Export my data').click();
   const download = page.waitForEvent('download');
 

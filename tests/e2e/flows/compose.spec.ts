@@ -1,6 +1,12 @@
 import { callApi, generateAddress, listDeliveredMail } from '../support/api';
 import type { AppPage } from '../support/appPage';
-import { attachPdf, getEditor, postMessage, waitForOnlyMail } from '../support/compose';
+import {
+  attachPdf,
+  getEditor,
+  postMessage,
+  releaseAndWaitForMail,
+  waitForOnlyMail,
+} from '../support/compose';
 import { expect, test } from '../support/fixtures';
 import { createConnectedAccount } from '../support/mailbox';
 
@@ -94,7 +100,7 @@ test('a completed address, a template and formatting reach the recipient', async
   await page.getByRole('switch', { name: 'Track opens and clicks' }).click();
   await app.getButton('Send').click();
 
-  const mail = await waitForOnlyMail(recipient);
+  const mail = await releaseAndWaitForMail(account, recipient);
   expect(mail.subject).toBe('Next steps');
   expect(mail.html).toMatch(
     /Hi Camille,<b>welcome.*href="https:\/\/studio.example\/work".*portfolio/,
@@ -111,14 +117,15 @@ test('a forward carries the original text and its file', async ({ app }) => {
     '--b\r\nContent-Type: application/pdf\r\nContent-Disposition: attachment; filename=Brief.pdf',
     '\r\n%PDF\r\n--b--',
   ];
-  await app.open(await createConnectedAccount([original.join('\r\n')]));
+  const account = await createConnectedAccount([original.join('\r\n')]);
+  await app.open(account);
   await app.getText('Brief').click();
 
   await app.getButton('Forward').click();
   await app.getField('To').fill(recipient);
   await app.getButton('Send').click();
 
-  const mail = await waitForOnlyMail(recipient);
+  const mail = await releaseAndWaitForMail(account, recipient);
   expect(mail.text).toContain('Sixty-four pages');
   expect(mail.attachments.map(({ content }) => String(content))).toEqual(['%PDF']);
 });
@@ -136,7 +143,7 @@ test('a refused message is corrected from the outbox', async ({ app }) => {
   await app.getField('To').fill(recipient);
   await app.getButton('Send').click();
 
-  expect((await waitForOnlyMail(recipient)).subject).toBe('Your quote');
+  expect((await releaseAndWaitForMail(account, recipient)).subject).toBe('Your quote');
 });
 
 test('a message scheduled for tomorrow can be sent now', async ({ app, page }) => {

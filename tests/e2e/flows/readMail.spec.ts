@@ -36,6 +36,19 @@ test('new mail appears without a refresh', async ({ app }) => {
   await expect(getThreadRow(app, 'Offer')).toBeVisible();
 });
 
+test('a long thread scrolls to its unread message', async ({ app }) => {
+  const buildReply = (html: string) =>
+    buildHtmlMail({ subject: 'Re: Proofs', html, headers: ['References: <proofs@lenne.example>'] });
+  const account = await createConnectedAccount([buildReply('<p>Page</p>'.repeat(60))]);
+  await app.open(account);
+  await getThreadRow(app, 'Proofs').click();
+  await getMessagePage(app).getByText('Page').first().waitFor();
+
+  await deliverMail(account.email, buildReply('<p>Approved</p>'));
+
+  await expect(getMessagePage(app).getByText('Approved')).toBeInViewport();
+});
+
 test('a remote image is requested only after the user allows it', async ({ app }) => {
   const { url, requestedPaths } = await startImageServer();
   await openMail(app, `<p>Hello</p><img src="${url}/pixel.gif">`);

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import { generateAddress, listDeliveredMail } from '../support/api';
-import { getEditor, getFirstLink, postMessage, waitForOnlyMail } from '../support/compose';
+import {
+  getEditor,
+  getFirstLink,
+  postMessage,
+  releaseAndWaitForMail,
+  waitForOnlyMail,
+} from '../support/compose';
 import { expect, test } from '../support/fixtures';
 import { createConnectedAccount } from '../support/mailbox';
 
@@ -18,13 +24,14 @@ test('acceptance 6: five wrong PINs lock a message against the correct one', asy
   context,
 }) => {
   const recipient = generateAddress();
-  await app.open(await createConnectedAccount(), `/compose?to=${recipient}&subject=Access`);
+  const account = await createConnectedAccount();
+  await app.open(account, `/compose?to=${recipient}&subject=Access`);
   await getEditor(page).pressSequentially(SECRET_TEXT);
   await page.getByRole('switch', { name: 'Encrypt with a PIN' }).click();
   await app.getField('6-digit PIN').fill(PIN);
   await app.getButton('Use this PIN').click();
   await app.getButton('Send').click();
-  const mail = await waitForOnlyMail(recipient);
+  const mail = await releaseAndWaitForMail(account, recipient);
   expect(mail.html).not.toContain(SECRET_TEXT);
   const [firstTab, secondTab] = [await context.newPage(), await context.newPage()];
   await firstTab.goto(getFirstLink(mail));
@@ -50,6 +57,7 @@ test('a revoked message opens once sent again with a new PIN', async ({ app, con
     bodyHtml: SECRET_TEXT,
     pin: PIN,
   });
+  await waitForOnlyMail(recipient);
   await app.open(account, `/threads/${threadId}`);
   await app.getButton('Revoke access').click();
   await app.getButton('Revoke').click();

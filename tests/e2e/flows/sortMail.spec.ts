@@ -1,9 +1,9 @@
-import { type Account, listDeliveredMail } from '../support/api';
+import { callApi, deliverMail, listDeliveredMail } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { buildHtmlMail, dragRow, getMessagePage, getThreadRow, longPress } from '../support/inbox';
-import { createConnectedAccount } from '../support/mailbox';
+import { type ConnectedAccount, createConnectedAccount } from '../support/mailbox';
 
-let account: Account;
+let account: ConnectedAccount;
 
 async function listProviderSubjects(folder: string) {
   return (await listDeliveredMail(account.email, folder)).map(({ subject }) => subject).sort();
@@ -35,6 +35,20 @@ test('Undo brings a deleted selection back from the trash', async ({ app }) => {
 
   await expect.poll(() => listProviderSubjects('INBOX')).toEqual(['Invoice', 'Quote']);
   await expect(getThreadRow(app, 'Quote')).toBeVisible();
+});
+
+test('a thread is deleted forever from the trash', async ({ app, page }) => {
+  await deliverMail(account.email, buildHtmlMail({ subject: 'Old offer' }), 'Trash');
+  await callApi(account, `POST /mailboxes/${account.mailboxId}/sync`);
+  await app.getButton(/change mailbox or folder/).click();
+  await page.getByRole('radio', { name: 'Trash' }).click();
+  await getThreadRow(app, 'Old offer').click();
+
+  await app.getButton('Delete forever').click();
+  await app.getButton('Delete').click();
+
+  await expect(app.getText('Trash is empty')).toBeVisible();
+  expect(await listProviderSubjects('Trash')).toEqual([]);
 });
 
 test('an action made offline is sent after a restart', async ({ app, page }) => {
