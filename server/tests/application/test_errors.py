@@ -1,3 +1,8 @@
+CHROME_ACCEPT_HEADER = (
+    "text/html,application/xhtml+xml,*/*;q=0.8,application/signed-exchange;v=b3;q=0.7"
+)
+
+
 def test_unknown_api_route_returns_the_error_shape(client):
     response = client.get("/api/v1/unknown")
 
@@ -5,7 +10,7 @@ def test_unknown_api_route_returns_the_error_shape(client):
 
 
 def test_unknown_page_renders_html_in_the_browser_language(anonymous_client):
-    headers = {"Accept": "text/html", "Accept-Language": "fr-FR,fr;q=0.9"}
+    headers = {"Accept": CHROME_ACCEPT_HEADER, "Accept-Language": "fr-FR,fr;q=0.9"}
 
     assert "Cette page n’existe pas" in anonymous_client.get("/unknown", headers=headers).text
 

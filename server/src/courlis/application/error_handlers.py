@@ -23,7 +23,8 @@ ERROR_CODES = {
 
 
 def handle_api_error(error: ApiError) -> Response:
-    if not is_api_request() and request.accept_mimetypes.best == "text/html":
+    content_type = request.accept_mimetypes.best_match(["application/json", "text/html"])
+    if not is_api_request() and content_type == "text/html":
         return render_page("error.html", error.status, status_code=error.status.value)
     body = jsonify(code=error.code, message=error.message, details=error.details)
     return make_response(body, error.status)
