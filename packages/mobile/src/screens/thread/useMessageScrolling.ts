@@ -7,8 +7,8 @@ import {
 } from 'react-native';
 import { ThreadLanguageContext } from '../ai/ThreadTranslation';
 
-/** A message that starts below this share of the window shows little more than its header. */
-const MAX_VISIBLE_OFFSET_RATIO = 0.6;
+/** The height of the screen's header and footer, plus the first lines of a message. */
+const RESERVED_HEIGHT = 330;
 /** Keeps the row above the message in view, as a hint that the thread starts earlier. */
 const LEADING_MARGIN = 56;
 
@@ -42,7 +42,7 @@ export function useMessageScrolling(): MessageScrolling {
     // Scrolling stops at the content's end, so it repeats as the body gets its height.
     handleTargetLayout({ nativeEvent: { layout } }) {
       targetOffset.current = layout.y;
-      if (!wasTouched.current && layout.y > windowHeight * MAX_VISIBLE_OFFSET_RATIO) {
+      if (!wasTouched.current && layout.y > windowHeight - RESERVED_HEIGHT) {
         ref.current?.scrollTo({ y: layout.y - LEADING_MARGIN, animated: false });
       }
     },
