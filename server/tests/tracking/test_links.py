@@ -1,7 +1,8 @@
 from urllib.parse import urlsplit
 
 from courlis.core.database import db
-from courlis.tracking.instrumentation import add_tracking, create_attachment_link, remove_tracking
+from courlis.tracking.instrumentation import add_tracking, create_attachment_link
+from courlis.tracking.restoration import remove_tracking
 from tests.support.attachments import store_attachment
 from tests.support.factories import UserFactory
 from tests.tracking.conftest import BODY_HTML

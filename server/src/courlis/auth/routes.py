@@ -8,17 +8,13 @@ from sqlalchemy import select
 from courlis.auth.current_user import get_current_session, get_current_user, get_owned_row
 from courlis.auth.email_codes import consume_email_code, issue_email_code
 from courlis.auth.models import DeviceSession, User
-from courlis.auth.regional_options import list_countries, list_timezones
 from courlis.auth.schemas import (
     DeviceSessionList,
     DeviceSessionResponse,
-    RegionalOptions,
-    RegionalOptionsQuery,
     SignInCodeRequest,
     SignInRequest,
     SignInResponse,
     UserResponse,
-    UserUpdate,
     get_timezone_names,
 )
 from courlis.auth.sessions import create_session_token, list_active_sessions, revoke_session
@@ -109,30 +105,3 @@ def delete_device_session(session_id: UUID) -> str:
     revoke_session(get_owned_row(DeviceSession, session_id, get_current_user()))
     db.session.commit()
     return ""
-
-
-@blueprint.get("/user")
-@blueprint.output(UserResponse)
-def get_user() -> UserResponse:
-    return UserResponse.model_validate(get_current_user())
-
-
-@blueprint.patch("/user")
-@allow_expired_plan
-@blueprint.input(UserUpdate)
-@blueprint.output(UserResponse)
-def update_user(json_data: UserUpdate) -> UserResponse:
-    user = get_current_user()
-    json_data.apply_to(user)
-    db.session.commit()
-    return UserResponse.model_validate(user)
-
-
-@blueprint.get("/regional-options")
-@blueprint.input(RegionalOptionsQuery, location="query")
-@blueprint.output(RegionalOptions)
-def get_regional_options(query_data: RegionalOptionsQuery) -> RegionalOptions:
-    """List the values of a user's `country` and `timezone`, with their names in `locale`."""
-    return RegionalOptions(
-        countries=list_countries(query_data.locale), timezones=list_timezones(query_data.locale)
-    )

@@ -18,7 +18,7 @@ from courlis.mail.sanitizing import (
     parse_html,
     sanitize_document,
 )
-from courlis.tracking.instrumentation import remove_tracking, restore_links
+from courlis.tracking.restoration import remove_tracking, restore_links
 
 MAX_INLINE_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_INLINE_IMAGE_COUNT = 20

@@ -12,7 +12,7 @@ from courlis.core.i18n import gettext, use_locale
 from courlis.mail.models import Message
 from courlis.mail.plain_text import convert_html_to_text
 from courlis.mail.sanitizing import HtmlLimitError, parse_html, sanitize_document, sanitize_html
-from courlis.tracking.instrumentation import remove_tracking
+from courlis.tracking.restoration import remove_tracking
 
 REPLY_PREFIX_PATTERN = re.compile(r"\s*re\s*:", re.IGNORECASE)
 QUOTE_STYLE = "margin:0 0 0 0.8ex;border-left:1px solid #ccc;padding-left:1ex"
