@@ -45,7 +45,7 @@ test('attachment', async ({ app, page }) => {
   const attachment = app.getButton(/^Packaging-options.png/);
   await app.capture('thread-attachment', attachment);
 
-  await attachment.click();
+  await app.scrollAndClick(attachment);
   await app.capture('thread-attachment-preview', page.getByLabel('Packaging-options.png'));
 });
 
@@ -69,6 +69,6 @@ test('long thread', async ({ app, t }) => {
   await openThread(app, account, 'Proofs');
   await app.capture('thread-long', app.getButton(t('thread:quote.show')));
 
-  await app.getButton(t('thread:quote.show')).last().click();
+  await app.scrollAndClick(app.getButton(t('thread:quote.show')).last());
   await app.capture('thread-quote', getMessagePage(app).getByText('page 12'));
 });

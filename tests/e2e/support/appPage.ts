@@ -41,6 +41,13 @@ export class AppPage {
     return this.page.getByText(text).filter({ visible: true }).first();
   }
 
+  /** Until Chromium draws a frame after a scroll, a click can reach the iframe that was there. */
+  async scrollAndClick(locator: Locator) {
+    await locator.scrollIntoViewIfNeeded();
+    await this.page.screenshot();
+    await locator.click();
+  }
+
   /** Taps above the open sheet. */
   async closeSheet() {
     await this.page.getByRole('dialog').click({ position: { x: 8, y: 8 } });
