@@ -1,4 +1,5 @@
-import { Card, Chip, ListGroup, ListRow, Row, ScrollContent, Text } from '@courlis/ui';
+import { Button, Card, Chip, ListGroup, ListRow, Row, ScrollContent, Text } from '@courlis/ui';
+import { useNavigation } from '@react-navigation/native';
 import { format, isThisMonth, parseISO } from 'date-fns';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,6 +38,7 @@ function Rates({ insights: { stages, mail } }: { insights: InsightsResponse }): 
 
 function ValueCharts({ insights }: { insights: InsightsResponse }): ReactNode {
   const { t } = useTranslation(['insights', 'pipeline']);
+  const navigation = useNavigation();
   const currencies = [
     ...new Set(insights.stages.flatMap(({ totals }) => totals.map((total) => total.currency))),
   ];
@@ -44,9 +46,12 @@ function ValueCharts({ insights }: { insights: InsightsResponse }): ReactNode {
   const currency = selectedCurrency ?? currencies[0];
   if (!currency) {
     return (
-      <Text color="textTertiary" align="center">
-        {t('noDeals')}
-      </Text>
+      <>
+        <Text color="textTertiary" align="center">
+          {t('noDeals')}
+        </Text>
+        <Button label={t('pipeline:newDeal')} onPress={() => navigation.navigate('NewDeal')} />
+      </>
     );
   }
   const getAmount = (totals: MoneyTotal[]): string =>
