@@ -33,7 +33,12 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
     AppContextTask.flask_app = app
     celery.conf.update(
         broker_url=settings.redis_url,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_namespace}:",
+            # With it, a worker that holds unacknowledged tasks exits when Redis restarts.
+            # Periodic tasks find the work of a lost task in PostgreSQL.
+            "ack_emulation": False,
+        },
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_default_queue="default",
