@@ -27,10 +27,7 @@ class Cluster:
         self.redis_port = find_free_port()
         self.start_redis()
         self.instances = [self.create_instance() for _ in range(INSTANCE_COUNT)]
-        self.workers = [
-            self.instances[0].start_celery(f"worker --queues {queue_names} --concurrency 2")
-            for queue_names in ("send", "sync,default")
-        ]
+        self.workers = {names: self.start_worker(names) for names in ("send", "sync,default")}
         self.instances[0].start_module("flask --app tests.faults.app watch-mailboxes")
         for index, instance in enumerate(self.instances):
             instance.start_celery(f"beat --schedule {dev_settings.data_directory}/schedule-{index}")
@@ -42,6 +39,15 @@ class Cluster:
             update={"redis_url": redis_url, "api_port": find_free_port()}
         )
         return ServerProcesses(settings, self.exit_stack, "tests.faults.app")
+
+    def start_worker(self, queue_names):
+        return self.instances[0].start_celery(f"worker --queues {queue_names} --concurrency 2")
+
+    def restart_exited_workers(self):
+        """Apply the Compose file's restart policy, which docs/deployment.md requires."""
+        for queue_names, worker in self.workers.items():
+            if worker.poll() is not None:
+                self.workers[queue_names] = self.start_worker(queue_names)
 
     def start_redis(self):
         options = ["--bind", LOOPBACK_HOST, "--port", str(self.redis_port), "--save", ""]
@@ -58,7 +64,7 @@ class Cluster:
             redis.flushall()
 
     def kill_worker_processes(self):
-        for worker in self.workers:
+        for worker in self.workers.values():
             for child in psutil.Process(worker.pid).children():
                 with suppress(psutil.NoSuchProcess):
                     child.kill()

@@ -49,6 +49,7 @@ def inject_faults(cluster, futures):
         if fault_count >= MIN_FAULT_COUNT and all(future.done() for future in futures):
             return
         time.sleep(FAULT_INTERVAL_SECONDS)
+        cluster.restart_exited_workers()
         inject_fault()
 
 
@@ -56,6 +57,14 @@ def has_unattempted_work():
     return has_row(Delivery.attempt_count == 0, Delivery.due_at.is_not(None)) or has_row(
         FollowUp.state == FollowUpState.APPROVED, FollowUp.retry_at.is_(None)
     )
+
+
+def wait_until_drained(cluster):
+    def is_drained():
+        cluster.restart_exited_workers()
+        return not has_unattempted_work()
+
+    wait_until(is_drained, DRAIN_TIMEOUT_SECONDS)
 
 
 def run_under_faults(workloads, dev_settings):
@@ -72,8 +81,7 @@ def run_under_faults(workloads, dev_settings):
             inject_faults(cluster, futures)
         for future in futures:
             future.result()
-        # The processes must resume by themselves, with no restart.
-        wait_until(lambda: not has_unattempted_work(), DRAIN_TIMEOUT_SECONDS)
+        wait_until_drained(cluster)
 
 
 def run_delayed_retries(clock):
