@@ -1,4 +1,4 @@
-"""What IMAPClient lacks: a pinned address, an initial SASL response and Gmail system labels."""
+"""What IMAPClient lacks: a pinned address, SASL-IR, a fast FETCH and Gmail system labels."""
 
 import socket
 from base64 import b64encode
@@ -8,6 +8,7 @@ from imapclient import IMAPClient
 from imapclient.exceptions import IMAPClientError
 from imapclient.imap4 import ResumableIMAP4
 
+from courlis.adapters.imap_fetch_parser import FetchItems, parse_fetch_responses
 from courlis.adapters.mail_connection import open_socket
 from courlis.service_interfaces.mail_server import (
     MailServerLogin,
@@ -57,12 +58,22 @@ class PinnedClient(IMAPClient):  # type: ignore[misc]
         super().__init__(
             transport.host, transport.port, ssl=uses_tls, timeout=LOGIN_TIMEOUT_SECONDS
         )
-        self.normalise_times = False
         # IMAPClient enables imaplib's trace, which formats credentials and mail for the log.
         transport.debug = 0
 
     def _create_IMAP4(self) -> PinnedTransport:  # noqa: N802
         return self.transport
+
+    def fetch_items(
+        self, uid_set: str, item_names: Sequence[str], *modifiers: str
+    ) -> dict[int, FetchItems]:
+        """Return the items by UID, including those that the server sent unsolicited."""
+        status, data = self.transport.uid("FETCH", uid_set, f"({' '.join(item_names)})", *modifiers)
+        if status != "OK":
+            # imaplib would add the responses that preceded the refusal to the next result.
+            self.transport.response("FETCH")
+            raise IMAPClientError(f"FETCH failed: {data}")
+        return parse_fetch_responses(filter(None, data))
 
     def store_system_label(self, uids: Sequence[int], label: str, is_set: bool) -> None:
         """A system label is an atom, but `add_gmail_labels` quotes every label."""

@@ -30,8 +30,7 @@ def convert_imap_errors() -> Iterator[None]:
     with convert_connection_errors():
         try:
             yield
-        except (IMAPClientReadOnlyError, RecursionError) as error:
-            # IMAPClient parses BODYSTRUCTURE recursively, and a sender chooses its depth.
+        except IMAPClientReadOnlyError as error:
             raise ImapCommandError(str(error)) from error
         except IMAPClientError as error:
             text = str(error)

@@ -9,6 +9,7 @@ from imapclient.exceptions import IMAPClientError
 
 from courlis.adapters.imap_client import PinnedClient
 from courlis.adapters.imap_errors import convert_imap_errors
+from courlis.adapters.imap_fetch_parser import FetchItems
 from courlis.adapters.imap_responses import (
     parse_flags,
     parse_folder,
@@ -86,16 +87,20 @@ class ImapClientSession:
     def search_label(self, label: str) -> set[int]:
         return self.search_uids("X-GM-LABELS", imap_utf7.encode(label).decode())
 
+    def fetch_items(self, uids: Sequence[int], item_names: Sequence[str]) -> dict[int, FetchItems]:
+        response = self.client.fetch_items(",".join(map(str, uids)), item_names) if uids else {}
+        return {uid: response[uid] for uid in uids if uid in response}
+
     @convert_imap_errors()
     def fetch_flags(self, uids: Sequence[int]) -> dict[int, MessageFlags]:
-        response = self.client.fetch(uids, self.flag_items)
+        response = self.fetch_items(uids, self.flag_items)
         return {uid: parse_flags(items) for uid, items in response.items()}
 
     @convert_imap_errors()
     def fetch_changed_flags(self, since_modseq: int) -> dict[int, MessageFlags]:
         if not self.selected_message_count:
             return {}
-        response = self.client.fetch("1:*", self.flag_items, [f"CHANGEDSINCE {since_modseq}"])
+        response = self.client.fetch_items("1:*", self.flag_items, f"(CHANGEDSINCE {since_modseq})")
         return {uid: parse_flags(items) for uid, items in response.items()}
 
     @convert_imap_errors()
@@ -108,7 +113,7 @@ class ImapClientSession:
             item_names.append("BODYSTRUCTURE")
         return [
             parse_overview(uid, items)
-            for uid, items in self.client.fetch(uids, item_names).items()
+            for uid, items in self.fetch_items(uids, item_names).items()
             # An unsolicited flag update has no INTERNALDATE.
             if b"INTERNALDATE" in items
         ]
@@ -118,7 +123,7 @@ class ImapClientSession:
         self, uids: Sequence[int], part_numbers: Sequence[str], *, length: int, offset: int = 0
     ) -> dict[int, dict[str, bytes]]:
         item_names = [f"BODY.PEEK[{number}]<{offset}.{length}>" for number in part_numbers]
-        response = self.client.fetch(uids, item_names)
+        response = self.fetch_items(uids, item_names)
         return {uid: parse_sections(items) for uid, items in response.items()}
 
     @convert_imap_errors()

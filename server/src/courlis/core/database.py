@@ -7,6 +7,7 @@ from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
 
+import psycopg
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
@@ -15,6 +16,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from courlis.core.clock import get_current_time
+from courlis.core.tsvector import TextSearchVector, TextSearchVectorDumper
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -62,6 +64,7 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def init_database(app: Flask, database_url: str) -> None:
+    psycopg.adapters.register_dumper(TextSearchVector, TextSearchVectorDumper)
     app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_pre_ping": True,

@@ -38,6 +38,9 @@ def decode_text(content: bytes, charset: str = "") -> str:
         # Mail uses NEC characters such as № and ①, which Python has only in JIS X 0213.
         content = content.replace(b"\x1b$B", b"\x1b$(Q").replace(b"\x1b(J", b"\x1b(B")
         codec_name = "iso2022_jp_2004"
-    text = content.decode(codec_name, errors="replace").removeprefix("\ufeff").replace("\x00", "")
+    text = content.decode(codec_name, errors="replace").removeprefix("\ufeff")
+    # Searching for a character is much faster than replacing one that is absent.
+    if "\x00" in text:
+        text = text.replace("\x00", "")
     # Only the UTF-7 decoder lets a lone surrogate through.
     return text.encode(errors="replace").decode() if codec_name == "utf_7" else text

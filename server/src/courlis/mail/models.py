@@ -19,6 +19,7 @@ from typing_extensions import TypedDict
 
 from courlis.auth.models import UserOwnedEntity
 from courlis.core.database import Base
+from courlis.core.tsvector import TextSearchVector
 from courlis.mail.subjects import build_subject_key
 from courlis.mailboxes.models import Mailbox
 
@@ -243,7 +244,7 @@ class SearchEntry(MessageContent):
     __table_args__ = (Index(None, "user_id", "search_vector", postgresql_using="gin"),)
 
     user_id: Mapped[UUID]
-    search_vector: Mapped[str] = mapped_column(TSVECTOR)
+    search_vector: Mapped[TextSearchVector] = mapped_column(TSVECTOR)
     # One byte for each indexed word, in order. Unlike the vector, it usually fits in the row.
     word_hashes: Mapped[bytes]
 

@@ -61,7 +61,7 @@ def match_tsquery(tsquery: str) -> ColumnElement[bool]:
 
 
 def match_word_hashes(words: list[str]) -> ColumnElement[bool]:
-    return SearchEntry.word_hashes.bool_op("LIKE")(b"%" + hash_words(words) + b"%")
+    return SearchEntry.word_hashes.bool_op("LIKE")(b"%" + hash_words(map(str.encode, words)) + b"%")
 
 
 def build_match_condition(query: SearchQuery) -> ColumnElement[bool]:

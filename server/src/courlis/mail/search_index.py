@@ -6,31 +6,45 @@ highlighting share one definition of a word.
 
 import re
 from collections.abc import Iterable
-from operator import add
 from typing import TypedDict
 from zlib import crc32
 
 from courlis.core.text import fold_text
+from courlis.core.tsvector import MAX_POSITION, TextSearchVector
 
 # Keeps a vector below PostgreSQL's limit of 1 MB.
 MAX_INDEXED_CHARACTERS = 150_000
 MAX_FIELD_WORD_COUNT = 300
-MAX_POSITION = 16_383
+MAX_WORD_LENGTH = 64
 
 # Chinese and Japanese have no spaces, so each of their characters is a word.
 CJK_RANGES = r"\u3040-\u30ff\u3400-\u9fff"
-WORD_PATTERN = re.compile(rf"[^\W_{CJK_RANGES}]{{1,64}}|[{CJK_RANGES}]")
-POSITION_SUFFIXES = [f":{position}" for position in range(1, MAX_POSITION + 1)]
+WORD_PATTERN = re.compile(rf"[^\W_{CJK_RANGES}]{{1,{MAX_WORD_LENGTH}}}|[{CJK_RANGES}]")
+ASCII_SEPARATORS = bytes(code for code in range(128) if not chr(code).isalnum())
+SEPARATORS_TO_SPACES = bytes.maketrans(ASCII_SEPARATORS, b" " * len(ASCII_SEPARATORS))
 
 
 class SearchColumns(TypedDict):
-    search_vector: str
+    search_vector: TextSearchVector
     word_hashes: bytes
 
 
-def split_words(text: str) -> list[str]:
+def split_encoded_words(text: str) -> list[bytes]:
+    """Return the matches of WORD_PATTERN in the folded `text`, as UTF-8."""
     # Folding can lengthen the text, so the limit applies on both sides of it.
-    return WORD_PATTERN.findall(fold_text(text[:MAX_INDEXED_CHARACTERS])[:MAX_INDEXED_CHARACTERS])
+    folded_text = fold_text(text[:MAX_INDEXED_CHARACTERS])[:MAX_INDEXED_CHARACTERS]
+    words = []
+    for token in folded_text.encode(errors="replace").translate(SEPARATORS_TO_SPACES).split():
+        # Most tokens are one word, and the pattern would take several times as long to say so.
+        if token.isascii() and len(token) <= MAX_WORD_LENGTH:
+            words.append(token)
+        else:
+            words += map(str.encode, WORD_PATTERN.findall(token.decode()))
+    return words
+
+
+def split_words(text: str) -> list[str]:
+    return [word.decode() for word in split_encoded_words(text)]
 
 
 def build_field_lexemes(field_name: str, words: list[str]) -> list[str]:
@@ -38,9 +52,9 @@ def build_field_lexemes(field_name: str, words: list[str]) -> list[str]:
     return [f"_{field_name}_{word}" for word in words[:MAX_FIELD_WORD_COUNT]]
 
 
-def hash_words(words: list[str]) -> bytes:
+def hash_words(words: Iterable[bytes]) -> bytes:
     """Return one byte for each word. Its high bit is set, so it is never a LIKE wildcard."""
-    return bytes([checksum & 0xFF | 0x80 for checksum in map(crc32, map(str.encode, words))])
+    return bytes([checksum & 0xFF | 0x80 for checksum in map(crc32, words)])
 
 
 def build_search_columns(
@@ -55,13 +69,13 @@ def build_search_columns(
     `sender` and each item of `recipients` hold a display name and an address, in any format.
     """
     recipient_text = " ".join(recipients)
-    lexemes = [
+    field_lexemes = [
         *build_field_lexemes("from", split_words(sender)),
         *build_field_lexemes("to", split_words(recipient_text)),
         *build_field_lexemes("subject", split_words(subject)),
-        *split_words(" ".join([subject, sender, recipient_text, *attachment_names, body_text])),
     ]
-    entries = [*map(add, lexemes, POSITION_SUFFIXES), *set(lexemes[MAX_POSITION:])]
+    full_text = " ".join([subject, sender, recipient_text, *attachment_names, body_text])
+    lexemes = [*map(str.encode, field_lexemes), *split_encoded_words(full_text)]
     return SearchColumns(
-        search_vector=" ".join(entries), word_hashes=hash_words(lexemes[:MAX_POSITION])
+        search_vector=TextSearchVector(lexemes), word_hashes=hash_words(lexemes[:MAX_POSITION])
     )

@@ -4,9 +4,9 @@ from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 
-from courlis.core.bulk_statements import match_any
+from courlis.core.bulk_statements import build_bulk_update, match_any
 from courlis.core.database import db
 from courlis.core.realtime import emit_after_commit
 from courlis.mail.events import ThreadUpdatedEvent
@@ -149,7 +149,11 @@ def refresh_threads(thread_ids: Iterable[UUID]) -> dict[Thread, list[Message]]:
         return {}
     thread_messages = load_thread_messages(thread.id for thread in threads)
     if summaries := build_summaries(threads, thread_messages):
-        db.session.execute(update(Thread), summaries)
+        # Reading the returned rows refreshes `threads`.
+        statement = build_bulk_update(Thread, summaries).returning(Thread)
+        db.session.scalars(
+            statement.execution_options(synchronize_session=False, populate_existing=True)
+        ).all()
     for thread in threads:
         if thread.id not in thread_messages:
             db.session.delete(thread)

@@ -2,11 +2,13 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import update
 
 from courlis.core.bulk_statements import copy_rows, insert_rows, match_any
+from courlis.core.clock import get_current_time
 from courlis.core.database import db
 from courlis.mail.header_threading import assign_threads
 from courlis.mail.locks import lock_mail_storage
@@ -37,7 +39,7 @@ def get_ordered_sent_time(copy: MessageCopy, outgoing_messages: OutgoingMessages
     return max([columns["sent_at"], *lower_bounds])
 
 
-def build_message_row(copy: MessageCopy) -> dict[str, object]:
+def build_message_row(copy: MessageCopy) -> dict[str, Any]:
     columns = copy.parsed.columns
     is_response = (
         has_reply_prefix(columns["subject"]) or columns["kind"] in AUTOMATIC_RESPONSE_KINDS
@@ -45,11 +47,18 @@ def build_message_row(copy: MessageCopy) -> dict[str, object]:
     return {
         **columns,
         "provider_id": copy.provider_id,
+        "subject_key": build_subject_key(columns["subject"]),
         "is_unlinked_reply": is_response and not columns["reference_ids"] and not copy.is_draft,
         "is_draft": copy.is_draft,
         "sent_by_user": copy.sent_by_user,
         "unread": copy.flags.unread,
         "starred": copy.flags.starred,
+        "is_expunged": False,
+        "tracked": False,
+        "encrypted": False,
+        "send_state": None,
+        "rewritten_message_id": None,
+        "created_at": get_current_time(),
     }
 
 
@@ -79,9 +88,9 @@ def insert_messages(
         for message_id, copy in copies.items()
         for attachment in copy.parsed.attachments
     ]
-    insert_rows(Message, message_rows)
+    copy_rows(Message, message_rows)
     insert_rows(Attachment, attachment_rows)
-    subject_keys = {build_subject_key(copy.parsed.columns["subject"]) for copy in copies.values()}
+    subject_keys = {row["subject_key"] for row in message_rows}
     return assignment.changed_thread_ids | link_replies_by_subject(mailbox, subject_keys)
 
 

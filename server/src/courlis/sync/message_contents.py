@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import delete
 
-from courlis.core.bulk_statements import copy_rows, insert_rows, match_any
+from courlis.core.bulk_statements import copy_rows, match_any
 from courlis.core.database import db
 from courlis.mail.message_parsing import index_message
 from courlis.mail.models import MessageBody, SearchEntry
@@ -28,7 +28,7 @@ def insert_contents(mailbox: Mailbox, messages: Sequence[DownloadedMessage]) -> 
         | index_message(message.parsed)
         for message in messages
     )
-    insert_rows(MessageBody, body_rows)
+    copy_rows(MessageBody, body_rows)
     copy_rows(SearchEntry, search_rows)
     return message_ids
 
