@@ -3,9 +3,9 @@
 import click
 import psycopg
 from flask import Blueprint
-from flask_migrate import upgrade
 from redis import Redis, RedisError
 
+from courlis.core.migrations import upgrade_database
 from dev.seed.demo_account import DEMO_EMAIL, is_seeded, seed_demo_account
 from dev.settings import DevSettings
 from dev.storage import delete_environment, ensure_database
@@ -27,7 +27,7 @@ def prepare_environment() -> None:
         raise click.ClickException(
             f"PostgreSQL is not available at DATABASE_URL: {reason}"
         ) from error
-    upgrade()
+    upgrade_database()
 
 
 @blueprint.cli.command("seed")

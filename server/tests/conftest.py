@@ -4,12 +4,12 @@ from dataclasses import replace
 
 import pytest
 import time_machine
-from flask_migrate import upgrade
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import event, text
 
 from courlis.core.clock import get_current_time
 from courlis.core.database import Base, db
+from courlis.core.migrations import upgrade_database
 from dev.certificates import ensure_certificates
 from dev.factory import create_dev_app
 from dev.mail_emulator import run_mail_emulator
@@ -67,7 +67,7 @@ def migrated_app(dev_settings, mail_emulator):
     app.test_client_class = IsolatedClient
     with app.app_context():
         event.listen(db.engine, "connect", disable_synchronous_commit)
-        upgrade()
+        upgrade_database()
     return app
 
 

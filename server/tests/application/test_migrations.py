@@ -7,12 +7,13 @@ import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from flask import Flask
-from flask_migrate import upgrade
 from sqlalchemy import inspect, select, text
 
 from courlis.core.database import Base, db, init_database
-from courlis.mail.models import Message
+from courlis.core.migrations import upgrade_database
+from courlis.mail.models import Message, SearchEntry
 from courlis.mail.search import parse_search_query, select_matching_messages
+from courlis.mail.search_index import hash_words
 from dev.storage import delete_environment, ensure_database
 
 DUMP_PATH = Path(__file__).with_name("revision_0002.sql.gz")
@@ -34,12 +35,12 @@ def original_row_counts(migrated_app, dev_settings):
     app.extensions["settings"] = migrated_app.extensions["settings"]
     init_database(app, settings.database_url)
     with app.app_context():
-        upgrade(revision="0002")
+        upgrade_database(revision="0002")
         db.session.connection().connection.execute(gzip.decompress(DUMP_PATH.read_bytes()))
         db.session.execute(text("RESET ALL"))
         row_counts = count_rows_by_table()
         db.session.commit()
-        upgrade()
+        upgrade_database()
         yield row_counts
     delete_environment(settings)
 
@@ -75,3 +76,11 @@ def test_upgraded_message_is_found_by_its_subject(original_row_counts):
     query = parse_search_query(f'subject:"{message.subject}"')
 
     assert message in db.session.scalars(select_matching_messages(message.user_id, query)).all()
+
+
+def test_upgraded_search_entries_have_their_words_in_order(original_row_counts):
+    entries = db.session.scalars(select(SearchEntry)).all()
+
+    assert entries
+    for entry in entries:
+        assert hash_words(entry.word_sequence.encode().split()) == entry.word_hashes

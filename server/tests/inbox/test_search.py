@@ -1,3 +1,5 @@
+import random
+
 import pytest
 
 from courlis.mail import search, search_index
@@ -50,7 +52,16 @@ def test_query_finds_the_thread(client, mailbox, quote_thread, query):
 
 @pytest.mark.parametrize(
     "query",
-    ["from:paul", "devis facture", '"maquette voici"', "devis is:unread", "'&|!:*\\ (", "from:"],
+    [
+        "from:paul",
+        "devis facture",
+        '"maquette voici"',
+        '"voici la maq"',
+        "helene@stud",
+        "devis is:unread",
+        "'&|!:*\\ (",
+        "from:",
+    ],
 )
 def test_query_does_not_find_the_thread(client, quote_thread, query):
     assert list_subjects(client, q=query) == []
@@ -61,6 +72,12 @@ def test_phrase_does_not_match_other_words_with_equal_hashes(client, mailbox, mo
     create_indexed_thread(mailbox, body_text="Voici la maquette")
 
     assert list_subjects(client, q='"maquette voici"') == []
+
+
+def test_phrase_is_found_at_the_end_of_a_long_message(client, mailbox):
+    thread = create_indexed_thread(mailbox, body_text="la " * 20_000 + "maquette finale")
+
+    assert list_subjects(client, q='"la maquette finale"') == [thread.subject]
 
 
 def test_search_excludes_mail_of_other_users(client):
@@ -101,3 +118,10 @@ def test_body_larger_than_a_tsvector_is_searchable(client, mailbox):
     thread = create_indexed_thread(mailbox, body_text=body_text)
 
     assert list_subjects(client, q="w20000") == [thread.subject]
+
+
+def test_body_that_folding_lengthens_is_searchable(client, mailbox):
+    syllables = random.Random(1).choices([chr(code) for code in range(0xAC00, 0xD7A4)], k=150_000)
+    thread = create_indexed_thread(mailbox, body_text="Devis " + "".join(syllables))
+
+    assert list_subjects(client, q="devis") == [thread.subject]

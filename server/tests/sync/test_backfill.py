@@ -1,12 +1,15 @@
+from collections import Counter
 from functools import partial
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import delete, select, update
 
 from courlis.core.database import db
-from courlis.mail.models import Message, Thread
-from courlis.mailboxes.models import MailboxStatus
+from courlis.mail.models import Message, MessageBody, Thread
+from courlis.mailboxes.models import Mailbox, MailboxStatus
 from courlis.sync.mailbox_sync import sync_mailbox_now
+from courlis.sync.message_contents import insert_contents
+from courlis.sync.models import BackfillBatch
 from courlis.sync.tasks import backfill_mailbox
 from dev.storage import delete_redis_keys
 from tests.support.concurrency import run_concurrently, wait_until
@@ -15,6 +18,7 @@ from tests.support.queries import count_rows, get_only_row, record_statements
 from tests.support.tasks import run_queued_tasks, run_task
 
 MESSAGE_COUNT = 9
+FIRST_BATCH_COUNT = 2
 
 
 @pytest.fixture(autouse=True)
@@ -80,6 +84,62 @@ def test_uidvalidity_change_during_the_backfill_loses_nothing(account):
     run_queued_tasks()
 
     assert account.sync_threads()[0].message_count == MESSAGE_COUNT
+
+
+def test_batch_of_several_chunks_is_stored_whole(account, monkeypatch):
+    monkeypatch.setattr("courlis.sync.downloads.MAX_CHUNK_BYTES", 1)
+
+    run_queued_tasks()
+
+    assert count_rows(Message) == count_rows(MessageBody) == MESSAGE_COUNT
+
+
+def test_backfill_reads_each_batch_from_its_own_folder(account):
+    for index in range(5):
+        account.add_mail(build_mail(f"Archived {index}"), "Archive")
+
+    threads = account.sync_threads()
+
+    assert Counter(role for thread in threads for role in thread.folder_roles) == {
+        "inbox": 1,
+        "archive": 5,
+    }
+
+
+def test_message_refused_during_the_backfill_is_fetched_later(account):
+    account.add_fault(command="UID FETCH", match=r"FETCH (\d+,)*3\b", send="$TAG NO Error\r\n")
+    run_queued_tasks()
+    assert count_rows(Message) == MESSAGE_COUNT - 1
+    account.clear_faults()
+
+    assert account.sync_threads()[0].message_count == MESSAGE_COUNT
+
+
+def execute_after_each_chunk(monkeypatch, statement):
+    """Commit `statement` on another connection once a chunk's contents are inserted."""
+
+    def insert_contents_and_execute(mailbox, chunk):
+        messages = insert_contents(mailbox, chunk)
+        with db.engine.begin() as connection:
+            connection.execute(statement)
+        return messages
+
+    monkeypatch.setattr("courlis.sync.backfill.insert_contents", insert_contents_and_execute)
+
+
+def test_batch_deleted_during_its_download_stores_nothing(monkeypatch):
+    execute_after_each_chunk(monkeypatch, delete(BackfillBatch))
+
+    run_queued_tasks()
+
+    assert count_rows(Message) == count_rows(MessageBody) == FIRST_BATCH_COUNT
+
+
+def test_mailbox_deactivated_during_a_download_stores_nothing(mailbox, monkeypatch):
+    execute_after_each_chunk(monkeypatch, update(Mailbox).values(is_active=False))
+
+    assert not sync_mailbox_now(mailbox.id)
+    assert count_rows(Message) == count_rows(MessageBody) == FIRST_BATCH_COUNT
 
 
 def test_removed_mailbox_ends_its_backfill(client, mailbox):

@@ -7,8 +7,10 @@ from flask import Blueprint, current_app
 
 from courlis.application.key_rotation import list_encrypted_columns, reencrypt_column
 from courlis.application.openapi import build_openapi_document
+from courlis.core.migrations import LazyMigrationCommand
 
 blueprint = Blueprint("application_commands", __name__, cli_group=None)
+blueprint.cli.add_command(LazyMigrationCommand("db", help="Perform database migrations."))
 
 
 @blueprint.cli.command("openapi")

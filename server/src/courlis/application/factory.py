@@ -26,6 +26,8 @@ from courlis.service_interfaces.services import Services
 
 # An upload route raises its own limit with `limit_request_size`.
 MAX_REQUEST_BYTES = 2 * 1024 * 1024
+# With the default of 700, collections take 4% of a sync.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def reject_nul_in_path() -> None:
@@ -78,4 +80,5 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     configure_mappers()
     # A full collection would otherwise pause a request or a task to traverse every loaded module.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app

@@ -3,22 +3,19 @@
 import sys
 from datetime import datetime
 from enum import StrEnum
-from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
 
 import psycopg
 from flask import Flask
-from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
+from pydantic_core import from_json, to_json
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, Uuid, make_url
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from courlis.core.clock import get_current_time
 from courlis.core.tsvector import TextSearchVector, TextSearchVectorDumper
-
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
 class Base(DeclarativeBase):
@@ -68,11 +65,14 @@ def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_pre_ping": True,
-        # A task that uses `hold_lock` needs two connections, so this allows 15 worker threads.
+        # A task that uses `hold_lock` needs two connections, and a backfill three.
         "pool_size": 5,
         "max_overflow": 25,
         # Bound parameters hold mail content and must not appear in logged exceptions.
         "hide_parameters": True,
+        # A message has four JSONB columns, and the standard library takes five times as long.
+        "json_serializer": to_json,
+        "json_deserializer": from_json,
         "connect_args": {
             "options": "-c timezone=UTC -c jit=off -c default_toast_compression=lz4",
             # Only bulk writes are prepared. A prepared query keeps the plan chosen while its table
@@ -81,4 +81,3 @@ def init_database(app: Flask, database_url: str) -> None:
         },
     }
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

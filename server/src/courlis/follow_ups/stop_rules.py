@@ -93,7 +93,7 @@ def withdraw_if_answered(follow_up: FollowUp) -> None:
 def apply_stop_rules_for_mail(user_id: UUID, new_messages: Sequence[Message]) -> None:
     is_affected = match_any(FollowUp.thread_id, {message.thread_id for message in new_messages})
     is_affected |= FollowUp.recipient_addresses.overlap(
-        [message.from_address for message in new_messages]
+        list({message.from_address for message in new_messages})
     )
     is_queued = exists().where(Delivery.message_id == FollowUp.id, Delivery.due_at.is_not(None))
     follow_ups = lock_follow_ups(

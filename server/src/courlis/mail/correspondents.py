@@ -54,9 +54,11 @@ def is_after_connection(message: Message, mailbox: Mailbox) -> bool:
 
 
 def creates_contacts(message: Message, mailbox: Mailbox) -> bool:
-    if message.kind != MessageKind.HUMAN or FolderRole.SPAM in message.thread.folder_roles:
-        return False
-    return message.sent_by_user or is_after_connection(message, mailbox)
+    return (
+        (message.sent_by_user or is_after_connection(message, mailbox))
+        and message.kind == MessageKind.HUMAN
+        and FolderRole.SPAM not in message.thread.folder_roles
+    )
 
 
 def record_correspondents(mailbox: Mailbox, messages: Sequence[Message]) -> None:

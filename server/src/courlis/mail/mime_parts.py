@@ -28,6 +28,8 @@ CHARSET_PREFIX_PATTERN = re.compile(rb"([\w.:-]*)'[\w-]*'")
 
 def decode_parameter(parameters: Mapping[str, bytes], name: str) -> str:
     """Return a parameter that may be split or encoded as in RFC 2231 or RFC 2047."""
+    if not parameters:
+        return ""
     plain_value = parameters.get(name, b"")
     keys = [key for key in parameters if key.startswith(f"{name}*")]
     # RFC 2231 sections supersede an ASCII approximation, but not an encoded value.

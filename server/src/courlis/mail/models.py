@@ -245,7 +245,9 @@ class SearchEntry(MessageContent):
 
     user_id: Mapped[UUID]
     search_vector: Mapped[TextSearchVector] = mapped_column(TSVECTOR)
-    # One byte for each indexed word, in order. Unlike the vector, it usually fits in the row.
+    # The lexemes in the order of the text, each between spaces. The vector has no positions.
+    word_sequence: Mapped[str]
+    # One byte for each word of the sequence. Unlike the sequence, it usually fits in the row.
     word_hashes: Mapped[bytes]
 
 

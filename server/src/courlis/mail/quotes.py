@@ -46,7 +46,9 @@ OTHER_LABELS = (
     "|till?|emne|ämne|do|temat|vastaanottaja|aihe|кому|тема|收件人|主题|宛先|件名|받는 사람|제목"
     "|komu|předmět|date|datum|fecha|data|dato|дата|日期"
 )
+# The lookahead spares most lines the comparison with every label.
 HEADER_PATTERN = re.compile(
+    r"(?=[^:：]*+[:：])"
     rf"\*?(?:(?P<sender>{FROM_LABELS})|(?P<sent>{SENT_LABELS})|{OTHER_LABELS})\s*\*?[:：]",
     re.IGNORECASE,
 )

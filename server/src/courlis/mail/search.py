@@ -4,9 +4,10 @@ import re
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, cast, select
+from sqlalchemy import ColumnElement, Select, and_, cast, func, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from courlis.core.pagination import PageQuery, decode_cursor, fetch_page
@@ -29,6 +30,11 @@ FLAG_COLUMNS = {
 }
 
 
+class Phrase(NamedTuple):
+    lexemes: list[str]
+    ends_with_prefix: bool
+
+
 @dataclass
 class SearchQuery:
     # Conditions in tsquery syntax that one message must all satisfy.
@@ -36,8 +42,8 @@ class SearchQuery:
     # Keys of FLAG_COLUMNS.
     flags: list[str] = field(default_factory=list)
     words: list[str] = field(default_factory=list)
-    # The complete lexemes of each clause that requires adjacent words.
-    phrases: list[list[str]] = field(default_factory=list)
+    # The clauses whose words must also be adjacent.
+    phrases: list[Phrase] = field(default_factory=list)
 
 
 def parse_search_query(query_text: str) -> SearchQuery:
@@ -49,31 +55,30 @@ def parse_search_query(query_text: str) -> SearchQuery:
             query.flags.append(term[0].lower())
         elif words:
             lexemes = build_field_lexemes(term["field"].lower(), words) if term["field"] else words
-            query.clauses.append(" <-> ".join(lexemes) + (":*" if term["text"] else ""))
+            query.clauses.append(" & ".join(lexemes) + (":*" if term["text"] else ""))
             query.words.extend(words)
             if len(lexemes) > 1:
-                query.phrases.append(lexemes[:-1] if term["text"] else lexemes)
+                query.phrases.append(Phrase(lexemes, ends_with_prefix=bool(term["text"])))
     return query
 
 
-def match_tsquery(tsquery: str) -> ColumnElement[bool]:
-    return SearchEntry.search_vector.bool_op("@@")(cast(tsquery, TSQUERY))
+def match_word_hashes(phrase: Phrase) -> ColumnElement[bool]:
+    whole_words = phrase.lexemes[:-1] if phrase.ends_with_prefix else phrase.lexemes
+    hashes = hash_words(map(str.encode, whole_words))
+    return SearchEntry.word_hashes.bool_op("LIKE")(b"%" + hashes + b"%")
 
 
-def match_word_hashes(words: list[str]) -> ColumnElement[bool]:
-    return SearchEntry.word_hashes.bool_op("LIKE")(b"%" + hash_words(map(str.encode, words)) + b"%")
+def match_word_sequence(phrase: Phrase) -> ColumnElement[bool]:
+    ending = "" if phrase.ends_with_prefix else " "
+    return func.strpos(SearchEntry.word_sequence, f" {' '.join(phrase.lexemes)}{ending}") > 0
 
 
 def build_match_condition(query: SearchQuery) -> ColumnElement[bool]:
-    tsquery = " & ".join(query.clauses)
-    if not query.phrases:
-        return match_tsquery(tsquery)
-    # The GIN index has no positions: for a phrase it would read the vector of every message that
-    # has all the words. So it is given the words alone, and the hashes are compared first.
+    # The hashes are compared first, which avoids reading the sequence of most messages.
     return and_(
         *map(match_word_hashes, query.phrases),
-        match_tsquery(tsquery.replace("<->", "&")),
-        match_tsquery(tsquery).is_(True),
+        SearchEntry.search_vector.bool_op("@@")(cast(" & ".join(query.clauses), TSQUERY)),
+        *map(match_word_sequence, query.phrases),
     )
 
 

@@ -6,14 +6,16 @@ highlighting share one definition of a word.
 
 import re
 from collections.abc import Iterable
+from functools import lru_cache
 from typing import TypedDict
 from zlib import crc32
 
 from courlis.core.text import fold_text
-from courlis.core.tsvector import MAX_POSITION, TextSearchVector
+from courlis.core.tsvector import TextSearchVector
 
-# Keeps a vector below PostgreSQL's limit of 1 MB.
 MAX_INDEXED_CHARACTERS = 150_000
+# Folding can lengthen the text. This keeps a vector below PostgreSQL's limit of 1 MB.
+MAX_WORD_SEQUENCE_BYTES = 700_000
 MAX_FIELD_WORD_COUNT = 300
 MAX_WORD_LENGTH = 64
 
@@ -26,25 +28,33 @@ SEPARATORS_TO_SPACES = bytes.maketrans(ASCII_SEPARATORS, b" " * len(ASCII_SEPARA
 
 class SearchColumns(TypedDict):
     search_vector: TextSearchVector
+    word_sequence: str
     word_hashes: bytes
 
 
+def split_words(text: str) -> list[str]:
+    return WORD_PATTERN.findall(fold_text(text[:MAX_INDEXED_CHARACTERS]))
+
+
+def split_token(token: bytes) -> tuple[bytes, ...]:
+    return tuple(map(str.encode, split_words(token.decode())))
+
+
+split_short_token = lru_cache(maxsize=4096)(split_token)
+
+
 def split_encoded_words(text: str) -> list[bytes]:
-    """Return the matches of WORD_PATTERN in the folded `text`, as UTF-8."""
-    # Folding can lengthen the text, so the limit applies on both sides of it.
-    folded_text = fold_text(text[:MAX_INDEXED_CHARACTERS])[:MAX_INDEXED_CHARACTERS]
-    words = []
-    for token in folded_text.encode(errors="replace").translate(SEPARATORS_TO_SPACES).split():
-        # Most tokens are one word, and the pattern would take several times as long to say so.
-        if token.isascii() and len(token) <= MAX_WORD_LENGTH:
+    """Return `split_words(text)` in UTF-8, in half the time: most tokens need no folding."""
+    encoded_text = text[:MAX_INDEXED_CHARACTERS].encode()
+    words: list[bytes] = []
+    for token in encoded_text.lower().translate(SEPARATORS_TO_SPACES).split():
+        if len(token) > MAX_WORD_LENGTH:
+            words += split_token(token)
+        elif token.isascii():
             words.append(token)
         else:
-            words += map(str.encode, WORD_PATTERN.findall(token.decode()))
+            words += split_short_token(token)
     return words
-
-
-def split_words(text: str) -> list[str]:
-    return [word.decode() for word in split_encoded_words(text)]
 
 
 def build_field_lexemes(field_name: str, words: list[str]) -> list[str]:
@@ -76,6 +86,12 @@ def build_search_columns(
     ]
     full_text = " ".join([subject, sender, recipient_text, *attachment_names, body_text])
     lexemes = [*map(str.encode, field_lexemes), *split_encoded_words(full_text)]
+    word_sequence = b" ".join(lexemes)
+    if len(word_sequence) > MAX_WORD_SEQUENCE_BYTES:
+        word_sequence = word_sequence[:MAX_WORD_SEQUENCE_BYTES].rpartition(b" ")[0]
+        lexemes = word_sequence.split()
     return SearchColumns(
-        search_vector=TextSearchVector(lexemes), word_hashes=hash_words(lexemes[:MAX_POSITION])
+        search_vector=TextSearchVector(set(lexemes)),
+        word_sequence=f" {word_sequence.decode()} ",
+        word_hashes=hash_words(lexemes),
     )

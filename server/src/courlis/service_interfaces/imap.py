@@ -54,7 +54,7 @@ class MessageFlags:
     labels: Sequence[str]
 
 
-@dataclass(frozen=True, kw_only=True)
+@dataclass(kw_only=True, slots=True)
 class BodyPart:
     """A node of BODYSTRUCTURE. Names and tokens are in lower case; parameter values are raw."""
 

@@ -26,7 +26,7 @@ from courlis.service_interfaces.imap import (
 
 Result = TypeVar("Result")
 
-MAX_CHUNK_BYTES = 8 * 1024 * 1024
+MAX_CHUNK_BYTES = 2 * 1024 * 1024
 # Stands for the body of a message whose structure the server cannot describe.
 UNSTRUCTURED_BODY = BodyPart(number="TEXT", content_type=PLAIN_TYPE, size=MAX_BODY_BYTES)
 

@@ -13,7 +13,7 @@ from courlis.sync.models import BackfillBatch
 
 # Enough for the first page of 50 threads.
 FIRST_BATCH_SIZE = 120
-BACKFILL_BATCH_SIZE = 150
+BACKFILL_BATCH_SIZE = 400
 FLAG_BATCH_SIZE = 500
 FLAG_SEARCH_COLUMNS = {
     "UNSEEN": MessageLocation.unread,

@@ -18,9 +18,9 @@ from courlis.mail.subjects import build_subject_key, has_reply_prefix
 from courlis.mail.thread_summaries import AUTOMATIC_RESPONSE_KINDS, refresh_threads
 from courlis.mailboxes.models import Mailbox
 from courlis.service_interfaces.imap import ImapSession
-from courlis.sync.downloads import DownloadedMessage, download_messages
+from courlis.sync.downloads import download_messages
 from courlis.sync.locations import LabelResolver, refresh_messages
-from courlis.sync.message_contents import delete_contents, insert_contents
+from courlis.sync.message_contents import StagedMessage, delete_contents, insert_contents
 from courlis.sync.message_identity import (
     MessageCopy,
     OutgoingMessages,
@@ -102,12 +102,10 @@ def mark_sent_by_user(message_ids: Sequence[UUID]) -> None:
         )
 
 
-def ingest_messages(
-    mailbox: Mailbox, folder: Folder, messages: Sequence[DownloadedMessage]
-) -> None:
+def ingest_messages(mailbox: Mailbox, folder: Folder, messages: Sequence[StagedMessage]) -> None:
     """Store the new messages and give every message its location. Stored content never changes."""
-    # These are the slowest writes. Before the lock, a backfill's batches make them in parallel.
-    new_ids_by_uid = insert_contents(mailbox, messages)
+    if not messages:
+        return
     lock_mail_storage(mailbox.id)
     label_resolver = LabelResolver(folder)
     copies = [
@@ -122,9 +120,9 @@ def ingest_messages(
         if copy.provider_id in message_ids:
             known_copies.append(copy)
         else:
-            message_ids[copy.provider_id] = new_ids_by_uid[copy.uid]
-            new_copies[new_ids_by_uid[copy.uid]] = copy
-    delete_contents([new_ids_by_uid[copy.uid] for copy in known_copies])
+            message_ids[copy.provider_id] = copy.new_id
+            new_copies[copy.new_id] = copy
+    delete_contents([copy.new_id for copy in known_copies])
     changed_thread_ids = insert_messages(mailbox, new_copies, outgoing_messages)
     location_rows = [
         {"folder_id": folder.id, "uid": copy.uid, "message_id": message_ids[copy.provider_id]}
@@ -142,8 +140,8 @@ def ingest_uids(
     session: ImapSession, mailbox: Mailbox, folder: Folder, uids: Sequence[int]
 ) -> bool:
     """Store `uids` of the selected `folder`, and return whether the server delivered them all."""
-    stored_count = 0
-    for messages in download_messages(session, uids):
-        ingest_messages(mailbox, folder, messages)
-        stored_count += len(messages)
-    return stored_count == len(uids)
+    messages: list[StagedMessage] = []
+    for chunk in download_messages(session, uids):
+        messages += insert_contents(mailbox, chunk)
+    ingest_messages(mailbox, folder, messages)
+    return len(messages) == len(uids)

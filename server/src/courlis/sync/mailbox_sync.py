@@ -13,7 +13,7 @@ from courlis.mailboxes.models import Mailbox
 from courlis.service_interfaces.imap import ImapCommandError, ImapSession
 from courlis.service_interfaces.mail_server import MailConnectionError
 from courlis.service_interfaces.services import get_services
-from courlis.sync.backfill import ingest_next_batch
+from courlis.sync.backfill import run_backfill_round
 from courlis.sync.folder_changes import sync_folder
 from courlis.sync.folder_list import sync_folder_list
 from courlis.sync.label_changes import sync_labels
@@ -60,7 +60,7 @@ def read_folders(session: ImapSession, mailbox: Mailbox, *, includes_backfill: b
             db.session.rollback()
             logger.warning("The server refused to read folder %s", folder.id)
             is_complete = False
-    while includes_backfill and ingest_next_batch(session, mailbox.id, skip_locked=False):
+    while includes_backfill and run_backfill_round(session, mailbox, blocking=True):
         pass
     return is_complete
 
@@ -100,6 +100,7 @@ def run_sync(mailbox_id: UUID, *, includes_backfill: bool) -> bool:
             lock_syncable_mailbox(mailbox_id), includes_backfill=includes_backfill
         )
     except SyncCancelledError:
+        db.session.rollback()
         is_success = False
     db.session.commit()
     return is_success

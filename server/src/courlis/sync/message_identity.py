@@ -12,14 +12,14 @@ from courlis.core.database import db
 from courlis.mail.models import Folder, FolderRole, Message
 from courlis.mail.sent_copies import record_rewritten_message_id
 from courlis.mailboxes.models import Mailbox
-from courlis.sync.downloads import DownloadedMessage
+from courlis.sync.message_contents import StagedMessage
 
 # Messages written in Courlis, by primary key, Message-ID and rewritten Message-ID.
 OutgoingMessages = dict[UUID | str | None, Message]
 
 
 @dataclass(frozen=True)
-class MessageCopy(DownloadedMessage):
+class MessageCopy(StagedMessage):
     """A downloaded message, with what its mailbox and folders say about it."""
 
     provider_id: str
@@ -29,7 +29,7 @@ class MessageCopy(DownloadedMessage):
 
 
 def describe_copy(
-    mailbox: Mailbox, message: DownloadedMessage, folders: Sequence[Folder]
+    mailbox: Mailbox, message: StagedMessage, folders: Sequence[Folder]
 ) -> MessageCopy:
     parsed = message.parsed
     roles = {folder.role for folder in folders}
@@ -48,6 +48,7 @@ def describe_copy(
         uid=message.uid,
         flags=message.flags,
         parsed=parsed,
+        new_id=message.new_id,
         provider_id=provider_id,
         is_draft=is_draft,
         is_in_sent=is_in_sent,

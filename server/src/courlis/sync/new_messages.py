@@ -1,6 +1,6 @@
 """The features that react to new mail."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from uuid import UUID
 
 from courlis.ai.sentiment import request_analysis
@@ -12,11 +12,13 @@ from courlis.sync.new_mail_alerts import send_new_mail_alerts
 from courlis.tracking.scores import recompute_scores
 
 
-def end_snoozes(new_messages: Sequence[Message]) -> None:
+def end_snoozes(threads: Iterable[Thread], new_messages: Sequence[Message]) -> None:
     """Older mail that the backfill adds to a thread does not end its snooze."""
+    snoozed_threads = {thread.id: thread for thread in threads if thread.snoozed_until}
     for message in new_messages:
-        if not message.sent_by_user and message.sent_at == message.thread.last_message_at:
-            message.thread.snoozed_until = None
+        thread = snoozed_threads.get(message.thread_id)
+        if thread and not message.sent_by_user and message.sent_at == thread.last_message_at:
+            thread.snoozed_until = None
 
 
 def handle_new_messages(
@@ -32,7 +34,7 @@ def handle_new_messages(
         if message.id in new_message_ids and not message.is_draft
     ]
     new_messages.sort(key=lambda message: message.sent_at)
-    end_snoozes(new_messages)
+    end_snoozes(messages_by_thread.keys(), new_messages)
     send_new_mail_alerts(mailbox, new_messages)
     record_correspondents(mailbox, new_messages)
     update_bounced_addresses(mailbox, new_messages)

@@ -11,7 +11,7 @@ from courlis.core.locks import hold_lock
 from courlis.core.task_queue import celery, enqueue_after_commit, schedule_periodic_task
 from courlis.mailboxes.models import Mailbox
 from courlis.service_interfaces.mail_server import MailConnectionError
-from courlis.sync.backfill import ingest_next_batch
+from courlis.sync.backfill import run_backfill_round
 from courlis.sync.folder_changes import BACKFILL_BATCH_SIZE
 from courlis.sync.mailbox_state import (
     SyncCancelledError,
@@ -24,8 +24,6 @@ from courlis.sync.rules import POLL_INTERVAL
 
 # With the sync and IDLE connections this makes five, the lowest limit among major providers.
 BACKFILL_CONNECTION_COUNT = 3
-# A task then goes to the back of the queue, so that other mailboxes are served meanwhile.
-BATCHES_PER_TASK = 6
 
 logger = logging.getLogger(__name__)
 
@@ -65,10 +63,10 @@ def backfill_mailbox(mailbox_id: UUID, connection_index: int) -> None:
         if not is_acquired or not count_backfill_messages(mailbox_id):
             return
         try:
-            with connect_to_mailbox(lock_syncable_mailbox(mailbox_id)) as session:
-                for _ in range(BATCHES_PER_TASK):
-                    if not ingest_next_batch(session, mailbox_id, skip_locked=True):
-                        return
+            mailbox = lock_syncable_mailbox(mailbox_id)
+            with connect_to_mailbox(mailbox) as session:
+                if not run_backfill_round(session, mailbox, blocking=False):
+                    return
         except (MailConnectionError, SyncCancelledError) as error:
             # The mailbox's next sync records a lasting failure, or starts the backfill again.
             logger.warning("The backfill of mailbox %s raised %s", mailbox_id, type(error).__name__)
