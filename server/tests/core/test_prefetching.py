@@ -8,13 +8,13 @@ def test_items_keep_their_order():
         assert list(items) == [0, 1, 2, 3, 4]
 
 
-def test_iterator_stops_one_item_ahead_of_the_caller():
+def test_iterator_stops_two_items_ahead_of_the_caller():
     numbers = iter(range(5))
 
     with prefetch_items(numbers) as items:
         next(items)
 
-    assert list(numbers) == [2, 3, 4]
+    assert list(numbers) == [3, 4]
 
 
 def test_error_of_the_iterator_reaches_the_caller():

@@ -86,6 +86,14 @@ def test_uidvalidity_change_during_the_backfill_loses_nothing(account):
     assert account.sync_threads()[0].message_count == MESSAGE_COUNT
 
 
+def test_backfill_task_leaves_later_batches_to_the_next_task(mailbox, monkeypatch):
+    monkeypatch.setattr("courlis.sync.backfill.ROUND_SECONDS", 0)
+
+    run_task("sync.backfill_mailbox", mailbox.id, 0)
+
+    assert count_rows(Message) == FIRST_BATCH_COUNT + 2
+
+
 def test_batch_of_several_chunks_is_stored_whole(account, monkeypatch):
     monkeypatch.setattr("courlis.sync.downloads.MAX_CHUNK_BYTES", 1)
 

@@ -1,7 +1,7 @@
 """Downloading older mail in batches, on several connections at once."""
 
+import time
 from collections.abc import Iterable, Iterator, Sequence
-from itertools import islice
 from typing import NamedTuple
 from uuid import UUID
 
@@ -20,7 +20,7 @@ from courlis.sync.message_contents import StagedMessage, insert_contents
 from courlis.sync.models import BackfillBatch
 
 # A task then goes to the back of the queue, so that other mailboxes are served meanwhile.
-ROUND_BATCH_COUNT = 5
+ROUND_SECONDS = 10
 
 
 class ClaimedBatch(NamedTuple):
@@ -33,10 +33,11 @@ class ClaimedBatch(NamedTuple):
 def claim_batches(
     connection: Connection, mailbox_id: UUID, *, blocking: bool
 ) -> Iterator[ClaimedBatch]:
-    """Yield the batches that no other worker has claimed, newest mail first.
+    """Yield the batches that no other worker has claimed, newest first, for ROUND_SECONDS.
 
     A claim is a lock of `connection`, so the batch of a killed worker is available again at once.
     """
+    deadline = time.monotonic() + ROUND_SECONDS
     batch_ids = select(BackfillBatch.id).filter_by(mailbox_id=mailbox_id)
     details = select(BackfillBatch.id, BackfillBatch.uids, Folder.path, Folder.uid_validity)
     for batch_id in connection.scalars(batch_ids.order_by(BackfillBatch.position)).all():
@@ -45,6 +46,8 @@ def claim_batches(
             statement = details.join(Folder).where(BackfillBatch.id == batch_id)
             if row := connection.execute(statement).first():
                 yield ClaimedBatch(*row)
+                if time.monotonic() >= deadline:
+                    return
 
 
 def select_batch_folder(session: ImapSession, batch: ClaimedBatch) -> bool:
@@ -96,9 +99,7 @@ def run_backfill_round(session: ImapSession, mailbox: Mailbox, *, blocking: bool
     has_batches = False
     messages: list[StagedMessage] = []
     with db.engine.begin() as connection:
-        batches = islice(
-            claim_batches(connection, mailbox.id, blocking=blocking), ROUND_BATCH_COUNT
-        )
+        batches = claim_batches(connection, mailbox.id, blocking=blocking)
         with prefetch_items(download_batches(session, batches)) as items:
             for item in items:
                 if isinstance(item, ClaimedBatch):

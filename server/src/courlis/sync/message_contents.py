@@ -27,14 +27,14 @@ class StagedMessage(DownloadedMessage):
 def insert_contents(mailbox: Mailbox, messages: Sequence[DownloadedMessage]) -> list[StagedMessage]:
     """Before the commit, the caller passes the result to `ingest_messages`."""
     messages_by_id = {uuid4(): message for message in messages}
-    body_rows = (
+    body_rows = [
         {"message_id": new_id, **message.parsed.body._asdict()}
         for new_id, message in messages_by_id.items()
-    )
-    search_rows = (
+    ]
+    search_rows = [
         {"message_id": new_id, "user_id": mailbox.user_id, **index_message(message.parsed)}
         for new_id, message in messages_by_id.items()
-    )
+    ]
     copy_rows(MessageBody, body_rows)
     copy_rows(SearchEntry, search_rows)
     return [
