@@ -17,6 +17,14 @@ def test_new_mail_becomes_an_unread_inbox_thread(account):
     assert (thread.unread, thread.folder_roles) == (True, ["inbox"])
 
 
+def test_folder_larger_than_a_search_window_is_read_whole(account, monkeypatch):
+    monkeypatch.setattr("courlis.adapters.imap_session.SEARCH_WINDOW_SIZE", 2)
+
+    threads = account.receive_mail(*(build_mail(str(index)) for index in range(5)))
+
+    assert len(threads) == 5
+
+
 def test_sync_leaves_mail_unread_at_the_provider(account):
     account.receive_mail(build_mail())
 

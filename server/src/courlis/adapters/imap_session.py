@@ -25,8 +25,8 @@ from courlis.service_interfaces.imap import (
 )
 
 UNSELECTABLE_ATTRIBUTES = {"\\noselect", "\\nonexistent"}
-# imaplib refuses a response line above 1 MB, and SEARCH returns every UID on one line.
-SEARCH_WINDOW_SIZE = 50_000
+# SEARCH returns every UID on one line. imaplib refuses 1 MB, and parsing it takes much memory.
+SEARCH_WINDOW_SIZE = 10_000
 # NAT gateways and some providers drop a silent connection well before RFC 2177's 29 minutes.
 IDLE_RENEWAL_SECONDS = 240
 
@@ -83,6 +83,13 @@ class ImapClientSession:
             first_number = max(last_number - SEARCH_WINDOW_SIZE + 1, 1)
             uids.update(self.client.search([f"{first_number}:{last_number}", *criteria]))
         return uids
+
+    @convert_imap_errors()
+    def search_uid_range(self, first_uid: int, last_uid: int) -> set[int]:
+        criteria = ["UID", f"{first_uid}:{last_uid}"]
+        if last_uid - first_uid < SEARCH_WINDOW_SIZE:
+            return set(self.client.search(criteria))
+        return self.search_uids(*criteria)
 
     def search_label(self, label: str) -> set[int]:
         return self.search_uids("X-GM-LABELS", imap_utf7.encode(label).decode())

@@ -43,13 +43,14 @@ def find_uid_changes(
     first_uid = folder.uid_next or 1
     added_uids: set[int] = set()
     if status.uid_next > first_uid:
-        added_uids = session.search_uids("UID", f"{first_uid}:{status.uid_next - 1}")
+        added_uids = session.search_uid_range(first_uid, status.uid_next - 1)
     is_scan_due = folder.needs_full_scan and not backfill_uids
     if folder.message_count + len(added_uids) == status.message_count and not is_scan_due:
         return added_uids, set()
     stored_uids = load_uids(folder)
-    remote_uids = {uid for uid in session.search_uids("ALL") if uid < status.uid_next}
-    return remote_uids - stored_uids - backfill_uids, stored_uids - remote_uids
+    remote_uids = session.search_uids("ALL")
+    added_uids = {uid for uid in remote_uids - stored_uids if uid < status.uid_next}
+    return added_uids - backfill_uids, stored_uids - remote_uids
 
 
 def fetch_stored_flags(

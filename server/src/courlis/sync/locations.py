@@ -79,8 +79,9 @@ def refresh_messages(message_ids: Collection[UUID]) -> None:
 
 
 def load_uids(folder: Folder, *conditions: ColumnElement[bool]) -> set[int]:
-    statement = select(MessageLocation.uid).where(MessageLocation.folder_id == folder.id)
-    return set(db.session.scalars(statement.where(*conditions)))
+    # One array takes much less memory than a row for each UID.
+    statement = select(func.array_agg(MessageLocation.uid)).filter_by(folder_id=folder.id)
+    return set(db.session.scalar(statement.where(*conditions)) or ())
 
 
 def update_locations(folder: Folder, flags_by_uid: Mapping[int, MessageFlags]) -> None:
