@@ -1,4 +1,4 @@
-"""A parser of FETCH responses. IMAPClient's reads one byte at a time, ten times slower."""
+"""A parser of FETCH responses. IMAPClient's reads one byte at a time, several times slower."""
 
 import re
 from collections.abc import Iterable

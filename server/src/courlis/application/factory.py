@@ -26,7 +26,7 @@ from courlis.service_interfaces.services import Services
 
 # An upload route raises its own limit with `limit_request_size`.
 MAX_REQUEST_BYTES = 2 * 1024 * 1024
-# With the default of 700, collections take 4% of a sync.
+# The default of 700 starts a collection every few messages of a sync.
 GC_ALLOCATION_THRESHOLD = 20_000
 
 

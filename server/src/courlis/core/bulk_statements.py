@@ -36,7 +36,7 @@ def get_column_type_names(model: type[Base]) -> dict[str, str]:
 
 
 def copy_rows(model: type[Base], rows: Sequence[Mapping[str, object]]) -> None:
-    """Insert `rows` with COPY, in half the time of `insert_rows`.
+    """Insert `rows` with COPY, which is faster than `insert_rows`.
 
     A row has a value for every column, of a type that psycopg adapts without SQLAlchemy.
     """

@@ -70,7 +70,7 @@ def init_database(app: Flask, database_url: str) -> None:
         "max_overflow": 25,
         # Bound parameters hold mail content and must not appear in logged exceptions.
         "hide_parameters": True,
-        # A message has four JSONB columns, and the standard library takes five times as long.
+        # A message has four JSONB columns, and these are faster than the standard library.
         "json_serializer": to_json,
         "json_deserializer": from_json,
         "connect_args": {

@@ -1,4 +1,4 @@
-"""PostgreSQL's binary format of a tsvector, which it reads ten times faster than the text one."""
+"""PostgreSQL's binary format of a tsvector, which it reads much faster than the text one."""
 
 from collections.abc import Set
 from dataclasses import dataclass
