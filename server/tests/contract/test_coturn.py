@@ -2,11 +2,17 @@ import subprocess
 from datetime import timedelta
 from uuid import uuid4
 
+import psutil
 import pytest
 from pydantic import SecretStr
 
 from courlis.video.ice_servers import list_ice_servers
-from dev.local_servers import find_free_port, is_port_open, run_process, wait_until_ready
+from dev.local_servers import find_free_port, run_process, wait_until_ready
+
+
+def list_udp_ports(process):
+    """coturn accepts TCP connections before it listens on UDP, which the client uses."""
+    return [socket.laddr.port for socket in psutil.Process(process.pid).net_connections("udp")]
 
 
 @pytest.fixture
@@ -20,7 +26,7 @@ def coturn_port(settings, tmp_path):
         f"--pidfile={tmp_path}/pid --db={tmp_path}/database"
     )
     with run_process(command.split()) as process:
-        wait_until_ready(process, lambda: is_port_open(port))
+        wait_until_ready(process, lambda: port in list_udp_ports(process))
         yield port
 
 
